@@ -1,0 +1,780 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+from rifqa.core.geography import Cube
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "one_time_codes",
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("identifier", name=op.f("pk_one_time_codes")),
+    )
+    op.create_table(
+        "status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column(
+            "actor",
+            sa.Enum(
+                "owner",
+                "provider",
+                "courier",
+                "moderator",
+                "system",
+                name="actor",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_status_changes_subject_id"), "status_changes", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner",
+                "provider",
+                "courier",
+                "moderator",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("ar", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("avatar_id", sa.Uuid(), nullable=True),
+        sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("premium_discount_percent", sa.BigInteger(), nullable=False),
+        sa.Column("last_latitude", sa.Double(), nullable=True),
+        sa.Column("last_longitude", sa.Double(), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("purged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "premium_discount_percent BETWEEN 0 AND 30", name=op.f("ck_users_discount_range")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "voice", name="mediakind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploading", "ready", "failed", name="mediastatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("width", sa.BigInteger(), nullable=True),
+        sa.Column("height", sa.BigInteger(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("blurhash", sa.Text(), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "body", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "booking",
+                "order",
+                "trip",
+                "conversation",
+                "reel",
+                "pet",
+                "provider",
+                "clinics",
+                "wallet",
+                "premium",
+                "business",
+                name="target",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "booking", "order", "premium", name="paymentpurpose", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "description",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("card", "wallet", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "initiated",
+                "under_review",
+                "succeeded",
+                "failed",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "payment_declined",
+                "payment_expired",
+                "payment_cancelled",
+                "payment_rejected",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("processor_reference", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("review_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_disputed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "refund_status",
+            sa.Enum(
+                "none",
+                "requested",
+                "processing",
+                "refunded",
+                "rejected",
+                name="refundstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "refund_destination",
+            sa.Enum("card", "wallet", name="paymentmethod", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("refund_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("refund_retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_payments_positive_amount")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_payments_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payments_refund_retry_at"), "payments", ["refund_retry_at"], unique=False
+    )
+    op.create_index(op.f("ix_payments_refund_status"), "payments", ["refund_status"], unique=False)
+    op.create_index(
+        op.f("ix_payments_status_created_at_id"),
+        "payments",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "earning",
+                "reversal",
+                "refund",
+                "payment",
+                "withdrawal",
+                name="transactionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "description",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_held", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+        sa.UniqueConstraint(
+            "source_id",
+            "kind",
+            "user_id",
+            name=op.f("uq_wallet_transactions_source_id_kind_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_created_at_id"),
+        "wallet_transactions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "paid",
+                "rejected",
+                name="withdrawalstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_withdrawals_positive_amount")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_status_created_at_id"),
+        "withdrawals",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_withdrawals_user_id"), "withdrawals", ["user_id"], unique=False)
+    op.create_table(
+        "pets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "species",
+            sa.Enum(
+                "cat",
+                "dog",
+                "bird",
+                "rabbit",
+                "rodent",
+                "reptile",
+                "fish",
+                "other",
+                name="species",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("breed", sa.Text(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["cover_id"], ["media.id"], name=op.f("fk_pets_cover_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_pets_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pets")),
+    )
+    op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
+    op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "name", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "description", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "clinic",
+                "shop",
+                "grooming",
+                "boarding",
+                "training",
+                "transport",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("slot_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("check_in_minute", sa.BigInteger(), nullable=False),
+        sa.Column("check_out_minute", sa.BigInteger(), nullable=False),
+        sa.Column("delivery_radius_km", sa.BigInteger(), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("starting_price_minor", sa.BigInteger(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "open_week_minutes", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "position",
+            Cube(),
+            sa.Computed(
+                "cube(ARRAY[6371.0 * cos(radians(latitude)) * cos(radians(longitude)), 6371.0 * cos(radians(latitude)) * sin(radians(longitude)), 6371.0 * sin(radians(latitude))])",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("next_available_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "next_available_kind",
+            sa.Enum("visit", "stay", "transport", name="servicekind", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("next_available_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_average", sa.Double(), nullable=True),
+        sa.Column("rating_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_id"], ["media.id"], name=op.f("fk_providers_cover_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_providers_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_providers_user_id")),
+    )
+    op.create_index(
+        op.f("ix_providers_next_available_expires_at"),
+        "providers",
+        ["next_available_expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_providers_position"),
+        "providers",
+        ["position"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        op.f("ix_providers_search_text"),
+        "providers",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "favorites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_favorites_provider_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorites_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favorites")),
+        sa.UniqueConstraint(
+            "user_id", "provider_id", name=op.f("uq_favorites_user_id_provider_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_favorites_user_id_created_at_id"),
+        "favorites",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "description", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("stock", sa.BigInteger(), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_minor > 0", name=op.f("ck_products_positive_price")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_non_negative_stock")),
+        sa.ForeignKeyConstraint(
+            ["cover_id"], ["media.id"], name=op.f("fk_products_cover_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_products_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_provider_id_created_at_id"),
+        "products",
+        ["provider_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "resources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("staff", "room", name="resourcekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "name", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_resources_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resources")),
+    )
+    op.create_index(op.f("ix_resources_provider_id"), "resources", ["provider_id"], unique=False)
+    op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("visit", "stay", "transport", name="servicekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("duration_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("species", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_premium_eligible", sa.Boolean(), nullable=False),
+        sa.Column("cancel_window_hours", sa.BigInteger(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("price_minor > 0", name=op.f("ck_services_positive_price")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_services_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_index(op.f("ix_services_provider_id"), "services", ["provider_id"], unique=False)
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("resource_id"), "="),
+            (sa.text("tstzrange(start_at, end_at)"), "&&"),
+            using="gist",
+            name="ex_reservations_no_overlap",
+        ),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_reservations_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_reservations_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resource_id"], ["resources.id"], name=op.f("fk_reservations_resource_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+    )
+    op.create_index(
+        op.f("ix_reservations_provider_id_end_at"),
+        "reservations",
+        ["provider_id", "end_at"],
+        unique=False,
+    )
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_time_off_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_time_off_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resource_id"], ["resources.id"], name=op.f("fk_time_off_resource_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+    )
+    op.create_index(
+        op.f("ix_time_off_provider_id_end_at"), "time_off", ["provider_id", "end_at"], unique=False
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "number", sa.BigInteger(), sa.Identity(always=False, start=10001), nullable=False
+        ),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "pending",
+                "confirmed",
+                "declined",
+                "cancelled",
+                "completed",
+                "no_show",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("night_count", sa.BigInteger(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("response_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("visit", "stay", "transport", name="servicekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("cancel_window_hours", sa.BigInteger(), nullable=False),
+        sa.Column("base_price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("discount_percent", sa.BigInteger(), nullable=False),
+        sa.Column("discount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "total_minor = base_price_minor - discount_minor + fee_minor",
+            name=op.f("ck_bookings_total"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_bookings_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["pet_id"], ["pets.id"], name=op.f("fk_bookings_pet_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_bookings_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_bookings_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["resource_id"], ["resources.id"], name=op.f("fk_bookings_resource_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["services.id"], name=op.f("fk_bookings_service_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("number", name=op.f("uq_bookings_number")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_bookings_payment_id")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
+    )
+    op.create_index(
+        op.f("ix_bookings_owner_id_start_at_id"),
+        "bookings",
+        ["owner_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_pet_id"), "bookings", ["pet_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_provider_id_start_at_id"),
+        "bookings",
+        ["provider_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_status_response_deadline"),
+        "bookings",
+        ["status", "response_deadline"],
+        unique=False,
+    )
+    op.create_foreign_key(
+        "fk_users_avatar_id", "users", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
+    )
+
+
+def downgrade() -> None:
+    op.drop_constraint("fk_users_avatar_id", "users")
+    op.drop_index(op.f("ix_bookings_status_response_deadline"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_provider_id_start_at_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_pet_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_owner_id_start_at_id"), table_name="bookings")
+    op.drop_table("bookings")
+    op.drop_index(op.f("ix_time_off_provider_id_end_at"), table_name="time_off")
+    op.drop_table("time_off")
+    op.drop_index(op.f("ix_reservations_provider_id_end_at"), table_name="reservations")
+    op.drop_table("reservations")
+    op.drop_index(op.f("ix_services_provider_id"), table_name="services")
+    op.drop_table("services")
+    op.drop_index(op.f("ix_resources_provider_id"), table_name="resources")
+    op.drop_table("resources")
+    op.drop_index(op.f("ix_products_provider_id_created_at_id"), table_name="products")
+    op.drop_table("products")
+    op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
+    op.drop_table("favorites")
+    op.drop_index(
+        op.f("ix_providers_search_text"),
+        table_name="providers",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        op.f("ix_providers_position"),
+        table_name="providers",
+        postgresql_using="gist",
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.drop_index(op.f("ix_providers_next_available_expires_at"), table_name="providers")
+    op.drop_table("providers")
+    op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
+    op.drop_table("pets")
+    op.drop_index(op.f("ix_withdrawals_user_id"), table_name="withdrawals")
+    op.drop_index(op.f("ix_withdrawals_status_created_at_id"), table_name="withdrawals")
+    op.drop_table("withdrawals")
+    op.drop_index(
+        op.f("ix_wallet_transactions_user_id_created_at_id"), table_name="wallet_transactions"
+    )
+    op.drop_table("wallet_transactions")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_payments_status_created_at_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_refund_status"), table_name="payments")
+    op.drop_index(op.f("ix_payments_refund_retry_at"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_status_changes_subject_id"), table_name="status_changes")
+    op.drop_table("status_changes")
+    op.drop_table("one_time_codes")

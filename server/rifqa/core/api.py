@@ -1,0 +1,44 @@
+"""flask-smorest set-up: request validation and the OpenAPI document."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar, cast
+
+import flask_smorest
+from flask import Flask
+from flask_smorest import Blueprint
+
+from rifqa.core.error_handlers import ErrorBodySchema
+from rifqa.core.schemas import convert_to_camel_case
+
+ViewT = TypeVar("ViewT", bound=Callable[..., Any])
+
+
+class Api(flask_smorest.Api):  # type: ignore[misc]
+    ERROR_SCHEMA = ErrorBodySchema
+
+
+def configure_api(app: Flask) -> None:
+    app.config.update(API_TITLE="Rifqa", API_VERSION="1.0.0", OPENAPI_VERSION="3.1.0")
+    api = Api(app)
+    api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
+    app.extensions["api"] = api
+
+
+def get_api(app: Flask) -> Api:
+    return cast(Api, app.extensions["api"])
+
+
+def register_blueprints(app: Flask, *blueprints: Blueprint) -> None:
+    """Register `blueprints`. A blueprint's name is the OpenAPI tag of its operations."""
+    for blueprint in blueprints:
+        get_api(app).register_blueprint(blueprint)
+
+
+def document_operation(view: ViewT, **properties: Any) -> ViewT:
+    """Add `properties` to the operation, and derive its operationId from the view's name."""
+    operation_id = convert_to_camel_case(view.__name__)
+    return cast(ViewT, Blueprint.doc(operationId=operation_id, **properties)(view))
+
+
+def allow_anonymous(view: ViewT) -> ViewT:
+    return document_operation(view, security=[])

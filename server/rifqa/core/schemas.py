@@ -1,0 +1,154 @@
+"""Base schemas and fields. A validation message is an error code, optionally `code:limit`."""
+
+import re
+from datetime import UTC, date, datetime
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from marshmallow import Schema, ValidationError, fields, post_load, validate
+
+from rifqa.core.localization import LocalizedText, get_request_language, select_text
+from rifqa.core.money import MAX_AMOUNT_MINOR
+
+# PostgreSQL text cannot hold NUL or an unpaired surrogate.
+UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+MIN_YEAR, MAX_YEAR = 1900, 2200
+
+
+def convert_to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class RequestSchema(Schema):
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        field_obj.data_key = convert_to_camel_case(field_name)
+        field_obj.error_messages = {
+            **field_obj.error_messages,
+            "required": "required",
+            "null": "required",
+        }
+
+
+class ResponseSchema(Schema):
+    """Every field is present in the response; `allow_none=True` marks a nullable one."""
+
+    def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
+        field_obj.data_key = convert_to_camel_case(field_name)
+        field_obj.required = True
+
+
+def validate_range(minimum: float, maximum: float) -> list[validate.Range]:
+    return [
+        validate.Range(min=minimum, error="too_small:{min}"),
+        validate.Range(max=maximum, error="too_large:{max}"),
+    ]
+
+
+def validate_count(maximum: int) -> validate.Length:
+    return validate.Length(max=maximum, error="too_many:{max}")
+
+
+class Text(fields.String):
+    """Trimmed user text. Blank text loads as None where None is allowed, and fails otherwise."""
+
+    def __init__(self, max_length: int, **options: Any) -> None:
+        super().__init__(**options)
+        self.max_length = max_length
+        self.metadata = {**self.metadata, "maxLength": max_length}
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **options: Any) -> Any:
+        text = super()._deserialize(value, attr, data, **options).strip()
+        if UNSTORABLE_CHARACTERS.search(text):
+            raise ValidationError("invalid")
+        if len(text) > self.max_length:
+            raise ValidationError(f"too_long:{self.max_length}")
+        if not text and not self.allow_none:
+            raise ValidationError("required")
+        return text or None
+
+
+class Choice(fields.Enum[Any]):
+    """A StrEnum member, serialised by value."""
+
+    def __init__(self, enum: type[Any], **options: Any) -> None:
+        super().__init__(enum, by_value=fields.String, **options)
+
+    def _serialize(self, value: str | None, *_args: Any, **_options: Any) -> str | None:
+        return value and str(value)
+
+
+class Amount(fields.Integer):
+    """A requested amount in minor units."""
+
+    def __init__(self, minimum: int = 0, **options: Any) -> None:
+        super().__init__(validate=validate_range(minimum, MAX_AMOUNT_MINOR), **options)
+
+
+class Latitude(fields.Float):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate_range(-90, 90), **options)
+
+
+class Longitude(fields.Float):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate_range(-180, 180), **options)
+
+
+def validate_year(value: date) -> None:
+    """Reject dates near the limits of `datetime`, where date arithmetic overflows."""
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValidationError("invalid")
+
+
+class CalendarDate(fields.Date):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate_year, **options)
+
+
+class Instant(fields.AwareDateTime):
+    """A time that the app shows in the phone's zone. It is serialised in UTC with a `Z` suffix."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(validate=validate_year, **options)
+
+    def _serialize(self, value: datetime | None, *_args: Any, **_options: Any) -> str | None:
+        return value.astimezone(UTC).isoformat().replace("+00:00", "Z") if value else None
+
+
+class ZonedInstant(fields.AwareDateTime):
+    """A time that the app shows in the `time_zone` of the serialised object."""
+
+    def _serialize(self, value: datetime | None, _attr: Any, obj: Any, **_options: Any) -> Any:  # type: ignore[override]
+        return value and value.astimezone(ZoneInfo(obj.time_zone)).isoformat()
+
+
+class Localized(fields.String):
+    """A LocalizedText, serialised in the language of the Accept-Language header."""
+
+    def _serialize(self, value: Any, *_args: Any, **_options: Any) -> str | None:
+        return select_text(value, get_request_language()) if value else None
+
+
+class TranslationsSchema(Schema):
+    """Both languages of a LocalizedText, for an editor's response."""
+
+    ar = fields.String()
+    en = fields.String()
+
+
+def build_translations_schema(name: str, max_length: int, is_required: bool = True) -> type[Schema]:
+    """Return a request schema that loads `{ar, en}` as a LocalizedText; None if both are blank."""
+
+    class TranslationsRequestSchema(RequestSchema):
+        ar = Text(max_length, load_default=None)
+        en = Text(max_length, load_default=None)
+
+        @post_load
+        def remove_blank(self, data: dict[str, str | None], **_: Any) -> LocalizedText | None:
+            translations = {language: text for language, text in data.items() if text}
+            if is_required and not translations:
+                raise ValidationError("one_language_required")
+            return translations or None
+
+    return type(name, (TranslationsRequestSchema,), {})
