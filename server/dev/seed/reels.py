@@ -1,0 +1,2 @@
+def seed_reels() -> None:
+    pass

@@ -1,0 +1,8 @@
+from flask import Flask
+
+from rifqa.accounts import routes
+from rifqa.core.api import register_blueprints
+
+
+def register(app: Flask) -> None:
+    register_blueprints(app, routes.blueprint)

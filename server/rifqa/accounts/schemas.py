@@ -1,0 +1,26 @@
+from marshmallow import fields
+
+from rifqa.accounts.identifiers import Identifier
+from rifqa.core.schemas import RequestSchema, ResponseSchema, Text
+
+
+class CodeRequestSchema(RequestSchema):
+    identifier = Identifier(required=True)
+
+
+class CodeVerificationSchema(CodeRequestSchema):
+    code = Text(20, required=True)
+
+
+class SentCodeSchema(ResponseSchema):
+    identifier = fields.String()
+    resend_after_seconds = fields.Integer()
+
+
+class SessionUserSchema(ResponseSchema):
+    id = fields.UUID()
+
+
+class SessionSchema(ResponseSchema):
+    token = fields.String()
+    user = fields.Nested(SessionUserSchema)

@@ -1,0 +1,81 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from rifqa.accounts.models import User
+from rifqa.core.database import Record
+from rifqa.core.localization import LocalizedText
+from rifqa.payments.models import Payment
+from rifqa.pets.models import Pet
+from rifqa.providers.models import Provider, ServiceKind
+from rifqa.scheduling.models import Resource
+
+
+class BookingStatus(StrEnum):
+    AWAITING_PAYMENT = "awaiting_payment"
+    PENDING = "pending"
+    CONFIRMED = "confirmed"
+    DECLINED = "declined"
+    CANCELLED = "cancelled"
+    COMPLETED = "completed"
+    NO_SHOW = "no_show"
+
+
+ACTIVE_STATUSES = (BookingStatus.AWAITING_PAYMENT, BookingStatus.PENDING, BookingStatus.CONFIRMED)
+
+
+class Booking(Record):
+    __tablename__ = "bookings"
+    __table_args__ = (
+        CheckConstraint(
+            "total_minor = base_price_minor - discount_minor + fee_minor", name="total"
+        ),
+        Index(None, "owner_id", "start_at", "id"),
+        Index(None, "provider_id", "start_at", "id"),
+        Index(None, "status", "response_deadline"),
+    )
+
+    number: Mapped[int] = mapped_column(Identity(start=10_001), unique=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"), index=True)
+    provider_id: Mapped[UUID] = mapped_column(ForeignKey("providers.id"))
+    service_id: Mapped[UUID] = mapped_column(ForeignKey("services.id"))
+    resource_id: Mapped[UUID] = mapped_column(ForeignKey("resources.id"))
+    reservation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
+    )
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
+    status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.AWAITING_PAYMENT)
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+    night_count: Mapped[int | None]
+    note: Mapped[str | None]
+    # Null until the payment succeeds. Until then the provider does not see the booking.
+    response_deadline: Mapped[datetime | None]
+    cancel_deadline: Mapped[datetime]
+    # The time of completion or of the no-show.
+    completed_at: Mapped[datetime | None]
+
+    # Snapshot of the service and the price at checkout.
+    kind: Mapped[ServiceKind]
+    title: Mapped[LocalizedText]
+    time_zone: Mapped[str]
+    cancel_window_hours: Mapped[int]
+    base_price_minor: Mapped[int]
+    discount_percent: Mapped[int]
+    discount_minor: Mapped[int]
+    fee_minor: Mapped[int]
+    total_minor: Mapped[int]
+
+    owner: Mapped[User] = relationship(lazy="raise")
+    pet: Mapped[Pet] = relationship(lazy="raise")
+    provider: Mapped[Provider] = relationship(lazy="raise")
+    resource: Mapped[Resource] = relationship(lazy="raise")
+    payment: Mapped[Payment] = relationship(lazy="raise")
+
+    @property
+    def earning_minor(self) -> int:
+        return self.base_price_minor - self.discount_minor

@@ -1,0 +1,105 @@
+"""The start of a payment, shared by bookings, orders and premium.
+
+A checkout calls `find_repeated_payment`, then `create_payment`, stores its own row, calls
+`charge_wallet`, commits, and calls `open_card_checkout`.
+"""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rifqa.accounts.models import User
+from rifqa.adapters.payment_processor import ProcessorError
+from rifqa.adapters.registry import get_adapters
+from rifqa.core.database import db, insert_row, lock_row
+from rifqa.core.errors import ConflictError, InvalidFieldError, UnavailableError
+from rifqa.core.localization import LocalizedText
+from rifqa.payments.models import Payment, PaymentMethod, PaymentPurpose
+from rifqa.payments.settlement import sync_open_payment
+from rifqa.payments.transitions import PaymentAction, apply_payment_action
+from rifqa.wallet.ledger import get_balance, record_transaction
+from rifqa.wallet.models import TransactionKind
+
+
+@dataclass(frozen=True)
+class Checkout:
+    method: PaymentMethod
+    idempotency_key: UUID
+    expected_total_minor: int
+
+
+def find_repeated_payment(
+    user: User, purpose: PaymentPurpose, checkout: Checkout
+) -> Payment | None:
+    """Lock the user, which serialises their checkouts, and return the key's earlier payment."""
+    lock_row(User, user.id)
+    payment = db.session.scalar(
+        select(Payment).where(
+            Payment.user_id == user.id, Payment.idempotency_key == checkout.idempotency_key
+        )
+    )
+    if payment and payment.purpose != purpose:
+        raise InvalidFieldError("checkout.idempotencyKey", "invalid")
+    return payment
+
+
+def check_expected_total(checkout: Checkout, total_minor: int, quote: dict[str, Any]) -> None:
+    """Refuse a checkout whose user saw another total. `quote` is the serialised current one."""
+    if checkout.expected_total_minor != total_minor:
+        raise ConflictError(
+            "price_changed",
+            f"expectedTotalMinor is {checkout.expected_total_minor}, not {total_minor}.",
+            quote=quote,
+        )
+
+
+def create_payment(
+    user: User,
+    purpose: PaymentPurpose,
+    checkout: Checkout,
+    amount_minor: int,
+    description: LocalizedText,
+    deadline: datetime | None = None,
+) -> Payment:
+    if checkout.method == PaymentMethod.CARD and get_adapters().payment_processor is None:
+        raise ConflictError("card_unavailable", "PAYMENT_PROCESSOR_URL is not set.")
+    return insert_row(
+        Payment(
+            user_id=user.id,
+            purpose=purpose,
+            description=description,
+            idempotency_key=checkout.idempotency_key,
+            amount_minor=amount_minor,
+            method=checkout.method,
+            deadline=deadline,
+        )
+    )
+
+
+def charge_wallet(payment: Payment) -> None:
+    """Settle a wallet payment in the current transaction. A card payment is left open."""
+    if payment.method != PaymentMethod.WALLET:
+        return
+    if get_balance(payment.user_id).withdrawable_minor < payment.amount_minor:
+        raise ConflictError("insufficient_balance", "The wallet balance is below the total.")
+    record_transaction(
+        payment.user_id,
+        TransactionKind.PAYMENT,
+        -payment.amount_minor,
+        payment.id,
+        payment.description,
+    )
+    apply_payment_action(payment, PaymentAction.SUCCEED)
+
+
+def open_card_checkout(payment: Payment) -> None:
+    """Create the charge of an open card payment, which sets its `checkout_url`."""
+    try:
+        sync_open_payment(payment)
+    except ProcessorError as error:
+        raise UnavailableError(
+            "processor_unavailable", "The processor failed. Retry with the same idempotencyKey."
+        ) from error

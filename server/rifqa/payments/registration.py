@@ -1,0 +1,13 @@
+from datetime import timedelta
+
+from flask import Flask
+
+from rifqa.core.tasks import schedule_task
+from rifqa.payments import tasks
+from rifqa.payments.refunds import process_refunds
+
+
+def register(_app: Flask) -> None:
+    schedule_task(tasks.expire_checkouts, every=timedelta(minutes=1))
+    schedule_task(tasks.review_payments, every=timedelta(minutes=10))
+    schedule_task(process_refunds, every=timedelta(minutes=1))

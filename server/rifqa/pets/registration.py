@@ -1,0 +1,8 @@
+from flask import Flask
+
+from rifqa.core.api import register_blueprints
+from rifqa.pets import routes
+
+
+def register(app: Flask) -> None:
+    register_blueprints(app, routes.blueprint)

@@ -1,0 +1,88 @@
+"""Weekly opening hours, as pure functions."""
+
+from collections.abc import Iterable, Sequence
+from datetime import UTC, date, datetime, time, timedelta
+from typing import NamedTuple, TypedDict
+from zoneinfo import ZoneInfo
+
+MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
+
+
+class OpeningInterval(TypedDict):
+    """`weekday` 0 is Monday. A `close_minute` at or before `open_minute` is on the next day."""
+
+    weekday: int
+    open_minute: int
+    close_minute: int
+
+
+class Period(NamedTuple):
+    """The half-open range [start, end) between two instants."""
+
+    start: datetime
+    end: datetime
+
+    def overlaps(self, other: "Period") -> bool:
+        return self.start < other.end and other.start < self.end
+
+    def contains(self, other: "Period") -> bool:
+        return self.start <= other.start and other.end <= self.end
+
+
+def get_duration_minutes(interval: OpeningInterval) -> int:
+    return (interval["close_minute"] - interval["open_minute"]) % MINUTES_PER_DAY or MINUTES_PER_DAY
+
+
+def convert_to_instant(day: date, minute: int, zone: ZoneInfo) -> datetime:
+    """Return the UTC instant at which the clock in `zone` shows `minute` past midnight of `day`."""
+    return (datetime.combine(day, time(), zone) + timedelta(minutes=minute)).astimezone(UTC)
+
+
+def list_dates(first_date: date, day_count: int) -> list[date]:
+    return [first_date + timedelta(days=offset) for offset in range(day_count)]
+
+
+def list_opening_periods(
+    hours: Sequence[OpeningInterval], zone: ZoneInfo, dates: Iterable[date]
+) -> list[Period]:
+    """Return, in order, the periods that open on `dates`."""
+    return sorted(
+        Period(
+            convert_to_instant(day, interval["open_minute"], zone),
+            convert_to_instant(day, interval["open_minute"] + get_duration_minutes(interval), zone),
+        )
+        for day in dates
+        for interval in hours
+        if interval["weekday"] == day.weekday()
+    )
+
+
+def merge_periods(periods: Iterable[Period]) -> list[Period]:
+    merged: list[Period] = []
+    for period in sorted(periods):
+        if merged and period.start <= merged[-1].end:
+            merged[-1] = Period(merged[-1].start, max(merged[-1].end, period.end))
+        else:
+            merged.append(period)
+    return merged
+
+
+def find_current_or_next_period(
+    hours: Sequence[OpeningInterval], zone: ZoneInfo, now: datetime
+) -> Period | None:
+    yesterday = now.astimezone(zone).date() - timedelta(days=1)
+    periods = merge_periods(list_opening_periods(hours, zone, list_dates(yesterday, 9)))
+    return next((period for period in periods if now < period.end), None)
+
+
+def list_week_minute_ranges(hours: Sequence[OpeningInterval]) -> list[tuple[int, int]]:
+    """Return the hours as [start, end) minutes from Monday 00:00, split at the week's end."""
+    ranges = []
+    for interval in hours:
+        start = interval["weekday"] * MINUTES_PER_DAY + interval["open_minute"]
+        end = start + get_duration_minutes(interval)
+        ranges.append((start, min(end, MINUTES_PER_WEEK)))
+        if end > MINUTES_PER_WEEK:
+            ranges.append((0, end - MINUTES_PER_WEEK))
+    return ranges

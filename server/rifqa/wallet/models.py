@@ -1,0 +1,55 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rifqa.core.database import Record
+from rifqa.core.localization import LocalizedText
+
+
+class TransactionKind(StrEnum):
+    EARNING = "earning"
+    REVERSAL = "reversal"
+    REFUND = "refund"
+    PAYMENT = "payment"
+    WITHDRAWAL = "withdrawal"
+
+
+class WithdrawalStatus(StrEnum):
+    REQUESTED = "requested"
+    PAID = "paid"
+    REJECTED = "rejected"
+
+
+class WalletTransaction(Record):
+    """One ledger row. Its amount is never edited; a correction is a new row."""
+
+    __tablename__ = "wallet_transactions"
+    __table_args__ = (
+        UniqueConstraint("source_id", "kind", "user_id"),
+        Index(None, "user_id", "created_at", "id"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[TransactionKind]
+    amount_minor: Mapped[int]
+    # The payment, trip or withdrawal that caused the row.
+    source_id: Mapped[UUID]
+    description: Mapped[LocalizedText]
+    available_at: Mapped[datetime]
+    # True while a dispute about the source is open.
+    is_held: Mapped[bool] = mapped_column(default=False)
+
+
+class Withdrawal(Record):
+    __tablename__ = "withdrawals"
+    __table_args__ = (
+        CheckConstraint("amount_minor > 0", name="positive_amount"),
+        Index(None, "status", "created_at", "id"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    amount_minor: Mapped[int]
+    status: Mapped[WithdrawalStatus] = mapped_column(default=WithdrawalStatus.REQUESTED)

@@ -1,0 +1,80 @@
+from datetime import datetime
+
+import pytest
+
+from dev import factories
+from rifqa.bookings.tasks import decline_unanswered_bookings
+from rifqa.payments.refunds import process_refunds
+from tests.support.api import get_error, run_job
+from tests.support.bookings import (
+    create_paid_booking,
+    create_provider_client,
+    get_booking,
+    perform_action,
+    request_booking,
+)
+
+
+@pytest.fixture
+def service():
+    return factories.create_service()
+
+
+def test_provider_does_not_see_an_unpaid_booking(owner_client, service):
+    request_booking(owner_client, service)
+
+    assert create_provider_client(service).get("/bookings").json["items"] == []
+
+
+def test_provider_accepts_a_request(owner_client, service, charges):
+    booking = create_paid_booking(owner_client, service, charges)
+
+    perform_action(create_provider_client(service), booking, "accept")
+
+    assert get_booking(owner_client, booking)["status"] == "confirmed"
+
+
+def test_owner_cannot_accept(owner_client, service, charges):
+    booking = create_paid_booking(owner_client, service, charges)
+
+    assert get_error(perform_action(owner_client, booking, "accept")) == (409, "action_not_allowed")
+
+
+def test_decline_refunds_the_card_in_full(owner_client, service, charges):
+    booking = create_paid_booking(owner_client, service, charges)
+
+    perform_action(create_provider_client(service), booking, "decline")
+    run_job(process_refunds)
+
+    assert get_booking(owner_client, booking)["payment"]["refundStatus"] == "refunded"
+    assert [(charge["status"], charge["amount_minor"]) for charge in charges.list_all()] == [
+        ("refunded", 20_500)
+    ]
+
+
+def test_decline_releases_the_slot(owner_client, service, charges):
+    booking = create_paid_booking(owner_client, service, charges)
+
+    perform_action(create_provider_client(service), booking, "decline")
+
+    assert request_booking(owner_client, service).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("start_at", "job_time", "expected_status"),
+    [
+        ("2027-01-12T17:30", "2027-01-11T17:29", "pending"),
+        ("2027-01-12T17:30", "2027-01-11T17:30", "declined"),
+        ("2027-01-10T21:00", "2027-01-10T20:44", "pending"),
+        ("2027-01-10T21:00", "2027-01-10T20:45", "declined"),
+    ],
+)
+def test_unanswered_request_is_declined_at_its_deadline(
+    owner_client, service, charges, clock, start_at, job_time, expected_status
+):
+    booking = create_paid_booking(owner_client, service, charges, f"{start_at}:00+03:00")
+    clock.move_to(datetime.fromisoformat(f"{job_time}+03:00"))
+
+    run_job(decline_unanswered_bookings)
+
+    assert get_booking(owner_client, booking)["status"] == expected_status

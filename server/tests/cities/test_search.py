@@ -1,0 +1,28 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("جده", "Jeddah"),
+        ("الاسكندريه", "Alexandria"),
+        ("الريـــاض", "Riyadh"),
+        ("رياض", "Riyadh"),
+        ("Makkah", "Mecca"),
+        ("Olaya St, Riyadh", "Riyadh"),
+        ("حي النخيل الرياض", "Riyadh"),
+        ("damm", "Dammam"),
+    ],
+)
+def test_query_finds_the_city_first(anonymous_client, query, expected_name):
+    cities = anonymous_client.get("/cities", query={"query": query}).json["items"]
+
+    assert cities[0]["nameEn"] == expected_name
+
+
+def test_nearest_city_gives_the_time_zone(anonymous_client):
+    city = anonymous_client.get(
+        "/cities/nearest", query={"latitude": 30.05, "longitude": 31.25}
+    ).json
+
+    assert city["timeZone"] == "Africa/Cairo"
