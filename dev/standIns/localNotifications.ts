@@ -1,0 +1,3 @@
+import type { LocalNotifications } from '@/adapters/localNotifications';
+
+export const localNotifications: LocalNotifications = {};

@@ -1,0 +1,3 @@
+export type LocalNotifications = object;
+
+export const localNotifications: LocalNotifications = {};

@@ -1,0 +1,40 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Market, Profile } from './generated';
+import {
+  getMarketOptions,
+  getProfileOptions,
+  getProfileQueryKey,
+  updateProfileMutation,
+} from './generated/@tanstack/react-query.gen';
+
+export function useMarketQuery() {
+  return useQuery({ ...getMarketOptions(), refetchOnMount: false, staleTime: 60 * 60 * 1000 });
+}
+
+export function useProfileQuery({ enabled = true } = {}) {
+  return useQuery({ ...getProfileOptions(), refetchOnMount: false, enabled });
+}
+
+/** Returns the market settings, which the root navigator loads before any screen. */
+export function useMarket(): Market {
+  const { data } = useMarketQuery();
+  if (!data) throw new Error('useMarket was called outside the root navigator.');
+  return data;
+}
+
+/** Returns the signed-in user, whom the root navigator loads before any signed-in screen. */
+export function useProfile(): Profile {
+  const { data } = useProfileQuery();
+  if (!data) throw new Error('useProfile was called outside a signed-in screen.');
+  return data;
+}
+
+export function useUpdateProfile() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...updateProfileMutation(),
+    meta: { handlesError: true },
+    onSuccess: (profile) => queryClient.setQueryData(getProfileQueryKey(), profile),
+  });
+}

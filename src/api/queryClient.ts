@@ -1,0 +1,56 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { showErrorToast } from '@/components/Toast';
+
+import { isTransientError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** OpenAPI tags whose queries are refetched once the mutation settles. */
+      invalidates?: string[];
+      /** Set when the caller shows the error itself, as a form does. Otherwise it is a toast. */
+      handlesError?: boolean;
+    };
+  }
+}
+
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Pass to `useInfiniteQuery` after a generated `…InfiniteOptions()`. */
+export const PAGING_OPTIONS = {
+  initialPageParam: {} as never,
+  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
+};
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 15_000,
+        gcTime: CACHE_MAX_AGE_MS,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      // The default pauses an offline mutation and sends it later, which is wrong for money.
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _context, mutation) => {
+        if (!mutation.meta?.handlesError) showErrorToast(error);
+      },
+      onSettled: (_data, _error, _variables, _context, mutation) => {
+        void invalidateTags(queryClient, mutation.meta?.invalidates ?? []);
+      },
+    }),
+  });
+  return queryClient;
+}
+
+export function invalidateTags(queryClient: QueryClient, tags: string[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const [key] = queryKey as [{ tags?: string[] }];
+      return key.tags?.some((tag) => tags.includes(tag)) ?? false;
+    },
+  });
+}

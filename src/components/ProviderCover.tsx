@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProviderCard } from '@/api/generated';
+import { CATEGORY_ILLUSTRATIONS, COVER_SUBJECTS } from '@/theme/illustrations';
+import { selectById } from '@/theme/selectById';
+import { applyOpacity, useColors } from '@/theme/useColors';
+
+import { Illustration } from './Illustration';
+import { MediaImage } from './MediaImage';
+
+interface ProviderCoverProps {
+  provider: Pick<ProviderCard, 'id' | 'category' | 'cover'>;
+  size: number;
+  /** A banner has the parent's width, and `size` as its height. */
+  shape?: 'square' | 'round' | 'banner';
+}
+
+const SHAPE_CLASSES = { square: 'rounded-xl', round: 'rounded-full', banner: 'pt-6' };
+
+/** A provider's photo, or an illustration composed from its category and id. */
+export function ProviderCover({ provider, size, shape = 'square' }: ProviderCoverProps) {
+  const tint = useColors()[provider.category];
+  const subjectSize = size * (shape === 'banner' ? 0.5 : 0.66);
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden bg-surface ${SHAPE_CLASSES[shape]}`}
+      style={{ width: shape === 'banner' ? '100%' : size, height: size }}
+    >
+      <LinearGradient
+        colors={[applyOpacity(tint, 0.12), applyOpacity(tint, 0.34)]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {provider.cover ? (
+        <MediaImage media={provider.cover} size={shape === 'banner' ? 'display' : 'thumbnail'} />
+      ) : (
+        <View style={{ paddingEnd: subjectSize * 0.2, paddingBottom: subjectSize * 0.14 }}>
+          <Illustration
+            name={selectById(COVER_SUBJECTS[provider.category], provider.id)}
+            size={subjectSize}
+          />
+          <View className="absolute bottom-0 end-0">
+            <Illustration
+              name={CATEGORY_ILLUSTRATIONS[provider.category]}
+              size={subjectSize * 0.52}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

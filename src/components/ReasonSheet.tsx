@@ -1,0 +1,59 @@
+import { useApiForm } from '@/forms/useApiForm';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+interface ReasonSheetProps {
+  title: string;
+  /** Names the consequence of the action. */
+  message?: string;
+  label: string;
+  confirmLabel: string;
+  isOptional?: boolean;
+  isDestructive?: boolean;
+  /** Sends the request. Its mutation sets `handlesError`, and names the text `reason`. */
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks for one text before an action, and closes when the action succeeds. */
+export function ReasonSheet(props: ReasonSheetProps) {
+  return (
+    <Sheet title={props.title} onClose={props.onClose}>
+      <ReasonForm {...props} />
+    </Sheet>
+  );
+}
+
+function ReasonForm({
+  message,
+  label,
+  confirmLabel,
+  isOptional,
+  isDestructive,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps) {
+  const { form, bindField, submit, isSubmitting } = useApiForm({
+    defaultValues: { reason: '' },
+    onSubmit: ({ reason }) => onSubmit(reason).then(onClose),
+  });
+  return (
+    <>
+      {message ? <Text color="secondaryText">{message}</Text> : null}
+      <form.Field name="reason">
+        {(field) => (
+          <TextField label={label} isOptional={isOptional} multiline {...bindField(field)} />
+        )}
+      </form.Field>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getAdapters } from '@/adapters/registry';
+import { t } from '@/i18n';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** Presents a BottomSheetModal while mounted, and returns the props that every sheet shares. */
+export function useSheetProps(onClose: () => void) {
+  const ref = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    ref.current?.present();
+    return getAdapters().backButton.intercept(() => ref.current?.dismiss());
+  }, []);
+  return {
+    ref,
+    onDismiss: onClose,
+    accessible: false,
+    accessibilityRole: null,
+    accessibilityLabel: null,
+    stackBehavior: 'push',
+    keyboardBlurBehavior: 'restore',
+    topInset: insets.top + 16,
+    backdropComponent: Backdrop,
+    backgroundComponent: Background,
+    handleComponent: Handle,
+  } as const;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+    />
+  );
+}
+
+function Background() {
+  return <View className="absolute inset-0 rounded-t-3xl bg-surface" />;
+}
+
+function Handle() {
+  return <View className="mt-2 h-1 w-10 self-center rounded-full bg-border" />;
+}
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet that is open while mounted. Its children render in a portal, so keep the state
+ * of a text input in a child component; state in the caller reaches the input one render late.
+ */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const sheetProps = useSheetProps(onClose);
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetModal {...sheetProps}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          accessibilityViewIsModal
+          className="gap-4 px-4"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="-mb-2 flex-row items-center">
+            <Text role="heading" variant="header" className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={() => sheetProps.ref.current?.dismiss()}
+              className="-me-2"
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { getErrorMessage } from '@/api/errors';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
+  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
+}
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  if (!isVisible) return null;
+  const isError = type === 'error';
+  return (
+    <View
+      role="alert"
+      className="mx-16 flex-row items-center gap-2 rounded-2xl border border-border bg-surface px-4 py-3"
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={22}
+        color={isError ? 'danger' : 'link'}
+      />
+      <Text className="shrink">{text1}</Text>
+    </View>
+  );
+}
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={{ success: renderToast, error: renderToast }}
+      topOffset={useSafeAreaInsets().top + 10}
+    />
+  );
+}

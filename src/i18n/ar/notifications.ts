@@ -1,0 +1,4 @@
+import type { notifications as english } from '../en/notifications';
+import type { Arabic } from '../types';
+
+export const notifications: Arabic<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { trips as english } from '../en/trips';
+import type { Arabic } from '../types';
+
+export const trips: Arabic<typeof english> = {};

@@ -1,0 +1,22 @@
+export const pets = {
+  title: 'My pets',
+  add: 'Add pet',
+  edit: 'Edit pet',
+  emptyTitle: 'No pets yet',
+  emptyMessage: 'Add your pet once, and every booking takes a few taps.',
+  name: 'Name',
+  species: 'Species',
+  breed: 'Breed',
+  birthDate: 'Birth date',
+  weight: 'Weight',
+  weightUnit: 'kg',
+  notes: 'Medical notes',
+  notesHint: 'A provider sees these only during your booking.',
+  delete: 'Delete pet',
+  deleteTitle: 'Delete %{name}?',
+  deleteMessage: 'The pet leaves your list for good. Past bookings stay in your history.',
+  errors: {
+    pet_has_upcoming_booking: 'This pet has an upcoming booking. Cancel it or wait until it ends.',
+    too_many_pets: 'You can add up to %{limit} pets.',
+  },
+};

@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useProfile } from '@/api/profile';
+
+import { TAB_SCREENS, type TabParams } from './routes';
+import { TabBar } from './TabBar';
+import { TABS_BY_ROLE } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function RoleTabs() {
+  const { role } = useProfile();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS_BY_ROLE[role ?? 'owner'].map((name) => {
+        const component = TAB_SCREENS[name];
+        return component && <Tabs.Screen key={name} name={name} component={component} />;
+      })}
+    </Tabs.Navigator>
+  );
+}

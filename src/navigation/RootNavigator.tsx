@@ -1,0 +1,68 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { useMarketQuery, useProfileQuery } from '@/api/profile';
+import { setCurrency } from '@/format/money';
+import { isRightToLeft, t } from '@/i18n';
+import { CodeScreen } from '@/screens/auth/CodeScreen';
+import { LaunchScreen } from '@/screens/auth/LaunchScreen';
+import { LegalScreen } from '@/screens/auth/LegalScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { useSession } from '@/stores/session';
+import { useColors, useScheme } from '@/theme/useColors';
+
+import { linking } from './linking';
+import { RoleTabs } from './RoleTabs';
+import { STACK_SCREENS, type StackParams } from './routes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator() {
+  const isSignedIn = useSession((state) => state.session !== null);
+  const marketQuery = useMarketQuery();
+  const profileQuery = useProfileQuery({ enabled: isSignedIn });
+  const colors = useColors();
+  const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+
+  if (!marketQuery.data) return <LaunchScreen query={marketQuery} />;
+  if (isSignedIn && !profileQuery.data) return <LaunchScreen query={profileQuery} />;
+  setCurrency(marketQuery.data.currencyLabel, marketQuery.data.currencyDecimals);
+  const hasSignedUp = Boolean(profileQuery.data?.role && profileQuery.data.name);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      direction={isRightToLeft() ? 'rtl' : 'ltr'}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: 250 }}>
+          {!isSignedIn && (
+            <>
+              <Stack.Screen name="Welcome" component={WelcomeScreen} />
+              <Stack.Screen name="Code" component={CodeScreen} />
+            </>
+          )}
+          {isSignedIn && !hasSignedUp && <Stack.Screen name="SignUp" component={SignUpScreen} />}
+          {hasSignedUp && (
+            <>
+              <Stack.Screen name="Tabs" component={RoleTabs} />
+              {Object.entries(STACK_SCREENS).map(([name, component]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackParams}
+                  component={component as ComponentType}
+                />
+              ))}
+            </>
+          )}
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
