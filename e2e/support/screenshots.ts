@@ -1,0 +1,78 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { t } from '@/i18n';
+
+import { API_URL } from './addresses';
+import { expect, findText, setOffline, test as base } from './test';
+
+const PHONE_INSETS = { top: 44, bottom: 20 };
+
+export const test = base.extend({
+  /** `capture(page, name)` saves screenshots/<variant>/<area>-<name>.png and runs axe on it. */
+  capture: async ({}, use, { project, file }) => {
+    const variant = project.name.replace('screenshots-', '');
+    const area = /([\w-]+)\.screens\.ts$/.exec(file)[1];
+    await use(async (page, name, { isLoading = false } = {}) => {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+      if (!isLoading)
+        await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+      // Images fade in, and the insets reach the layout after a CSS transition.
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: `screenshots/${variant}/${area}-${name}.png` });
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const seriousFindings = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+          nodes.map(
+            (node) => `${name}: ${id}: ${node.html.slice(0, 160)} ${node.any[0]?.message ?? ''}`,
+          ),
+        );
+      expect.soft(seriousFindings).toEqual([]);
+    });
+  },
+
+  /** `captureStates(user, path, name, apiPath)` captures loading, error, full and offline. */
+  captureStates: async ({ openApp, capture }, use) => {
+    await use(async (user, path, name, apiPath) => {
+      const isTarget = (url) => url.origin === API_URL && url.pathname === apiPath;
+      const { promise: released, resolve: release } = createDeferred();
+      const page = await openApp(user, path, {
+        beforeLoad: (newPage) =>
+          newPage.route(isTarget, async (route) => {
+            await released;
+            await route.fulfill({
+              status: 500,
+              json: {},
+              headers: { 'Access-Control-Allow-Origin': '*' },
+            });
+          }),
+      });
+      await page.waitForRequest((request) => isTarget(new URL(request.url())));
+      await capture(page, `${name}-loading`, { isLoading: true });
+      release();
+      await expect(findText(page, t('common.loadFailed'))).toBeVisible();
+      await capture(page, `${name}-error`);
+      await page.unroute(isTarget);
+      await page
+        .getByRole('button', { name: t('common.retry') })
+        .first()
+        .click();
+      await expect(findText(page, t('common.loadFailed'))).toBeHidden();
+      await capture(page, name);
+      await setOffline(page, true);
+      await capture(page, `${name}-offline`);
+      await setOffline(page, false);
+      return page;
+    });
+  },
+});
+
+function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}

@@ -1,0 +1,6 @@
+export type Params = {
+  Conversation: { id: string };
+};
+
+export const stackScreens = {};
+export const tabScreens = {};

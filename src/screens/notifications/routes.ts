@@ -1,0 +1,5 @@
+export type Params = {
+  Notifications: undefined;
+};
+
+export const stackScreens = {};

@@ -1,0 +1,5 @@
+export type Params = {
+  Order: { id: string };
+};
+
+export const stackScreens = {};

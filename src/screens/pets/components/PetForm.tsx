@@ -1,0 +1,105 @@
+import type { PropsWithChildren } from 'react';
+
+import type { Pet, PetRequest } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { DateField } from '@/components/DateField';
+import { Field } from '@/components/Field';
+import { Illustration } from '@/components/Illustration';
+import { Screen } from '@/components/Screen';
+import { ScreenScroll } from '@/components/ScreenScroll';
+import { TextField } from '@/components/TextField';
+import { formatIsoDate } from '@/format/dates';
+import { parseNumber } from '@/format/numbers';
+import { useApiForm } from '@/forms/useApiForm';
+import { useDiscardGuard } from '@/forms/useDiscardGuard';
+import { t } from '@/i18n';
+import { ALL_SPECIES, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
+
+interface PetFormProps extends PropsWithChildren {
+  title: string;
+  pet?: Pet;
+  onSave: (request: PetRequest) => Promise<unknown>;
+}
+
+export function PetForm({ title, pet, onSave, children }: PetFormProps) {
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+    defaultValues: {
+      name: pet?.name ?? '',
+      species: pet?.species ?? 'cat',
+      breed: pet?.breed ?? '',
+      birthDate: pet?.birthDate ?? null,
+      weightKg: String(pet?.weightKg ?? ''),
+      notes: pet?.notes ?? '',
+    },
+    onSubmit: (values) => onSave({ ...values, weightKg: parseNumber(values.weightKg, 'weightKg') }),
+  });
+  useDiscardGuard(hasUnsavedChanges);
+
+  return (
+    <Screen
+      title={title}
+      offlineMessage={t('common.offlineAction')}
+      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />}
+    >
+      <ScreenScroll>
+        <form.Field name="name">
+          {(field) => <TextField label={t('pets.name')} {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="species">
+          {(field) => (
+            <Field label={t('pets.species')}>
+              <ChipGroup>
+                {ALL_SPECIES.map((species) => (
+                  <Chip
+                    key={species}
+                    label={t(`common.species.${species}`)}
+                    leading={<Illustration name={SPECIES_ILLUSTRATIONS[species]} size={22} />}
+                    isSelected={field.state.value === species}
+                    onPress={() => field.handleChange(species)}
+                  />
+                ))}
+              </ChipGroup>
+            </Field>
+          )}
+        </form.Field>
+        <form.Field name="breed">
+          {(field) => <TextField label={t('pets.breed')} isOptional {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="birthDate">
+          {(field) => (
+            <DateField
+              label={t('pets.birthDate')}
+              isOptional
+              maximumDate={formatIsoDate(new Date())}
+              {...bindField(field)}
+            />
+          )}
+        </form.Field>
+        <form.Field name="weightKg">
+          {(field) => (
+            <TextField
+              label={t('pets.weight')}
+              isOptional
+              unit={t('pets.weightUnit')}
+              keyboardType="decimal-pad"
+              {...bindField(field)}
+            />
+          )}
+        </form.Field>
+        <form.Field name="notes">
+          {(field) => (
+            <TextField
+              label={t('pets.notes')}
+              hint={t('pets.notesHint')}
+              isOptional
+              multiline
+              {...bindField(field)}
+            />
+          )}
+        </form.Field>
+        {children}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export type Params = {
+  Premium: undefined;
+};
+
+export const stackScreens = {};

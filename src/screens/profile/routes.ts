@@ -1,0 +1,6 @@
+export type Params = {
+  Settings: undefined;
+};
+
+export const stackScreens = {};
+export const tabScreens = {};

@@ -1,0 +1,5 @@
+export type Params = {
+  Reviews: { providerId: string };
+};
+
+export const stackScreens = {};

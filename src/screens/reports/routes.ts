@@ -1,0 +1,6 @@
+export type Params = {
+  BlockedUsers: undefined;
+};
+
+export const stackScreens = {};
+export const tabScreens = {};

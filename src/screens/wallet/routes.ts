@@ -1,0 +1,6 @@
+export type Params = {
+  Wallet: undefined;
+};
+
+export const stackScreens = {};
+export const tabScreens = {};
