@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import pairwise
 from typing import NamedTuple, TypedDict
 from zoneinfo import ZoneInfo
 
@@ -68,6 +69,30 @@ def merge_periods(periods: Iterable[Period]) -> list[Period]:
     return merged
 
 
+def list_open_periods(
+    hours: Sequence[OpeningInterval], zone: ZoneInfo, bounds: Period
+) -> list[Period]:
+    """Return the merged parts of `bounds` that are within `hours`."""
+    first_date = bounds.start.astimezone(zone).date() - timedelta(days=1)
+    day_count = (bounds.end.astimezone(zone).date() - first_date).days + 1
+    periods = merge_periods(list_opening_periods(hours, zone, list_dates(first_date, day_count)))
+    return [
+        Period(max(period.start, bounds.start), min(period.end, bounds.end))
+        for period in periods
+        if period.overlaps(bounds)
+    ]
+
+
+def list_closed_periods(
+    hours: Sequence[OpeningInterval], zone: ZoneInfo, bounds: Period
+) -> list[Period]:
+    """Return the parts of `bounds` that are outside `hours`."""
+    open_periods = list_open_periods(hours, zone, bounds)
+    starts = [bounds.start, *(period.end for period in open_periods)]
+    ends = [*(period.start for period in open_periods), bounds.end]
+    return [Period(start, end) for start, end in zip(starts, ends, strict=True) if start < end]
+
+
 def find_current_or_next_period(
     hours: Sequence[OpeningInterval], zone: ZoneInfo, now: datetime
 ) -> Period | None:
@@ -86,3 +111,8 @@ def list_week_minute_ranges(hours: Sequence[OpeningInterval]) -> list[tuple[int,
         if end > MINUTES_PER_WEEK:
             ranges.append((0, end - MINUTES_PER_WEEK))
     return ranges
+
+
+def has_overlapping_intervals(hours: Sequence[OpeningInterval]) -> bool:
+    ranges = sorted(list_week_minute_ranges(hours))
+    return any(next_start < end for (_, end), (next_start, _) in pairwise(ranges))

@@ -1,1 +1,4 @@
-export const business = {};
+export const business = {
+  languageTags: { ar: 'ع', en: 'EN' },
+  inLanguage: { ar: '%{label} in Arabic', en: '%{label} in English' },
+};
