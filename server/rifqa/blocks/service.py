@@ -1,0 +1,50 @@
+"""A block applies in both directions, and only the user who made it can remove it."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import InstrumentedAttribute
+
+from rifqa.accounts.models import User
+from rifqa.blocks.models import Block
+from rifqa.core.database import commit, db, get_or_404
+from rifqa.core.errors import ConflictError
+from rifqa.core.realtime import publish_change
+
+# The OpenAPI tags whose responses depend on blocks.
+AFFECTED_TAGS = ("chat", "comments")
+
+
+def build_block_condition(
+    user_id: UUID, other_id: UUID | InstrumentedAttribute[UUID]
+) -> ColumnElement[bool]:
+    """Return the SQL condition that either user has blocked the other."""
+    return or_(
+        exists().where(Block.blocker_id == user_id, Block.blocked_id == other_id),
+        exists().where(Block.blocked_id == user_id, Block.blocker_id == other_id),
+    )
+
+
+def is_blocked(user_id: UUID, other_id: UUID) -> bool:
+    """Return True if either user has blocked the other."""
+    return db.session.scalars(select(build_block_condition(user_id, other_id))).one()
+
+
+def block_user(user: User, blocked_id: UUID) -> None:
+    if blocked_id == user.id:
+        raise ConflictError("cannot_block_self", "The id is that of the signed-in user.")
+    get_or_404(select(User).where(User.id == blocked_id, User.deleted_at.is_(None)))
+    db.session.execute(
+        insert(Block).values(blocker_id=user.id, blocked_id=blocked_id).on_conflict_do_nothing()
+    )
+    publish_change(blocked_id, *AFFECTED_TAGS)
+    commit()
+
+
+def unblock_user(user: User, blocked_id: UUID) -> None:
+    db.session.execute(
+        delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id)
+    )
+    publish_change(blocked_id, *AFFECTED_TAGS)
+    commit()
