@@ -13,13 +13,14 @@ import {
   listFavoritesInfiniteOptions,
   searchProvidersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateTags, PAGING_OPTIONS } from './queryClient';
+import { invalidateTags, PAGING_OPTIONS, SEARCH_GC_TIME_MS } from './queryClient';
 
 export function useProviderSearch(query: SearchProvidersData['query']) {
   return useInfiniteQuery({
     ...searchProvidersInfiniteOptions({ query }),
     ...PAGING_OPTIONS,
     placeholderData: keepPreviousData,
+    ...(query.query && { gcTime: SEARCH_GC_TIME_MS }),
   });
 }
 

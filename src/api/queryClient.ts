@@ -17,6 +17,9 @@ declare module '@tanstack/react-query' {
 
 export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
+/** For results of typed text, which would otherwise fill the persisted cache. */
+export const SEARCH_GC_TIME_MS = 60_000;
+
 /** Pass to `useInfiniteQuery` after a generated `…InfiniteOptions()`. */
 export const PAGING_OPTIONS = {
   initialPageParam: {} as never,

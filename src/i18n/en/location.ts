@@ -1,1 +1,20 @@
-export const location = {};
+export const location = {
+  title: 'Change location',
+  promptTitle: 'Find care near you',
+  promptMessage:
+    'We use your location only to show the nearest clinics, shops and carers, and how far they are.',
+  useMyLocation: 'Use my location',
+  chooseCity: 'Choose a city',
+  searchLabel: 'City or address',
+  refused: 'Location access is off. Choose a city, or allow it in Settings.',
+  unavailable: 'We couldn’t find your position. Choose a city instead.',
+  settings: 'Settings',
+  noCityTitle: 'No city by that name',
+  noCityMessage: 'Check the spelling, or try the nearest large city.',
+  city: 'City',
+  myPosition: 'My position',
+  pinLabel: 'Map pin',
+  pinHint: 'Tap the map to place the pin.',
+  pinIsSet: 'The location is set.',
+  usePin: 'Search around this pin',
+};

@@ -1,0 +1,120 @@
+import { View } from 'react-native';
+
+import { useProfile } from '@/api/profile';
+import { useProvider } from '@/api/providers';
+import { ActionTile } from '@/components/ActionTile';
+import { Button } from '@/components/Button';
+import { RowCard } from '@/components/Card';
+import { PendingScreen } from '@/components/PendingScreen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { computeDistanceKm } from '@/format/geography';
+import { t } from '@/i18n';
+import { callPhone, openDirections } from '@/navigation/externalLinks';
+import type { ScreenProps } from '@/navigation/routes';
+import { useLocation } from '@/stores/location';
+
+import { AddressCard } from './components/AddressCard';
+import { FavoriteButton } from './components/FavoriteButton';
+import { OpeningHours } from './components/OpeningHours';
+import { PhotoFrame } from './components/PhotoFrame';
+import { ProviderGallery } from './components/ProviderGallery';
+import { ProviderHeading } from './components/ProviderHeading';
+import { ServiceRow } from './components/ServiceRow';
+
+export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
+  const providerId = route.params.id;
+  const providerQuery = useProvider(providerId);
+  const { role, premiumDiscountPercent } = useProfile();
+  const place = useLocation((state) => state.place);
+  const detail = providerQuery.data;
+  if (!detail) return <PendingScreen title="" query={providerQuery} />;
+
+  const { provider, services, gallery } = detail;
+  const { phone } = provider;
+  const isOwner = role === 'owner';
+  const openBookingForm = (serviceId?: string) =>
+    navigation.navigate('BookingForm', { providerId, serviceId });
+
+  return (
+    <PhotoFrame
+      title={provider.name}
+      gallery={<ProviderGallery provider={provider} photos={gallery} onOpenPhoto={() => {}} />}
+      actions={
+        isOwner && (
+          <FavoriteButton
+            providerId={providerId}
+            isStoredFavorite={detail.isFavorite}
+            variant="surface"
+          />
+        )
+      }
+      footer={
+        isOwner && (
+          <View className="flex-row gap-2">
+            {services.length > 0 && (
+              <Button
+                label={t('common.book')}
+                onPress={() => openBookingForm()}
+                className="flex-[3]"
+              />
+            )}
+          </View>
+        )
+      }
+    >
+      <View className="gap-3">
+        <ProviderHeading
+          detail={detail}
+          distanceKm={place ? computeDistanceKm(place, provider) : undefined}
+        />
+        <View className="flex-row gap-2">
+          {phone && (
+            <ActionTile
+              icon="call-outline"
+              label={t('common.call')}
+              onPress={() => callPhone(phone)}
+            />
+          )}
+          <ActionTile
+            icon="navigate-outline"
+            label={t('common.directions')}
+            onPress={() => openDirections(provider)}
+          />
+          <ActionTile
+            icon="play-circle-outline"
+            label={t('common.tabs.Reels')}
+            onPress={() => navigation.navigate('ProviderReels', { providerId })}
+          />
+        </View>
+      </View>
+      {services.length > 0 && (
+        <Section title={t('discover.services')}>
+          <RowCard>
+            {services.map((service) => (
+              <ServiceRow
+                key={service.id}
+                service={service}
+                discountPercent={premiumDiscountPercent}
+                onBook={isOwner ? () => openBookingForm(service.id) : undefined}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+      {provider.description && (
+        <Section title={t('discover.about')}>
+          <Text color="secondaryText" className="-mt-2">
+            {provider.description}
+          </Text>
+        </Section>
+      )}
+      <Section title={t('discover.hours')}>
+        <OpeningHours hours={provider.hours} />
+      </Section>
+      <Section title={t('discover.address')}>
+        <AddressCard provider={provider} onPress={() => openDirections(provider)} />
+      </Section>
+    </PhotoFrame>
+  );
+}
