@@ -190,6 +190,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
         sa.Column(
             "description",
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
@@ -229,6 +230,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("processor_reference", sa.Text(), nullable=True),
         sa.Column("checkout_url", sa.Text(), nullable=True),
         sa.Column("review_since", sa.DateTime(timezone=True), nullable=True),
@@ -263,6 +265,7 @@ def upgrade() -> None:
             "user_id", "idempotency_key", name=op.f("uq_payments_user_id_idempotency_key")
         ),
     )
+    op.create_index(op.f("ix_payments_failed_at"), "payments", ["failed_at"], unique=False)
     op.create_index(
         op.f("ix_payments_refund_retry_at"), "payments", ["refund_retry_at"], unique=False
     )
@@ -790,6 +793,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_status_created_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_refund_status"), table_name="payments")
     op.drop_index(op.f("ix_payments_refund_retry_at"), table_name="payments")
+    op.drop_index(op.f("ix_payments_failed_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")

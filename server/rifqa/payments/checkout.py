@@ -1,7 +1,7 @@
 """The start of a payment, shared by bookings, orders and premium.
 
-A checkout calls `find_repeated_payment`, then `create_payment`, stores its own row, calls
-`charge_wallet`, commits, and calls `open_card_checkout`.
+A checkout calls `find_repeated_payment`, then `create_payment`, stores its own row, sets the
+payment's `purchase_id`, calls `charge_wallet`, commits, and calls `open_card_checkout`.
 """
 
 from dataclasses import dataclass
@@ -17,7 +17,7 @@ from rifqa.adapters.registry import get_adapters
 from rifqa.core.database import db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError, UnavailableError
 from rifqa.core.localization import LocalizedText
-from rifqa.payments.models import Payment, PaymentMethod, PaymentPurpose
+from rifqa.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
 from rifqa.payments.settlement import sync_open_payment
 from rifqa.payments.transitions import PaymentAction, apply_payment_action
 from rifqa.wallet.ledger import get_balance, record_transaction
@@ -43,7 +43,16 @@ def find_repeated_payment(
     )
     if payment and payment.purpose != purpose:
         raise InvalidFieldError("checkout.idempotencyKey", "invalid")
+    if payment and checkout.method == PaymentMethod.WALLET:
+        switch_to_wallet(lock_row(Payment, payment.id))
     return payment
+
+
+def switch_to_wallet(payment: Payment) -> None:
+    """Settle from the wallet a card payment whose page the processor never returned."""
+    if payment.status == PaymentStatus.INITIATED and payment.checkout_url is None:
+        payment.method = PaymentMethod.WALLET
+        charge_wallet(payment)
 
 
 def check_expected_total(checkout: Checkout, total_minor: int, quote: dict[str, Any]) -> None:

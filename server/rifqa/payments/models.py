@@ -60,12 +60,15 @@ class Payment(Record):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     purpose: Mapped[PaymentPurpose]
+    # The booking or order that the payment is for. Null for premium.
+    purchase_id: Mapped[UUID | None]
     description: Mapped[LocalizedText]
     idempotency_key: Mapped[UUID]
     amount_minor: Mapped[int]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.INITIATED)
     failure_reason: Mapped[FailureReason | None]
+    failed_at: Mapped[datetime | None] = mapped_column(index=True)
     processor_reference: Mapped[str | None]
     checkout_url: Mapped[str | None]
     review_since: Mapped[datetime | None]
@@ -82,6 +85,10 @@ class Payment(Record):
     refund_retry_at: Mapped[datetime | None] = mapped_column(index=True)
 
     @property
+    def is_refund_stalled(self) -> bool:
+        return self.refund_status == RefundStatus.PROCESSING and self.refund_retry_at is None
+
+    @property
     def expires_at(self) -> datetime | None:
         """The time at which an open payment fails unless the charge is captured."""
         if self.status not in OPEN_STATUSES:
@@ -93,3 +100,9 @@ class Payment(Record):
             else self.created_at + config.checkout_timeout
         )
         return min(timeout_at, self.deadline or timeout_at)
+
+
+# The SQL form of `Payment.is_refund_stalled`.
+IS_REFUND_STALLED = (
+    Payment.refund_status == RefundStatus.PROCESSING
+) & Payment.refund_retry_at.is_(None)

@@ -22,6 +22,7 @@ from rifqa.payments.models import (
 )
 from rifqa.payments.transitions import (
     PaymentAction,
+    PaymentHandler,
     apply_payment_action,
     fail_payment,
     publish_payment_change,
@@ -32,6 +33,13 @@ from rifqa.wallet.models import TransactionKind
 logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
+
+# Each runs in the transaction that starts a refund, with the payment row locked.
+refund_listeners: set[PaymentHandler] = set()
+
+
+def register_refund_listener(listener: PaymentHandler) -> None:
+    refund_listeners.add(listener)
 
 
 def void_payment(payment: Payment, to_wallet: bool = False) -> None:
@@ -46,20 +54,28 @@ def request_refund(payment: Payment, to_wallet: bool = False) -> None:
     """Start the refund of a locked, captured payment, unless one has already started."""
     if payment.refund_status not in (RefundStatus.NONE, RefundStatus.REJECTED):
         return
-    payment.refund_destination = PaymentMethod.WALLET if to_wallet else payment.method
-    if payment.refund_destination == PaymentMethod.WALLET:
-        record_transaction(
-            payment.user_id,
-            TransactionKind.REFUND,
-            payment.amount_minor,
-            payment.id,
-            payment.description,
-        )
-        complete_refund(payment)
-    else:
-        payment.refund_status = RefundStatus.REQUESTED
-        payment.refund_retry_at = get_now()
-        enqueue_after_commit(process_refunds)
+    for listener in refund_listeners:
+        listener(payment)
+    if to_wallet or payment.method == PaymentMethod.WALLET:
+        credit_refund(payment)
+        return
+    payment.refund_destination = PaymentMethod.CARD
+    payment.refund_status = RefundStatus.REQUESTED
+    payment.refund_retry_at = get_now()
+    publish_payment_change(payment)
+    enqueue_after_commit(process_refunds)
+
+
+def credit_refund(payment: Payment) -> None:
+    payment.refund_destination = PaymentMethod.WALLET
+    record_transaction(
+        payment.user_id,
+        TransactionKind.REFUND,
+        payment.amount_minor,
+        payment.id,
+        payment.description,
+    )
+    complete_refund(payment)
 
 
 def complete_refund(payment: Payment) -> None:
@@ -91,7 +107,9 @@ def refund_card(payment_id: UUID) -> None:
     is_refunded = send_refund(payment.processor_reference, idempotency_key=f"refund-{payment.id}")
 
     payment = lock_row(Payment, payment_id)
-    if is_refunded and payment.refund_status == RefundStatus.PROCESSING:
+    if payment.refund_status != RefundStatus.PROCESSING:
+        return
+    if is_refunded:
         complete_refund(payment)
     elif payment.refund_attempt_count >= get_config().max_refund_attempts:
         payment.refund_retry_at = None

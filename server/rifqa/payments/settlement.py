@@ -3,13 +3,21 @@
 import logging
 from uuid import UUID
 
+from sqlalchemy import select
+
 from rifqa.accounts.models import User
 from rifqa.adapters.payment_processor import Charge, ChargeStatus, ProcessorError
 from rifqa.adapters.registry import get_payment_processor
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
-from rifqa.core.database import commit, db, lock_row
-from rifqa.payments.models import OPEN_STATUSES, FailureReason, Payment, PaymentStatus
+from rifqa.core.database import commit, db, get_or_404, lock_row
+from rifqa.payments.models import (
+    OPEN_STATUSES,
+    FailureReason,
+    Payment,
+    PaymentMethod,
+    PaymentStatus,
+)
 from rifqa.payments.refunds import request_refund
 from rifqa.payments.transitions import PaymentAction, apply_payment_action, fail_payment
 
@@ -34,7 +42,12 @@ def fetch_charge(payment: Payment) -> Charge:
 
 def apply_charge(payment_id: UUID, charge: Charge) -> Payment:
     """Lock the payment and apply the transition that `charge` calls for. The caller commits."""
+    # A successful premium payment updates the payer, whose lock precedes the payment's.
+    lock_row(User, db.session.get_one(Payment, payment_id).user_id)
     payment = lock_row(Payment, payment_id)
+    if payment.method == PaymentMethod.WALLET:
+        # `switch_to_wallet` ran during the call. The charge's page is never shown.
+        return payment
     payment.processor_reference = charge.reference
     payment.checkout_url = charge.checkout_url
     is_captured = charge.status == ChargeStatus.CAPTURED
@@ -74,3 +87,15 @@ def sync_payment(payment_id: UUID) -> None:
         logger.warning("Query of payment %s failed: %s", payment_id, error)
         expire_payment(lock_row(Payment, payment_id))
     commit()
+
+
+def get_own_payment(user: User, payment_id: UUID) -> Payment:
+    return get_or_404(select(Payment).where(Payment.id == payment_id, Payment.user_id == user.id))
+
+
+def get_current_payment(user: User, payment_id: UUID) -> Payment:
+    """Return the user's payment, after querying the processor if it is still open."""
+    payment = get_own_payment(user, payment_id)
+    if payment.status in OPEN_STATUSES:
+        sync_payment(payment.id)
+    return payment

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from enum import StrEnum
 
+from rifqa.core.clock import get_now
 from rifqa.core.realtime import publish_change
 from rifqa.core.state_machine import Actor, StateMachine, Transition
 from rifqa.payments.models import (
@@ -12,6 +13,7 @@ from rifqa.payments.models import (
     PaymentPurpose,
     PaymentStatus,
 )
+from rifqa.payments.notifications import notify_refund, notify_review_result
 
 
 class PaymentAction(StrEnum):
@@ -46,15 +48,21 @@ def register_payment_handler(purpose: PaymentPurpose, handler: PaymentHandler) -
 
 
 def apply_payment_action(payment: Payment, action: PaymentAction) -> None:
+    was_under_review = payment.status == PaymentStatus.UNDER_REVIEW
     PAYMENT_MACHINE.apply(payment, action, Actor.SYSTEM)
     payment_handlers[payment.purpose](payment)
     publish_payment_change(payment)
+    if action == PaymentAction.REFUND:
+        notify_refund(payment)
+    elif was_under_review and payment.failure_reason != FailureReason.CANCELLED:
+        notify_review_result(payment)
 
 
 def fail_payment(payment: Payment, reason: FailureReason) -> None:
     payment.failure_reason = reason
+    payment.failed_at = get_now()
     apply_payment_action(payment, PaymentAction.FAIL)
 
 
 def publish_payment_change(payment: Payment) -> None:
-    publish_change(payment.user_id, "bookings", "orders", "premium")
+    publish_change(payment.user_id, "activity", "bookings", "disputes", "orders", "premium")

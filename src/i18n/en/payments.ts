@@ -1,1 +1,47 @@
-export const payments = {};
+export const payments = {
+  pay: 'Pay',
+  payAmount: 'Pay %{amount}',
+  tryAgain: 'Try again · %{amount}',
+  continuePayment: 'Continue payment',
+  method: 'Payment method',
+  methods: { card: 'Card', wallet: 'Wallet' },
+  walletWithBalance: 'Wallet · %{amount}',
+  walletTooLow: 'Your wallet has %{amount}, which doesn’t cover this total.',
+  offline: 'Connect to the internet to pay.',
+  noMethod: 'Card payments aren’t available, and your wallet doesn’t cover the total.',
+  notCompleted: 'The payment didn’t go through.',
+  sources: { card: 'By card', wallet: 'From your wallet' },
+  destinations: { card: 'Back to your card', wallet: 'Back to your wallet' },
+  statuses: {
+    initiated: 'Not paid yet',
+    under_review: 'Under review',
+    succeeded: 'Paid',
+    failed: 'Not paid',
+    refunded: 'Refunded',
+  },
+  refundStatuses: {
+    requested: 'Refund requested',
+    processing: 'Refund processing',
+    refunded: 'Refunded',
+    rejected: 'Refund rejected',
+  },
+  initiatedNote: 'Finish paying by %{time}, or this is cancelled.',
+  reviewNote: 'If your bank hasn’t confirmed by %{time}, this is cancelled and costs you nothing.',
+  refundUnderWay: 'We’ll let you know as soon as it’s sent.',
+  refundSent: 'Your bank may take a few days to show it.',
+  lateCapture: 'Your bank confirmed the payment after the cancellation, so you get all of it back.',
+  failures: {
+    payment_declined: 'Your card was declined and nothing was charged.',
+    payment_expired:
+      'The payment wasn’t confirmed in time. If your bank still takes it, we refund it.',
+    payment_cancelled: 'The payment was cancelled. If your bank still takes it, we refund it.',
+    payment_rejected: 'We couldn’t confirm the payment. If your bank still takes it, we refund it.',
+  },
+  errors: {
+    price_changed: 'The price has changed and nothing was charged. Check the new total.',
+    card_unavailable: 'Card payments aren’t available right now.',
+    insufficient_balance: 'Your wallet no longer covers the total.',
+    processor_unavailable:
+      'We can’t reach the card service. Try again: you won’t be charged twice.',
+  },
+};

@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { getSelectionClasses } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatPrice } from '@/format/money';
+import { t } from '@/i18n';
+
+import type { CheckoutState, PaymentMethod } from './useCheckout';
+
+/** The methods that can pay the total, and the reason why the last attempt failed. */
+export function PaymentMethodPicker({ checkout }: { checkout: CheckoutState }) {
+  const { failureReason, isCardAvailable, isWalletSufficient, walletMinor } = checkout;
+  const amount = formatPrice(walletMinor);
+  return (
+    <View className="gap-2">
+      {failureReason && <Notice tone="danger" message={t(`payments.failures.${failureReason}`)} />}
+      {(isCardAvailable || isWalletSufficient) && (
+        <View role="radiogroup" aria-label={t('payments.method')} className="flex-row gap-2">
+          {isCardAvailable && (
+            <MethodOption checkout={checkout} method="card" label={t('payments.methods.card')} />
+          )}
+          {isWalletSufficient && (
+            <MethodOption
+              checkout={checkout}
+              method="wallet"
+              label={t('payments.walletWithBalance', { amount })}
+            />
+          )}
+        </View>
+      )}
+      {walletMinor > 0 && !isWalletSufficient && (
+        <Text variant="caption" color="secondaryText">
+          {t('payments.walletTooLow', { amount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface MethodOptionProps {
+  checkout: CheckoutState;
+  method: PaymentMethod;
+  label: string;
+}
+
+function MethodOption({ checkout, method, label }: MethodOptionProps) {
+  const isSelected = checkout.method === method;
+  const color = isSelected ? 'link' : 'primaryText';
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      disabled={checkout.isPaying}
+      onPress={() => checkout.selectMethod(method)}
+      className={`min-h-12 shrink grow flex-row items-center justify-center gap-2 rounded-xl px-3 py-1 ${getSelectionClasses(isSelected)}`}
+    >
+      <Icon name={`${method}-outline`} size={18} color={color} />
+      <Text isStrong color={color} className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
