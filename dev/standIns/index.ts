@@ -5,6 +5,7 @@ import { layoutDirection } from './layoutDirection';
 import { localNotifications } from './localNotifications';
 import { MapView } from './MapView';
 import { paymentBrowser } from './paymentBrowser';
+import { TimePicker } from './TimePicker';
 
 export const standIns: Adapters = {
   backButton: {
@@ -26,4 +27,5 @@ export const standIns: Adapters = {
     erase: async () => localStorage.removeItem('session'),
   },
   systemSettings: { open: async () => window.alert('A phone opens the app’s settings here.') },
+  TimePicker,
 };

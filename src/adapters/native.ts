@@ -8,6 +8,7 @@ import { paymentBrowser } from './paymentBrowser';
 import type { Adapters } from './registry';
 import { sessionStorage } from './sessionStorage';
 import { systemSettings } from './systemSettings';
+import { TimePicker } from './TimePicker';
 
 export const nativeAdapters: Adapters = {
   backButton,
@@ -19,4 +20,5 @@ export const nativeAdapters: Adapters = {
   paymentBrowser,
   sessionStorage,
   systemSettings,
+  TimePicker,
 };

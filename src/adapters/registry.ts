@@ -8,6 +8,7 @@ import type { MapAdapter } from './map';
 import type { PaymentBrowser } from './paymentBrowser';
 import type { SessionStorage } from './sessionStorage';
 import type { SystemSettings } from './systemSettings';
+import type { TimePickerComponent } from './TimePicker';
 
 export interface Adapters {
   backButton: BackButton;
@@ -19,6 +20,7 @@ export interface Adapters {
   paymentBrowser: PaymentBrowser;
   sessionStorage: SessionStorage;
   systemSettings: SystemSettings;
+  TimePicker: TimePickerComponent;
 }
 
 let currentAdapters: Adapters | undefined;

@@ -6,9 +6,26 @@ import type { Media } from '@/api/generated';
 interface MediaImageProps {
   media: Media;
   size?: 'thumbnail' | 'display';
+  contentFit?: 'cover' | 'contain';
 }
 
 /** A photo, or a video's poster, that fills its parent. */
-export function MediaImage({ media }: MediaImageProps) {
-  return <Image recyclingKey={media.id} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+export function MediaImage({ media, size = 'thumbnail', contentFit = 'cover' }: MediaImageProps) {
+  const isDisplaySize = size === 'display' && media.kind === 'photo';
+  const uri = isDisplaySize ? media.url : media.thumbnailUrl;
+  return (
+    <Image
+      // The query holds a signature that changes every hour, so the path alone keys the cache.
+      source={uri ? { uri, cacheKey: uri.split('?')[0] } : null}
+      placeholder={contentFit === 'cover' ? media.placeholder : null}
+      placeholderContentFit="cover"
+      contentFit={contentFit}
+      cachePolicy="memory-disk"
+      recyclingKey={media.id}
+      transition={150}
+      accessible={false}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -16,6 +16,7 @@ export function installTestAdapters(overrides = {}) {
       erase: async () => void (storedSession = null),
     },
     systemSettings: { open: jest.fn() },
+    TimePicker: () => null,
     ...overrides,
   };
   setAdapters(adapters);

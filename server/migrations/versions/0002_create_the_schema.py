@@ -126,16 +126,49 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "unsupported_photo",
+                "unsupported_video",
+                "unsupported_voice",
+                "corrupt_file",
+                "too_many_pixels",
+                "video_too_long",
+                "voice_too_long",
+                "conversion_failed",
+                name="mediafailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("received_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversion_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conversion_attempt_count", sa.BigInteger(), nullable=False),
         sa.Column("width", sa.BigInteger(), nullable=True),
         sa.Column("height", sa.BigInteger(), nullable=True),
         sa.Column("duration_seconds", sa.Double(), nullable=True),
-        sa.Column("blurhash", sa.Text(), nullable=True),
+        sa.Column("placeholder", sa.Text(), nullable=True),
         sa.Column("waveform", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.CheckConstraint(
+            "received_bytes <= size_bytes", name=op.f("ck_media_received_within_size")
+        ),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
-    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_media_last_used_at"),
+        "media",
+        ["last_used_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'uploading'"),
+    )
+    op.create_index(
+        op.f("ix_media_owner_id_created_at"), "media", ["owner_id", "created_at"], unique=False
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -395,6 +428,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_pets_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pets")),
     )
+    op.create_index(op.f("ix_pets_cover_id"), "pets", ["cover_id"], unique=False)
     op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
     op.create_table(
         "providers",
@@ -592,6 +626,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_services_provider_id"), "services", ["provider_id"], unique=False)
     op.create_table(
+        "vaccinations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("given_on", sa.Date(), nullable=True),
+        sa.Column("due_on", sa.Date(), nullable=True),
+        sa.Column("reminded_due_on", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["pet_id"], ["pets.id"], name=op.f("fk_vaccinations_pet_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vaccinations")),
+    )
+    op.create_index(op.f("ix_vaccinations_due_on"), "vaccinations", ["due_on"], unique=False)
+    op.create_index(op.f("ix_vaccinations_pet_id"), "vaccinations", ["pet_id"], unique=False)
+    op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -757,6 +805,9 @@ def downgrade() -> None:
     op.drop_table("time_off")
     op.drop_index(op.f("ix_reservations_provider_id_end_at"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_index(op.f("ix_vaccinations_pet_id"), table_name="vaccinations")
+    op.drop_index(op.f("ix_vaccinations_due_on"), table_name="vaccinations")
+    op.drop_table("vaccinations")
     op.drop_index(op.f("ix_services_provider_id"), table_name="services")
     op.drop_table("services")
     op.drop_index(op.f("ix_resources_provider_id"), table_name="resources")
@@ -780,6 +831,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_providers_next_available_expires_at"), table_name="providers")
     op.drop_table("providers")
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
+    op.drop_index(op.f("ix_pets_cover_id"), table_name="pets")
     op.drop_table("pets")
     op.drop_index(op.f("ix_withdrawals_user_id"), table_name="withdrawals")
     op.drop_index(op.f("ix_withdrawals_status_created_at_id"), table_name="withdrawals")
@@ -797,7 +849,12 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_index(op.f("ix_media_owner_id_created_at"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_last_used_at"),
+        table_name="media",
+        postgresql_where=sa.text("status = 'uploading'"),
+    )
     op.drop_table("media")
     op.drop_index(op.f("ix_blocks_blocker_id_created_at_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")

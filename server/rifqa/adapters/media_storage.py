@@ -1,16 +1,25 @@
+import shutil
 from pathlib import Path
 from typing import Protocol
+from uuid import UUID
 
 
 class MediaStorage(Protocol):
-    def get_path(self, key: str) -> Path: ...
+    def get_directory(self, media_id: UUID) -> Path: ...
+
+    def delete_files(self, media_id: UUID) -> None: ...
 
 
 class DiskMediaStorage:
-    """Stores files under one directory, which all instances share."""
+    """Stores each media item's files under one root directory, which all instances share."""
 
     def __init__(self, root_directory: Path) -> None:
-        self.root_directory = root_directory
+        self.root_directory = root_directory.absolute()
 
-    def get_path(self, key: str) -> Path:
-        return self.root_directory / key
+    def get_directory(self, media_id: UUID) -> Path:
+        return self.root_directory / media_id.hex[:2] / media_id.hex
+
+    def delete_files(self, media_id: UUID) -> None:
+        directory = self.get_directory(media_id)
+        if directory.exists():
+            shutil.rmtree(directory)

@@ -1,16 +1,46 @@
-from marshmallow import fields
+from typing import Any
 
-from rifqa.core.schemas import Choice, ResponseSchema
-from rifqa.media.models import MediaKind
+from marshmallow import fields, validate
+
+from rifqa.core.schemas import Choice, RequestSchema, ResponseSchema, Text
+from rifqa.media.files import MAIN_RENDITIONS, Rendition, build_signed_url
+from rifqa.media.models import Media, MediaFailure, MediaKind, MediaStatus
+
+
+class MainUrl(fields.String):
+    """The signed URL of the display-size photo, the video or the recording."""
+
+    def get_value(self, obj: Media, *_args: Any, **_options: Any) -> str:
+        return build_signed_url(obj.id, MAIN_RENDITIONS[obj.kind])
+
+
+class ThumbnailUrl(fields.String):
+    """The signed URL of a photo's thumbnail or a video's poster."""
+
+    def get_value(self, obj: Media, *_args: Any, **_options: Any) -> Any:
+        if obj.kind == MediaKind.VOICE:
+            return None
+        return build_signed_url(obj.id, Rendition.THUMBNAIL)
+
+
+class ReadyMedia(fields.Nested):
+    """The serialised upload itself, once it is ready."""
+
+    def get_value(self, obj: Media, *_args: Any, **_options: Any) -> Media | None:
+        return obj if obj.status == MediaStatus.READY else None
 
 
 class MediaSchema(ResponseSchema):
+    """Anyone who receives these URLs can read the files for up to two hours."""
+
     id = fields.UUID()
     kind = Choice(MediaKind)
+    url = MainUrl()
+    thumbnail_url = ThumbnailUrl(allow_none=True)
+    placeholder = fields.String(allow_none=True)
     width = fields.Integer(allow_none=True)
     height = fields.Integer(allow_none=True)
     duration_seconds = fields.Float(allow_none=True)
-    blurhash = fields.String(allow_none=True)
     waveform = fields.List(fields.Integer(), allow_none=True)
 
 
@@ -20,3 +50,26 @@ class PersonSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String(allow_none=True)
     avatar = fields.Nested(MediaSchema, allow_none=True)
+
+
+class UploadRequestSchema(RequestSchema):
+    kind = Choice(MediaKind, required=True)
+    size_bytes = fields.Integer(required=True, validate=validate.Range(1, error="empty_file"))
+
+
+class UploadSchema(ResponseSchema):
+    id = fields.UUID()
+    status = Choice(MediaStatus)
+    size_bytes = fields.Integer()
+    received_bytes = fields.Integer()
+    failure = Choice(MediaFailure, allow_none=True)
+    media = ReadyMedia(MediaSchema, allow_none=True)
+
+
+class ChunkQuerySchema(RequestSchema):
+    offset = fields.Integer(required=True, validate=validate.Range(0))
+
+
+class SignatureQuerySchema(RequestSchema):
+    expires = fields.Integer(required=True)
+    signature = Text(64, required=True)

@@ -20,7 +20,27 @@ class Pet(Record):
     weight_kg: Mapped[float | None]
     notes: Mapped[str | None]
     media_ids: Mapped[list[UUID]] = mapped_column(default=list)
-    cover_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    cover_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
     archived_at: Mapped[datetime | None]
 
     cover: Mapped[Media | None] = relationship(lazy="raise")
+    vaccinations: Mapped[list["Vaccination"]] = relationship(
+        lazy="raise",
+        viewonly=True,
+        order_by=lambda: (Vaccination.due_on.nulls_last(), Vaccination.name),
+    )
+
+
+class Vaccination(Record):
+    """One vaccine of a pet, with its latest dose and its next due date."""
+
+    __tablename__ = "vaccinations"
+
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"), index=True)
+    name: Mapped[str]
+    given_on: Mapped[date | None]
+    due_on: Mapped[date | None] = mapped_column(index=True)
+    # The due date that the latest reminder was about. A new due date gets a new reminder.
+    reminded_due_on: Mapped[date | None]
