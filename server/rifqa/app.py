@@ -23,6 +23,7 @@ from rifqa.core.api import configure_api, register_blueprints
 from rifqa.core.config import Config
 from rifqa.core.database import db
 from rifqa.core.error_handlers import register_error_handlers
+from rifqa.core.logs import configure_request_logs
 from rifqa.core.rate_limits import configure_rate_limits
 from rifqa.core.realtime import configure_socketio
 from rifqa.core.tasks import configure_celery
@@ -77,6 +78,8 @@ DOMAINS = (
     wallet,
 )
 MAX_BODY_BYTES = 64 * 1024
+DATABASE_POOL_OVERFLOW = 5
+DATABASE_CONNECT_TIMEOUT_SECONDS = 10
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 
 
@@ -85,6 +88,7 @@ def create_app(config: Config, adapters: Adapters) -> Flask:
     app.extensions.update(config=config, adapters=adapters)
     app.config.update(SECRET_KEY=config.secret_key, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
 
+    configure_request_logs(app)
     configure_database(app, config)
     configure_api(app)
     configure_tokens(app)
@@ -105,9 +109,14 @@ def configure_database(app: Flask, config: Config) -> None:
         SQLALCHEMY_DATABASE_URI=make_url(config.database_url).set(drivername="postgresql+psycopg"),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            "pool_size": config.database_pool_size,
+            "max_overflow": DATABASE_POOL_OVERFLOW,
             # Parameters include codes and message text, which must stay out of logs.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {
+                "options": "-c timezone=UTC",
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+            },
         },
     )
     db.init_app(app)

@@ -1,23 +1,35 @@
-from flask import Flask
-from flask_mail import Mail
+import smtplib
+import ssl
 
-from rifqa.core.config import Config
+from flask import Flask, current_app
+from flask_mail import Connection, Mail
 
-mail = Mail()
+from rifqa.core.config import Config, get_config
+
+
+class SmtpConnection(Connection):
+    """Flask-Mail's own connection has no timeout and does not verify the server's certificate."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        config = get_config()
+        host = smtplib.SMTP(
+            config.mail_server, config.mail_port, timeout=config.external_timeout_seconds
+        )
+        if config.mail_use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if config.mail_username and config.mail_password:
+            host.login(config.mail_username, config.mail_password)
+        return host
 
 
 def configure_mail(app: Flask, config: Config) -> None:
-    app.config.update(
-        MAIL_SERVER=config.mail_server,
-        MAIL_PORT=config.mail_port,
-        MAIL_USE_TLS=config.mail_use_tls,
-        MAIL_USERNAME=config.mail_username,
-        MAIL_PASSWORD=config.mail_password,
-        MAIL_DEFAULT_SENDER=config.mail_default_sender,
-    )
-    mail.init_app(app)
+    app.config.update(MAIL_DEFAULT_SENDER=config.mail_default_sender)
+    Mail(app)
 
 
 def send_email(recipient: str, subject: str, body: str) -> None:
     """Send a plain-text e-mail over SMTP. Raise OSError on failure."""
-    mail.send_message(subject=" ".join(subject.split()), recipients=[recipient], body=body)
+    with SmtpConnection(current_app.extensions["mail"]) as connection:
+        connection.send_message(
+            subject=" ".join(subject.split()), recipients=[recipient], body=body
+        )

@@ -88,5 +88,5 @@ class HttpPaymentProcessor:
             response.raise_for_status()
             charge = response.json()
             return Charge(charge["id"], ChargeStatus(charge["status"]), charge["checkoutUrl"])
-        except (requests.RequestException, KeyError, ValueError) as error:
+        except (requests.RequestException, KeyError, TypeError, ValueError) as error:
             raise ProcessorError(f"{method} {path} failed: {type(error).__name__}") from error

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rifqa.accounts.models import User
 from rifqa.core.database import Record
+from rifqa.core.localization import LocalizedText
 
 
 class AuditAction(StrEnum):
@@ -33,11 +34,16 @@ class AuditAction(StrEnum):
 
 class AuditEntry(Record):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (Index(None, "created_at", "id"), Index(None, "user_id", "created_at", "id"))
 
     moderator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     action: Mapped[AuditAction]
     subject_id: Mapped[UUID] = mapped_column(index=True)
+    # The user whose account, money or content the action affects.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Describes the subject at the time of the action, such as a payment's title and amount.
+    summary: Mapped[LocalizedText | None]
     reason: Mapped[str | None]
 
-    moderator: Mapped[User] = relationship(lazy="raise")
+    moderator: Mapped[User] = relationship(foreign_keys=moderator_id, lazy="raise")
+    user: Mapped[User | None] = relationship(foreign_keys=user_id, lazy="raise")

@@ -4,10 +4,12 @@ from collections.abc import Callable
 from typing import Any, TypeVar, cast
 
 import flask_smorest
-from flask import Flask
+from flask import Flask, Request
 from flask_smorest import Blueprint
+from marshmallow import Schema
 
 from rifqa.core.error_handlers import ErrorBodySchema
+from rifqa.core.errors import ApiError
 from rifqa.core.schemas import convert_to_camel_case
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
@@ -15,6 +17,15 @@ ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
 class Api(flask_smorest.Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorBodySchema
+
+
+@Blueprint.ARGUMENTS_PARSER.location_loader("json")
+def load_json_body(request: Request, schema: Schema) -> Any:
+    """Refuse valid JSON that Python cannot parse: too deeply nested, or with a huge integer."""
+    try:
+        return Blueprint.ARGUMENTS_PARSER.load_json(request, schema)
+    except (RecursionError, ValueError):
+        raise ApiError("bad_request", "The JSON body exceeds a parser limit.") from None
 
 
 def configure_api(app: Flask) -> None:

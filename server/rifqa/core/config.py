@@ -2,22 +2,27 @@
 
 from datetime import timedelta
 from pathlib import Path
-from typing import cast
+from typing import Literal, cast
 
 from flask import current_app
 from pydantic import Field
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Config(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
+    database_pool_size: int = Field(10, ge=1)
     redis_url: str
+    redis_timeout_seconds: float = 1
     redis_key_prefix: str = "rifqa"
     secret_key: str = Field(min_length=32)
     public_url: str
     media_directory: Path
     support_email: str
-    trusted_proxy_count: int = 0
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    trusted_proxy_count: int = Field(0, ge=0)
     socket_allowed_origins: list[str] = []
 
     mail_server: str
@@ -34,9 +39,10 @@ class Config(BaseSettings):
     sms_gateway_key: str | None = None
     external_timeout_seconds: float = 10
 
-    request_rate_limit: str = "1200/minute"
-    request_code_rate_limit: str = "10/minute;60/hour"
-    verify_code_rate_limit: str = "30/minute;300/hour"
+    # Per client address, which a mobile carrier's NAT shares among hundreds of phones.
+    request_rate_limit: str = "12000/minute"
+    request_code_rate_limit: str = "60/minute;600/hour"
+    verify_code_rate_limit: str = "120/minute;1200/hour"
 
     currency: str = "SAR"
     phone_region: str = "SA"

@@ -4,9 +4,10 @@ import logging
 from collections.abc import Iterator
 from typing import Any
 
-from flask import Flask
+from flask import Flask, g
 from marshmallow import Schema, fields
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, UnprocessableEntity
 
 from rifqa.core.errors import ApiError, InvalidFieldError
@@ -33,10 +34,12 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(UnprocessableEntity, render_validation_error)
     app.register_error_handler(HTTPException, render_http_error)
     app.register_error_handler(OperationalError, render_database_error)
-    app.register_error_handler(RecursionError, render_nesting_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)
+    app.register_error_handler(Exception, render_unexpected_error)
 
 
 def render_api_error(error: ApiError) -> ErrorResponse:
+    g.error_code = error.code
     body: dict[str, Any] = {"code": error.code, "message": error.message}
     if isinstance(error, InvalidFieldError):
         body["fields"] = {error.field: build_field_error(error.field_code, error.limit)}
@@ -82,10 +85,12 @@ def render_http_error(error: HTTPException) -> ErrorResponse:
     return {"code": code, "message": error.description}, error.code or 500
 
 
-def render_database_error(error: OperationalError) -> ErrorResponse:
-    logger.error("Database operation failed: %s", type(error.orig).__name__)
+def render_database_error(error: SQLAlchemyError) -> ErrorResponse:
+    logger.error("Database operation failed", exc_info=error)
     return {"code": "service_unavailable", "message": "The database is unavailable."}, 503
 
 
-def render_nesting_error(_error: RecursionError) -> ErrorResponse:
-    return {"code": "bad_request", "message": "The JSON body is nested too deeply."}, 400
+def render_unexpected_error(error: Exception) -> ErrorResponse:
+    """Replaces Flask's default handler, which logs the request's path."""
+    logger.error("Unhandled exception", exc_info=error)
+    return {"code": "internal_server_error", "message": "The request failed unexpectedly."}, 500

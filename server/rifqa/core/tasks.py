@@ -12,6 +12,7 @@ from sqlalchemy import Select
 
 from rifqa.core.config import Config
 from rifqa.core.database import db, rollback, run_after_commit
+from rifqa.core.redis import build_timeout_options
 
 logger = logging.getLogger(__name__)
 
@@ -36,6 +37,7 @@ def configure_celery(app: Flask, config: Config) -> None:
         broker_transport_options={
             "global_keyprefix": f"{config.redis_key_prefix}:",
             "max_retries": 0,
+            **build_timeout_options(config),
         },
         broker_connection_max_retries=None,
         task_publish_retry=False,

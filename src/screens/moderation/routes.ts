@@ -2,6 +2,7 @@ import { PetsScreen } from '../pets/PetsScreen';
 
 export type Params = {
   AuditLog: undefined;
+  ModerationAccount: { id: string };
 };
 
 export const stackScreens = {};
