@@ -89,6 +89,64 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "confirm_payment",
+                "fail_payment",
+                "retry_refund",
+                "refund_to_wallet",
+                "pay_withdrawal",
+                "reject_withdrawal",
+                "refund_dispute",
+                "reject_dispute",
+                "grant_premium",
+                "verify_listing",
+                "unverify_listing",
+                "suspend_listing",
+                "restore_listing",
+                "suspend_account",
+                "restore_account",
+                "invite_courier",
+                "assign_trip",
+                "cancel_trip",
+                "hide_content",
+                "dismiss_reports",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_created_at_id"),
+        "audit_entries",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -859,6 +917,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_blocks_blocker_id_created_at_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_audit_entries_user_id_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_index(op.f("ix_status_changes_subject_id"), table_name="status_changes")
     op.drop_table("status_changes")
