@@ -15,7 +15,9 @@ const TEXT_STYLES = {
 } as const;
 
 /** Converts an API response's translations into the value of a `BilingualField`. */
-export function convertToBilingualText(translations?: Partial<BilingualText> | null): BilingualText {
+export function convertToBilingualText(
+  translations?: Partial<BilingualText> | null,
+): BilingualText {
   return { ar: translations?.ar ?? '', en: translations?.en ?? '' };
 }
 

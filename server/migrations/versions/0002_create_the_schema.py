@@ -368,6 +368,62 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "comment",
+                "reel",
+                "review",
+                "message",
+                name="reporttarget",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "animal_abuse",
+                "inappropriate",
+                "misleading",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "hidden", "dismissed", name="reportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "target_id", "reporter_id", name=op.f("uq_reports_target_id_reporter_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_reports_created_at_id"),
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -585,6 +641,67 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "reels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("caption", sa.Text(), nullable=True),
+        sa.Column("pinned_comment_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reels_author_id")),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_reels_media_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reels")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_reels_media_id")),
+    )
+    op.create_index(op.f("ix_reels_author_id"), "reels", ["author_id"], unique=False)
+    op.create_index(op.f("ix_reels_created_at_id"), "reels", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_reels_pinned_comment_id"), "reels", ["pinned_comment_id"], unique=False
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reel_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("like_count", sa.BigInteger(), nullable=False),
+        sa.Column("dislike_count", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "like_count >= 0 AND dislike_count >= 0", name=op.f("ck_comments_non_negative_counts")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["comments.id"], name=op.f("fk_comments_parent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reel_id"], ["reels.id"], name=op.f("fk_comments_reel_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_parent_id_created_at_id"),
+        "comments",
+        ["parent_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_reel_id"), "comments", ["reel_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_reel_id_created_at_id"),
+        "comments",
+        ["reel_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_table(
         "favorites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -697,6 +814,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_vaccinations_due_on"), "vaccinations", ["due_on"], unique=False)
     op.create_index(op.f("ix_vaccinations_pet_id"), "vaccinations", ["pet_id"], unique=False)
+    op.create_table(
+        "comment_votes",
+        sa.Column("comment_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "value",
+            sa.Enum("like", "dislike", name="votevalue", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_comment_votes_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comment_votes_user_id")),
+        sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_votes")),
+    )
     op.create_table(
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -848,11 +983,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_foreign_key(
+        "fk_reels_pinned_comment_id",
+        "reels",
+        "comments",
+        ["pinned_comment_id"],
+        ["id"],
+        ondelete="SET NULL",
+    )
+    op.create_foreign_key(
         "fk_users_avatar_id", "users", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
     )
 
 
 def downgrade() -> None:
+    op.drop_constraint("fk_reels_pinned_comment_id", "reels")
     op.drop_constraint("fk_users_avatar_id", "users")
     op.drop_index(op.f("ix_bookings_status_response_deadline"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_provider_id_start_at_id"), table_name="bookings")
@@ -863,6 +1007,7 @@ def downgrade() -> None:
     op.drop_table("time_off")
     op.drop_index(op.f("ix_reservations_provider_id_end_at"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_table("comment_votes")
     op.drop_index(op.f("ix_vaccinations_pet_id"), table_name="vaccinations")
     op.drop_index(op.f("ix_vaccinations_due_on"), table_name="vaccinations")
     op.drop_table("vaccinations")
@@ -874,6 +1019,19 @@ def downgrade() -> None:
     op.drop_table("products")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
+    op.drop_index(
+        op.f("ix_comments_reel_id_created_at_id"),
+        table_name="comments",
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_comments_reel_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_parent_id_created_at_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
+    op.drop_table("comments")
+    op.drop_index(op.f("ix_reels_pinned_comment_id"), table_name="reels")
+    op.drop_index(op.f("ix_reels_created_at_id"), table_name="reels")
+    op.drop_index(op.f("ix_reels_author_id"), table_name="reels")
+    op.drop_table("reels")
     op.drop_index(
         op.f("ix_providers_search_text"),
         table_name="providers",
@@ -900,6 +1058,12 @@ def downgrade() -> None:
     op.drop_table("wallet_transactions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_reports_created_at_id"),
+        table_name="reports",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("reports")
     op.drop_index(op.f("ix_payments_status_created_at_id"), table_name="payments")
     op.drop_index(op.f("ix_payments_refund_status"), table_name="payments")
     op.drop_index(op.f("ix_payments_refund_retry_at"), table_name="payments")

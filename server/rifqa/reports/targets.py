@@ -1,0 +1,107 @@
+"""What reporting needs from each kind of content."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Protocol
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased, joinedload
+
+from rifqa.accounts.models import User
+from rifqa.core.clock import get_now
+from rifqa.core.database import Record, db, lock_row
+from rifqa.core.localization import LocalizedText
+from rifqa.media.models import Media
+from rifqa.reels.comments import hide_comment
+from rifqa.reels.models import Comment, Reel
+from rifqa.reels.visibility import get_visible_reel, lock_visible_comment
+from rifqa.reports.models import ReportTarget
+
+
+@dataclass(frozen=True)
+class ReportedContent:
+    """The content as a moderator sees it, with its context."""
+
+    text: str | None
+    is_hidden: bool
+    is_deleted: bool = False
+    media: Media | None = None
+    # Of a comment: its reel, and the top-level comment of its thread.
+    reel: Reel | None = None
+    parent_text: str | None = None
+    # Of a review.
+    stars: int | None = None
+    provider_name: LocalizedText | None = None
+
+
+class TargetHandler(Protocol):
+    @property
+    def model(self) -> type[Record]: ...
+
+    def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
+        """Raise NotFoundError unless `reporter` can see the content."""
+
+    def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]: ...
+
+    def hide_content(self, target_id: UUID) -> None: ...
+
+
+class CommentHandler:
+    model = Comment
+
+    def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
+        comment, _ = lock_visible_comment(reporter, target_id)
+        return comment.author_id
+
+    def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
+        parent = aliased(Comment)
+        rows = db.session.execute(
+            select(Comment, parent.body)
+            .outerjoin(parent, parent.id == Comment.parent_id)
+            .where(Comment.id.in_(target_ids))
+            .options(joinedload(Comment.reel).joinedload(Reel.media))
+        )
+        return {
+            comment.id: ReportedContent(
+                comment.body,
+                is_hidden=comment.hidden_at is not None,
+                is_deleted=comment.deleted_at is not None,
+                reel=comment.reel,
+                parent_text=parent_text,
+            )
+            for comment, parent_text in rows
+        }
+
+    def hide_content(self, target_id: UUID) -> None:
+        hide_comment(lock_row(Comment, target_id))
+
+
+class ReelHandler:
+    model = Reel
+
+    def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
+        return get_visible_reel(reporter, target_id).author_id
+
+    def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
+        reels = db.session.scalars(
+            select(Reel).where(Reel.id.in_(target_ids)).options(joinedload(Reel.media))
+        )
+        return {
+            reel.id: ReportedContent(
+                reel.caption,
+                is_hidden=reel.hidden_at is not None,
+                is_deleted=reel.deleted_at is not None,
+                media=reel.media,
+            )
+            for reel in reels
+        }
+
+    def hide_content(self, target_id: UUID) -> None:
+        lock_row(Reel, target_id).hidden_at = get_now()
+
+
+HANDLERS: dict[ReportTarget, TargetHandler] = {
+    ReportTarget.COMMENT: CommentHandler(),
+    ReportTarget.REEL: ReelHandler(),
+}
