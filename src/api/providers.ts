@@ -14,12 +14,14 @@ import {
   searchProvidersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { invalidateTags, PAGING_OPTIONS, SEARCH_GC_TIME_MS } from './queryClient';
+import { useIsOnline } from './useIsOnline';
 
 export function useProviderSearch(query: SearchProvidersData['query']) {
   return useInfiniteQuery({
     ...searchProvidersInfiniteOptions({ query }),
     ...PAGING_OPTIONS,
-    placeholderData: keepPreviousData,
+    // Offline, the previous results would stay on screen under the new filters.
+    placeholderData: useIsOnline() ? keepPreviousData : undefined,
     ...(query.query && { gcTime: SEARCH_GC_TIME_MS }),
   });
 }

@@ -37,7 +37,7 @@ class ProviderDetail:
 def get_provider_detail(user: User, provider_id: UUID) -> ProviderDetail:
     provider = get_or_404(
         select(Provider)
-        .where(Provider.id == provider_id, Provider.is_listed)
+        .where(Provider.id == provider_id, Provider.is_listed | (Provider.user_id == user.id))
         .options(joinedload(Provider.cover))
     )
     is_favorite, has_products = db.session.execute(
