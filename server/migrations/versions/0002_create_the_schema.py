@@ -21,6 +21,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("identifier", name=op.f("pk_one_time_codes")),
     )
     op.create_table(
+        "sent_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_reminders")),
+        sa.UniqueConstraint(
+            "subject_id", "kind", "due_at", name=op.f("uq_sent_reminders_subject_id_kind_due_at")
+        ),
+    )
+    op.create_table(
         "status_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -260,13 +272,35 @@ def upgrade() -> None:
         ),
         sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_attempt_count", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_alert_due_at"),
+        "notifications",
+        ["alert_due_at"],
+        unique=False,
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_target_id"),
+        "notifications",
+        ["user_id", "target_id"],
         unique=False,
     )
     op.create_table(
@@ -428,6 +462,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
@@ -702,6 +737,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("parent_id IS NULL"),
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_conversations_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "owner_id", "provider_id", name=op.f("uq_conversations_owner_id_provider_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_owner_id_last_message_at_id"),
+        "conversations",
+        ["owner_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversations_provider_id_last_message_at_id"),
+        "conversations",
+        ["provider_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "favorites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -831,6 +895,60 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comment_votes_user_id")),
         sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_votes")),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "text", "voice", "video", "photo", name="messagetype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_id",
+            name=op.f("uq_messages_sender_id_conversation_id_client_id"),
+        ),
+    )
+    op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_recipient_id_conversation_id"),
+        "messages",
+        ["recipient_id", "conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("viewed_at IS NULL"),
     )
     op.create_table(
         "reservations",
@@ -1007,6 +1125,13 @@ def downgrade() -> None:
     op.drop_table("time_off")
     op.drop_index(op.f("ix_reservations_provider_id_end_at"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_index(
+        op.f("ix_messages_recipient_id_conversation_id"),
+        table_name="messages",
+        postgresql_where=sa.text("viewed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_table("comment_votes")
     op.drop_index(op.f("ix_vaccinations_pet_id"), table_name="vaccinations")
     op.drop_index(op.f("ix_vaccinations_due_on"), table_name="vaccinations")
@@ -1019,6 +1144,11 @@ def downgrade() -> None:
     op.drop_table("products")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
+    op.drop_index(
+        op.f("ix_conversations_provider_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_index(op.f("ix_conversations_owner_id_last_message_at_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index(
         op.f("ix_comments_reel_id_created_at_id"),
         table_name="comments",
@@ -1069,7 +1199,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_refund_retry_at"), table_name="payments")
     op.drop_index(op.f("ix_payments_failed_at"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index(op.f("ix_notifications_user_id_target_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_user_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_alert_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("alert_due_at IS NOT NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_owner_id_created_at"), table_name="media")
     op.drop_index(
@@ -1088,4 +1229,5 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_status_changes_subject_id"), table_name="status_changes")
     op.drop_table("status_changes")
+    op.drop_table("sent_reminders")
     op.drop_table("one_time_codes")

@@ -3,7 +3,8 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rifqa.core.clock import get_now
@@ -63,6 +64,8 @@ class UserSession(Record):
     __tablename__ = "user_sessions"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The device's open sockets on any instance, which are closed when the session ends.
+    socket_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
 
 
 class OneTimeCode(Base):

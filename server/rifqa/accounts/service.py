@@ -4,15 +4,16 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from rifqa.accounts.codes import consume_code
 from rifqa.accounts.identifiers import is_email
 from rifqa.accounts.models import User, UserSession
 from rifqa.core.config import get_config
 from rifqa.core.database import commit, db, insert_row
-from rifqa.core.errors import ForbiddenError
+from rifqa.core.errors import ForbiddenError, UnauthorizedError
 from rifqa.core.localization import Language
+from rifqa.core.realtime import close_sockets
 
 
 @dataclass(frozen=True)
@@ -51,10 +52,38 @@ def find_session_user(session_id: UUID) -> User | None:
     return db.session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
 
 
+def add_socket(session_id: UUID, socket_id: str) -> None:
+    """Record an open socket, or raise if the session was revoked since it was authenticated."""
+    updated_id = db.session.scalar(
+        update(UserSession)
+        .where(UserSession.id == session_id)
+        .values(socket_ids=func.array_append(UserSession.socket_ids, socket_id))
+        .returning(UserSession.id)
+    )
+    if updated_id is None:
+        raise UnauthorizedError("invalid_token", "The token's session was revoked.")
+
+
+def remove_socket(session_id: UUID, socket_id: str) -> None:
+    db.session.execute(
+        update(UserSession)
+        .where(UserSession.id == session_id)
+        .values(socket_ids=func.array_remove(UserSession.socket_ids, socket_id))
+    )
+    commit()
+
+
 def sign_out(session_id: UUID) -> None:
-    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    delete_sessions(UserSession.id == session_id)
     commit()
 
 
 def revoke_sessions(user_id: UUID) -> None:
-    db.session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+    """End the user's sessions and close their sockets. The caller commits."""
+    delete_sessions(UserSession.user_id == user_id)
+
+
+def delete_sessions(condition: ColumnElement[bool]) -> None:
+    statement = delete(UserSession).where(condition).returning(UserSession.socket_ids)
+    for socket_ids in db.session.scalars(statement):
+        close_sockets(socket_ids)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rifqa.core.database import Record
@@ -27,7 +27,12 @@ class Target(StrEnum):
 
 class Notification(Record):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "target_id"),
+        Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "alert_due_at", postgresql_where=text("alert_due_at IS NOT NULL")),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[LocalizedText]
@@ -35,3 +40,6 @@ class Notification(Record):
     target: Mapped[Target]
     target_id: Mapped[UUID | None]
     read_at: Mapped[datetime | None]
+    # The time of the next attempt to send the e-mail or SMS. Null when none is outstanding.
+    alert_due_at: Mapped[datetime | None]
+    alert_attempt_count: Mapped[int] = mapped_column(default=0)

@@ -1,9 +1,22 @@
+"""Creates notifications, and sends them over the socket and to PushService."""
+
 from dataclasses import dataclass
+from functools import partial
 from uuid import UUID
 
-from rifqa.core.database import insert_row
+from sqlalchemy import delete
+
+from rifqa.accounts.models import User
+from rifqa.adapters.registry import get_adapters
+from rifqa.core.clock import get_now
+from rifqa.core.database import db, insert_row, run_after_commit
 from rifqa.core.localization import LocalizedText, select_text
+from rifqa.core.realtime import emit_immediately
+from rifqa.core.tasks import enqueue_after_commit
+from rifqa.notifications.inbox import publish_unread_notifications
 from rifqa.notifications.models import Notification, Target
+from rifqa.notifications.schemas import NotificationEventSchema
+from rifqa.notifications.tasks import send_alert
 
 
 @dataclass(frozen=True)
@@ -19,14 +32,27 @@ class Template:
 def notify(
     user_id: UUID, template: Template, target_id: UUID | None = None, **values: str | LocalizedText
 ) -> None:
-    """Add a notification to the current transaction."""
-    insert_row(
+    """Add a notification to the current transaction. It is delivered after the commit."""
+    notification = insert_row(
         Notification(
             user_id=user_id,
             title=render_text(template.title, values),
             body=render_text(template.body, values),
             target=template.target,
             target_id=target_id,
+            alert_due_at=get_now() if template.is_urgent else None,
+        )
+    )
+    publish_unread_notifications(user_id)
+    run_after_commit(partial(publish_notification, notification))
+    if template.is_urgent:
+        enqueue_after_commit(send_alert, notification.id)
+
+
+def delete_notifications(user_id: UUID, target_id: UUID) -> None:
+    db.session.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id, Notification.target_id == target_id
         )
     )
 
@@ -41,3 +67,24 @@ def render_text(text: LocalizedText, values: dict[str, str | LocalizedText]) -> 
         )
         for language, pattern in text.items()
     }
+
+
+def publish_notification(notification: Notification) -> None:
+    language = db.session.get_one(User, notification.user_id).language
+    payload = NotificationEventSchema().dump(
+        {
+            "id": notification.id,
+            "title": select_text(notification.title, language),
+            "body": select_text(notification.body, language),
+            "target": notification.target,
+            "target_id": notification.target_id,
+        }
+    )
+    emit_immediately(notification.user_id, "notification.created", payload)
+    if push_service := get_adapters().push_service:
+        push_service.send(notification.user_id, payload)
+
+
+def register_push_token(user: User, token: str) -> None:
+    if push_service := get_adapters().push_service:
+        push_service.register(user.id, token)
