@@ -1,7 +1,9 @@
 import type { Adapters } from '@/adapters/registry';
 
+import { capturePermissions } from './capturePermissions';
 import { DatePicker } from './DatePicker';
 import { layoutDirection } from './layoutDirection';
+import { localFiles } from './localFiles';
 import { localNotifications } from './localNotifications';
 import { MapView } from './MapView';
 import { paymentBrowser } from './paymentBrowser';
@@ -15,9 +17,11 @@ export const standIns: Adapters = {
       return () => window.removeEventListener('keydown', handleKey);
     },
   },
+  capturePermissions,
   crashReporter: { start: () => {}, setUserId: () => {}, report: console.error },
   DatePicker,
   layoutDirection,
+  localFiles,
   localNotifications,
   map: { isAvailable: true, View: MapView },
   paymentBrowser,

@@ -1,8 +1,10 @@
 // What the browser preview and the tests cannot run. Each entry point passes its own set.
 import type { BackButton } from './backButton';
+import type { CapturePermissions } from './capturePermissions';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerComponent } from './DatePicker';
 import type { LayoutDirection } from './layoutDirection';
+import type { LocalFiles } from './localFiles';
 import type { LocalNotifications } from './localNotifications';
 import type { MapAdapter } from './map';
 import type { PaymentBrowser } from './paymentBrowser';
@@ -12,9 +14,11 @@ import type { TimePickerComponent } from './TimePicker';
 
 export interface Adapters {
   backButton: BackButton;
+  capturePermissions: CapturePermissions;
   crashReporter: CrashReporter;
   DatePicker: DatePickerComponent;
   layoutDirection: LayoutDirection;
+  localFiles: LocalFiles;
   localNotifications: LocalNotifications;
   map: MapAdapter;
   paymentBrowser: PaymentBrowser;

@@ -5,9 +5,20 @@ export function installTestAdapters(overrides = {}) {
   let storedSession = null;
   const adapters = {
     backButton: { intercept: () => () => {} },
+    capturePermissions: { request: jest.fn(async () => true) },
     crashReporter: { start: jest.fn(), setUserId: jest.fn(), report: jest.fn() },
     DatePicker: () => null,
     layoutDirection: { isRightToLeft: () => false, reloadWithDirection: jest.fn() },
+    localFiles: {
+      getSize: async () => 100,
+      readChunk: async (_uri, _offset, length) => new ArrayBuffer(length),
+    },
+    localNotifications: {
+      getPermission: async () => 'granted',
+      requestPermission: jest.fn(),
+      show: jest.fn(),
+      listenForTaps: () => () => {},
+    },
     map: { isAvailable: false, View: () => null },
     paymentBrowser: { open: jest.fn() },
     sessionStorage: {

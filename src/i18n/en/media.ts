@@ -1,1 +1,47 @@
-export const media = {};
+export const media = {
+  add: { photo: 'Add a photo', video: 'Add a video', any: 'Add a photo or video' },
+  capture: { photo: 'Take a photo', video: 'Record a video' },
+  videoLimit: 'Up to 60 seconds',
+  library: 'Choose from library',
+  pickerFailed: 'We couldn’t open that. Try again, or choose another file.',
+  photoNumber: 'Photo %{number}',
+  videoNumber: 'Video %{number}',
+  position: '%{number} of %{total}',
+  cover: 'Cover',
+  makeCover: 'Use as cover',
+  view: 'View full screen',
+  removeItem: 'Remove %{item}',
+  cancelUpload: 'Cancel upload',
+  uploading: 'Uploading',
+  converting: 'Finishing…',
+  waitForUploads: 'Wait for your uploads, or remove them, to save.',
+  playbackFailed: 'We couldn’t play this video. Check your connection and try again.',
+  refused: {
+    camera: {
+      title: 'Allow the camera',
+      message: 'Rifqa needs your camera to take photos and videos. Turn it on in Settings.',
+    },
+    microphone: {
+      title: 'Allow the microphone',
+      message: 'Rifqa needs your microphone for voice messages and videos. Turn it on in Settings.',
+    },
+  },
+  errors: {
+    file_too_large: 'This file is over %{megabytes} MB. Choose a smaller one.',
+    upload_quota_exceeded: 'You’ve reached today’s upload limit. Try again tomorrow.',
+    incomplete_chunk: 'The upload was interrupted. Please try again.',
+    chunk_out_of_range: 'The upload was interrupted. Please try again.',
+  },
+  fieldErrors: {
+    empty_file: 'This file is empty. Choose another one.',
+    invalid_media: 'A photo or video is no longer available. Remove it and add it again.',
+    unsupported_photo: 'This isn’t a photo we can use. Choose a JPEG, PNG, WebP or HEIC file.',
+    unsupported_video: 'This isn’t a video we can use. Choose an MP4, MOV or WebM file.',
+    unsupported_voice: 'This recording has no sound we can play. Please record it again.',
+    corrupt_file: 'This file is damaged or incomplete. Choose another one.',
+    too_many_pixels: 'The resolution is too high. Use a photo up to 65 MP or a video up to 4K.',
+    video_too_long: 'This video is over 60 seconds. Trim it and try again.',
+    voice_too_long: 'This recording is over 2 minutes. Record a shorter one.',
+    conversion_failed: 'We couldn’t prepare this file. Please try again.',
+  },
+};

@@ -1,0 +1,105 @@
+import {
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  UIImagePickerControllerQualityType,
+  VideoExportPreset,
+} from 'expo-image-picker';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { type MenuOption, MenuSheet } from '@/components/MenuSheet';
+import { showToast } from '@/components/Toast';
+import { t } from '@/i18n';
+
+import { ensurePermission } from './permissions';
+import type { LocalFile } from './uploadMedia';
+
+export type VisualKind = 'photo' | 'video';
+
+const MEDIA_TYPES = { photo: 'images', video: 'videos' } as const;
+const PICKER_OPTIONS: ImagePickerOptions = {
+  quality: 0.85,
+  videoMaxDuration: 60,
+  // iOS compresses to 720p on the phone, which keeps a minute of 4K within the size limit.
+  videoExportPreset: VideoExportPreset.H264_1280x720,
+  videoQuality: UIImagePickerControllerQualityType.High,
+};
+
+interface MediaPickerOptions {
+  kinds: readonly VisualKind[];
+  maxCount?: number;
+  /** Receives at least one file. It is not called when the user cancels. */
+  onPick: (files: [LocalFile, ...LocalFile[]]) => void;
+  /** Shown after the camera and the library. */
+  extraOptions?: (MenuOption | false)[];
+}
+
+/** `pickMedia` offers the camera and the library, in `pickerSheet`, which the caller renders. */
+export function useMediaPicker({
+  kinds,
+  maxCount = 1,
+  onPick,
+  extraOptions = [],
+}: MediaPickerOptions) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function handleResult(pendingResult: Promise<ImagePickerResult>) {
+    const result = await pendingResult.catch(() => showToast(t('media.pickerFailed'), 'error'));
+    const [file, ...otherFiles] = (result?.assets ?? []).slice(0, maxCount).map(convertAsset);
+    if (file) onPick([file, ...otherFiles]);
+  }
+
+  async function openCamera(kind: VisualKind) {
+    if (!(await ensurePermission('camera'))) return;
+    if (kind === 'video' && !(await ensurePermission('microphone'))) return;
+    await handleResult(launchCameraAsync({ ...PICKER_OPTIONS, mediaTypes: MEDIA_TYPES[kind] }));
+  }
+
+  // The system's picker runs outside the app, so it needs no permission.
+  function openLibrary() {
+    return handleResult(
+      launchImageLibraryAsync({
+        ...PICKER_OPTIONS,
+        mediaTypes: kinds.map((kind) => MEDIA_TYPES[kind]),
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: maxCount,
+        orderedSelection: true,
+      }),
+    );
+  }
+
+  const options: MenuOption[] = [
+    ...kinds.map((kind) => ({
+      label: t(`media.capture.${kind}`),
+      description: kind === 'video' ? t('media.videoLimit') : undefined,
+      icon: kind === 'video' ? ('videocam-outline' as const) : ('camera-outline' as const),
+      onPress: () => void openCamera(kind),
+    })),
+    { label: t('media.library'), icon: 'images-outline', onPress: () => void openLibrary() },
+  ];
+
+  return {
+    pickMedia: () => {
+      Keyboard.dismiss();
+      setIsOpen(true);
+    },
+    pickerSheet: isOpen && (
+      <MenuSheet
+        title={getPickerTitle(kinds)}
+        options={[...options, ...extraOptions]}
+        onClose={() => setIsOpen(false)}
+      />
+    ),
+  };
+}
+
+export function getPickerTitle([kind, otherKind]: readonly VisualKind[]): string {
+  return t(kind && !otherKind ? `media.add.${kind}` : 'media.add.any');
+}
+
+function convertAsset({ uri, type, width, height }: ImagePickerAsset): LocalFile {
+  return { uri, kind: type === 'video' ? 'video' : 'photo', width, height };
+}

@@ -1,0 +1,31 @@
+import type { Vaccination } from '@/api/generated';
+import type { Tone } from '@/components/tones';
+import { countDaysFromToday } from '@/format/dates';
+import { t } from '@/i18n';
+
+const DUE_SOON_DAYS = 30;
+
+interface DueStatus {
+  label: string;
+  tone: Tone;
+  needsVisit: boolean;
+}
+
+/** Returns null for a vaccine with no next dose. */
+export function getDueStatus({ givenOn, dueOn }: Vaccination): DueStatus | null {
+  if (!dueOn) return null;
+  const dayCount = countDaysFromToday(dueOn);
+  if (dayCount < 0) {
+    return { label: t('pets.vaccinations.overdue'), tone: 'danger', needsVisit: true };
+  }
+  if (dayCount <= DUE_SOON_DAYS) {
+    const label =
+      dayCount === 0
+        ? t('pets.vaccinations.dueToday')
+        : t('pets.vaccinations.dueIn', { count: dayCount });
+    return { label, tone: 'warning', needsVisit: true };
+  }
+  return givenOn
+    ? { label: t('pets.vaccinations.upToDate'), tone: 'success', needsVisit: false }
+    : { label: t('pets.vaccinations.planned'), tone: 'neutral', needsVisit: false };
+}
