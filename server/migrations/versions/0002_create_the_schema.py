@@ -832,6 +832,9 @@ def upgrade() -> None:
             "name", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "hours", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
         sa.ForeignKeyConstraint(
             ["provider_id"], ["providers.id"], name=op.f("fk_resources_provider_id")
         ),
@@ -1032,11 +1035,15 @@ def upgrade() -> None:
         ),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("night_count", sa.BigInteger(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("response_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancel_deadline", sa.DateTime(timezone=True), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("night_count", sa.BigInteger(), nullable=True),
+        sa.Column("feeding_notes", sa.Text(), nullable=True),
+        sa.Column("medication_notes", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_name", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column(
             "kind",
             sa.Enum("visit", "stay", "transport", name="servicekind", native_enum=False, length=40),
@@ -1052,6 +1059,7 @@ def upgrade() -> None:
         sa.Column("discount_minor", sa.BigInteger(), nullable=False),
         sa.Column("fee_minor", sa.BigInteger(), nullable=False),
         sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("courier_fee_minor", sa.BigInteger(), nullable=False),
         sa.CheckConstraint(
             "total_minor = base_price_minor - discount_minor + fee_minor",
             name=op.f("ck_bookings_total"),
@@ -1095,6 +1103,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_bookings_status_end_at"), "bookings", ["status", "end_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_bookings_status_response_deadline"),
         "bookings",
         ["status", "response_deadline"],
@@ -1117,6 +1128,7 @@ def downgrade() -> None:
     op.drop_constraint("fk_reels_pinned_comment_id", "reels")
     op.drop_constraint("fk_users_avatar_id", "users")
     op.drop_index(op.f("ix_bookings_status_response_deadline"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_status_end_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_provider_id_start_at_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_pet_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_owner_id_start_at_id"), table_name="bookings")

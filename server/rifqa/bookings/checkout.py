@@ -1,38 +1,28 @@
-"""Quoting and creating a booking."""
+"""Creating a booking and its payment."""
 
 from dataclasses import asdict, dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select
 
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
-from rifqa.bookings.pricing import Price, compute_cancel_deadline, compute_price
+from rifqa.bookings.quotes import Quote, compute_quote
 from rifqa.bookings.schemas import QuoteSchema
-from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
-from rifqa.core.database import commit, db, insert_row, lock_row
+from rifqa.core.database import assign_attributes, commit, db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError
 from rifqa.payments import checkout as payments
 from rifqa.payments.models import Payment, PaymentPurpose
+from rifqa.pets.models import Pet
 from rifqa.pets.service import get_pet
-from rifqa.providers.hours import Period
-from rifqa.providers.models import Provider, Service
+from rifqa.providers.models import Provider, Service, ServiceKind
 from rifqa.providers.service import get_bookable_service
+from rifqa.scheduling.availability import build_criteria, compute_period
+from rifqa.scheduling.models import Reservation
 from rifqa.scheduling.reservations import reserve_period
-
-
-@dataclass(frozen=True)
-class Quote:
-    price: Price
-    time_zone: str
-    cancel_deadline: datetime | None
-
-    @property
-    def is_refundable(self) -> bool:
-        """False when the cancellation deadline has passed, so that acceptance makes it final."""
-        return self.cancel_deadline is None or get_now() < self.cancel_deadline
 
 
 @dataclass(frozen=True)
@@ -43,15 +33,11 @@ class BookingRequest:
     resource_id: UUID | None
     note: str | None
     checkout: payments.Checkout
-
-
-def compute_quote(owner: User, service: Service, start_at: datetime | None) -> Quote:
-    discount_percent = owner.active_discount_percent if service.is_premium_eligible else 0
-    return Quote(
-        price=compute_price(service.price_minor, discount_percent, get_config().booking_fee_minor),
-        time_zone=service.provider.time_zone,
-        cancel_deadline=start_at and compute_cancel_deadline(start_at, service.cancel_window_hours),
-    )
+    night_count: int | None
+    feeding_notes: str | None
+    medication_notes: str | None
+    emergency_contact_name: str | None
+    emergency_contact_phone: str | None
 
 
 def create_booking(owner: User, request: BookingRequest) -> UUID:
@@ -73,43 +59,65 @@ def insert_booking(owner: User, request: BookingRequest) -> Payment:
     service = get_bookable_service(request.service_id)
     if pet.species not in service.species:
         raise InvalidFieldError("petId", "species_not_accepted")
+    details = get_stay_details(request) if service.kind == ServiceKind.STAY else {}
 
     start_at = request.start_at.astimezone(UTC)
-    quote = compute_quote(owner, service, start_at)
-    payments.check_expected_total(
-        request.checkout, quote.price.total_minor, QuoteSchema().dump(quote)
-    )
-    period = Period(start_at, start_at + timedelta(minutes=service.duration_minutes))
-    reservation = reserve_period(provider, service, period, request.resource_id)
+    quote = compute_quote(owner, service, start_at, request.night_count)
+    total_minor = quote.price.total_minor
+    payments.check_expected_total(request.checkout, total_minor, QuoteSchema().dump(quote))
+    criteria = build_criteria(provider, service, request.resource_id)
+    reservation = reserve_period(criteria, compute_period(criteria, start_at, quote.night_count))
     payment = payments.create_payment(
         owner,
         PaymentPurpose.BOOKING,
         request.checkout,
-        quote.price.total_minor,
+        total_minor,
         description=service.title,
         deadline=start_at - get_config().payment_lead_time,
     )
-    insert_row(
-        Booking(
-            owner_id=owner.id,
-            pet_id=pet.id,
-            provider_id=provider.id,
-            service_id=service.id,
-            resource_id=reservation.resource_id,
-            reservation_id=reservation.id,
-            payment_id=payment.id,
-            start_at=period.start,
-            end_at=period.end,
-            note=request.note,
-            cancel_deadline=quote.cancel_deadline,
-            kind=service.kind,
-            title=service.title,
-            time_zone=provider.time_zone,
-            cancel_window_hours=service.cancel_window_hours,
-            **asdict(quote.price),
-        )
-    )
+    booking = build_booking(pet, service, quote, reservation, payment)
+    assign_attributes(booking, {"note": request.note, **details})
+    payment.purchase_id = insert_row(booking).id
     return payment
+
+
+def build_booking(
+    pet: Pet, service: Service, quote: Quote, reservation: Reservation, payment: Payment
+) -> Booking:
+    """Return a new booking with its snapshot of `service` and `quote`."""
+    is_transport = service.kind == ServiceKind.TRANSPORT
+    return Booking(
+        owner_id=pet.owner_id,
+        pet_id=pet.id,
+        provider_id=service.provider_id,
+        service_id=service.id,
+        resource_id=reservation.resource_id,
+        reservation_id=reservation.id,
+        payment_id=payment.id,
+        start_at=reservation.start_at,
+        end_at=reservation.end_at,
+        night_count=quote.night_count,
+        cancel_deadline=quote.cancel_deadline,
+        kind=service.kind,
+        title=service.title,
+        time_zone=quote.time_zone,
+        cancel_window_hours=service.cancel_window_hours,
+        courier_fee_minor=get_config().delivery_fee_minor if is_transport else 0,
+        **asdict(quote.price),
+    )
+
+
+def get_stay_details(request: BookingRequest) -> dict[str, Any]:
+    if request.night_count is None:
+        raise InvalidFieldError("nightCount", "required")
+    if request.emergency_contact_name and not request.emergency_contact_phone:
+        raise InvalidFieldError("emergencyContactPhone", "required")
+    return {
+        "feeding_notes": request.feeding_notes,
+        "medication_notes": request.medication_notes,
+        "emergency_contact_name": request.emergency_contact_name,
+        "emergency_contact_phone": request.emergency_contact_phone,
+    }
 
 
 def check_unpaid_booking_count(owner: User) -> None:

@@ -43,13 +43,16 @@ def apply_booking_action(
         case BookingStatus.DECLINED | BookingStatus.CANCELLED:
             release_reservation(booking.provider_id, booking.reservation_id)
             void_payment(booking.payment, refund_to_wallet)
-        case BookingStatus.COMPLETED | BookingStatus.NO_SHOW:
-            booking.completed_at = get_now()
+        case BookingStatus.COMPLETED:
+            pay_provider(booking)
+        case BookingStatus.NO_SHOW:
+            release_reservation(booking.provider_id, booking.reservation_id)
             pay_provider(booking)
     notify_transition(booking, action)
 
 
 def pay_provider(booking: Booking) -> None:
+    booking.completed_at = get_now()
     record_earning(
         booking.provider.user_id,
         booking.earning_minor,

@@ -36,6 +36,7 @@ class Booking(Record):
         Index(None, "owner_id", "start_at", "id"),
         Index(None, "provider_id", "start_at", "id"),
         Index(None, "status", "response_deadline"),
+        Index(None, "status", "end_at"),
     )
 
     number: Mapped[int] = mapped_column(Identity(start=10_001), unique=True)
@@ -51,13 +52,19 @@ class Booking(Record):
     status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.AWAITING_PAYMENT)
     start_at: Mapped[datetime]
     end_at: Mapped[datetime]
-    night_count: Mapped[int | None]
     note: Mapped[str | None]
     # Null until the payment succeeds. Until then the provider does not see the booking.
     response_deadline: Mapped[datetime | None]
     cancel_deadline: Mapped[datetime]
     # The time of completion or of the no-show.
     completed_at: Mapped[datetime | None]
+
+    # Set for a stay.
+    night_count: Mapped[int | None]
+    feeding_notes: Mapped[str | None]
+    medication_notes: Mapped[str | None]
+    emergency_contact_name: Mapped[str | None]
+    emergency_contact_phone: Mapped[str | None]
 
     # Snapshot of the service and the price at checkout.
     kind: Mapped[ServiceKind]
@@ -69,6 +76,8 @@ class Booking(Record):
     discount_minor: Mapped[int]
     fee_minor: Mapped[int]
     total_minor: Mapped[int]
+    # The courier's share of the provider's earning. Zero except for a transport.
+    courier_fee_minor: Mapped[int] = mapped_column(default=0)
 
     owner: Mapped[User] = relationship(lazy="raise")
     pet: Mapped[Pet] = relationship(lazy="raise")
@@ -78,4 +87,8 @@ class Booking(Record):
 
     @property
     def earning_minor(self) -> int:
-        return self.base_price_minor - self.discount_minor
+        return self.base_price_minor - self.discount_minor - self.courier_fee_minor
+
+    @property
+    def nightly_price_minor(self) -> int | None:
+        return self.night_count and self.base_price_minor // self.night_count

@@ -1,16 +1,56 @@
 """What each side is told about a booking transition."""
 
+from uuid import UUID
+
 from rifqa.bookings.models import Booking
 from rifqa.bookings.transitions import BookingAction
 from rifqa.core.localization import localize_datetime
 from rifqa.core.realtime import publish_change
 from rifqa.notifications.models import Target
 from rifqa.notifications.service import Template, notify
+from rifqa.payments.models import PaymentStatus
+
+CANCELLED_TITLE = {"en": "Booking cancelled", "ar": "أُلغي الحجز"}
 
 REQUESTED = Template(
     Target.BOOKING,
     title={"en": "New booking request", "ar": "طلب حجز جديد"},
     body={"en": "{service} for {pet}, {time}.", "ar": "{service} لـ{pet}، {time}."},
+    is_urgent=True,
+)
+RESCHEDULED = Template(
+    Target.BOOKING,
+    title={"en": "Request for a new time", "ar": "طلب تغيير موعد"},
+    body={
+        "en": "{service} for {pet} moved to {time}. Please accept or decline.",
+        "ar": "نُقل موعد {service} لـ{pet} إلى {time}، وهو بانتظار ردّك.",
+    },
+    is_urgent=True,
+)
+REQUEST_EXPIRED = Template(
+    Target.BOOKING,
+    title={"en": "A request expired", "ar": "انتهت مهلة الرد على طلب"},
+    body={
+        "en": "{service} for {pet}, {time}, wasn’t answered in time and was declined.",
+        "ar": "لم يصل ردّك على طلب {service} لـ{pet}، {time}، فرُفض تلقائيًا.",
+    },
+)
+SLOT_RELEASED = Template(
+    Target.BOOKING,
+    title=CANCELLED_TITLE,
+    body={
+        "en": "{service} for {pet}, {time}, is cancelled. The time is free again.",
+        "ar": "أُلغي حجز {service} لـ{pet}، {time}، وأصبح الموعد متاحًا.",
+    },
+    is_urgent=True,
+)
+PAYMENT_FAILED = Template(
+    Target.BOOKING,
+    title={"en": "Payment didn’t go through", "ar": "لم تتم عملية الدفع"},
+    body={
+        "en": "{service} at {provider}, {time}, isn’t booked. You can book it again.",
+        "ar": "لم يُحجز {service} لدى {provider}، {time}. يمكنك الحجز من جديد.",
+    },
     is_urgent=True,
 )
 CONFIRMED = Template(
@@ -30,28 +70,88 @@ DECLINED = Template(
     },
     is_urgent=True,
 )
+CANCELLED_WITH_REFUND = Template(
+    Target.BOOKING,
+    title=CANCELLED_TITLE,
+    body={
+        "en": "{service} at {provider}, {time}, is cancelled. You get a full refund.",
+        "ar": "أُلغي حجز {service} لدى {provider}، {time}. سنعيد لك المبلغ كاملًا.",
+    },
+    is_urgent=True,
+)
+CANCELLED_UNPAID = Template(
+    Target.BOOKING,
+    title=CANCELLED_TITLE,
+    body={
+        "en": "{service} at {provider}, {time}, is no longer available.",
+        "ar": "لم يعد حجز {service} لدى {provider}، {time}، متاحًا.",
+    },
+    is_urgent=True,
+)
+COMPLETED = Template(
+    Target.BOOKING,
+    title={"en": "How did it go?", "ar": "كيف كانت التجربة؟"},
+    body={
+        "en": "{service} for {pet} is complete. Tell other owners about {provider}.",
+        "ar": "اكتملت خدمة {service} لـ{pet}. شارك رأيك في {provider}.",
+    },
+)
+MISSED = Template(
+    Target.BOOKING,
+    title={"en": "Missed booking", "ar": "فاتك الموعد"},
+    body={
+        "en": "{provider} didn’t see {pet} on {time}. If that’s wrong, report a problem.",
+        "ar": "سجّل {provider} عدم حضور {pet} يوم {time}. إن لم يكن ذلك صحيحًا فأبلغ عن مشكلة.",
+    },
+)
 
 OWNER_TEMPLATES = {
+    BookingAction.FAIL_PAYMENT: PAYMENT_FAILED,
     BookingAction.ACCEPT: CONFIRMED,
     BookingAction.DECLINE: DECLINED,
     BookingAction.AUTO_DECLINE: DECLINED,
+    BookingAction.CANCEL_BY_PROVIDER: CANCELLED_WITH_REFUND,
+    BookingAction.CANCEL_BY_PLATFORM: CANCELLED_WITH_REFUND,
+    BookingAction.COMPLETE: COMPLETED,
+    BookingAction.AUTO_COMPLETE: COMPLETED,
+    BookingAction.NO_SHOW: MISSED,
 }
-PROVIDER_TEMPLATES = {BookingAction.PAY: REQUESTED}
+PROVIDER_TEMPLATES = {
+    BookingAction.PAY: REQUESTED,
+    BookingAction.RESCHEDULE: RESCHEDULED,
+    BookingAction.AUTO_DECLINE: REQUEST_EXPIRED,
+    BookingAction.CANCEL_REQUEST: SLOT_RELEASED,
+    BookingAction.CANCEL: SLOT_RELEASED,
+    BookingAction.CANCEL_BY_PLATFORM: SLOT_RELEASED,
+}
 
 
 def notify_transition(booking: Booking, action: BookingAction) -> None:
-    recipients = [(booking.owner_id, OWNER_TEMPLATES)]
+    notify_user(booking.owner_id, booking, select_owner_template(booking, action))
     if booking.response_deadline:
-        recipients.append((booking.provider.user_id, PROVIDER_TEMPLATES))
-    for user_id, templates in recipients:
-        publish_change(user_id, "bookings", "business")
-        if action in templates:
-            notify(
-                user_id,
-                templates[action],
-                booking.id,
-                service=booking.title,
-                pet=booking.pet.name,
-                provider=booking.provider.name,
-                time=localize_datetime(booking.start_at, booking.time_zone),
-            )
+        notify_user(booking.provider.user_id, booking, PROVIDER_TEMPLATES.get(action))
+
+
+def select_owner_template(booking: Booking, action: BookingAction) -> Template | None:
+    if action == BookingAction.FAIL_PAYMENT and booking.payment.review_since:
+        # `notify_review_result` reports the outcome of a review.
+        return None
+    is_unpaid = booking.payment.status == PaymentStatus.FAILED
+    if action == BookingAction.CANCEL_BY_PLATFORM and is_unpaid:
+        return CANCELLED_UNPAID
+    return OWNER_TEMPLATES.get(action)
+
+
+def notify_user(user_id: UUID, booking: Booking, template: Template | None) -> None:
+    """Refresh the user's booking screens, and send `template` if there is one."""
+    publish_change(user_id, "bookings")
+    if template:
+        notify(
+            user_id,
+            template,
+            booking.id,
+            service=booking.title,
+            pet=booking.pet.name,
+            provider=booking.provider.name,
+            time=localize_datetime(booking.start_at, booking.time_zone),
+        )

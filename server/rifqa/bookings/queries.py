@@ -1,31 +1,21 @@
 """Which bookings a user sees."""
 
-from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload
 
 from rifqa.accounts.models import Role, User
-from rifqa.bookings.models import ACTIVE_STATUSES, Booking, BookingStatus
+from rifqa.bookings.models import Booking, BookingStatus
+from rifqa.core.database import get_or_404
 from rifqa.core.pagination import Page, paginate
 from rifqa.pets.models import Pet
+from rifqa.pets.service import get_pet
 from rifqa.providers.models import Provider
 
 
-class BookingTab(StrEnum):
-    UPCOMING = "upcoming"
-    PAST = "past"
-    CANCELLED = "cancelled"
-
-
-TAB_STATUSES = {
-    BookingTab.UPCOMING: ACTIVE_STATUSES,
-    BookingTab.PAST: (BookingStatus.COMPLETED, BookingStatus.NO_SHOW),
-    BookingTab.CANCELLED: (BookingStatus.CANCELLED, BookingStatus.DECLINED),
-}
-
-
 def select_bookings() -> Select[Booking]:
+    """Select bookings with every relationship that BookingSchema and the transitions read."""
     return select(Booking).options(
         joinedload(Booking.owner, innerjoin=True).joinedload(User.avatar),
         joinedload(Booking.pet, innerjoin=True).joinedload(Pet.cover),
@@ -44,13 +34,18 @@ def build_visibility_filter(user: User) -> ColumnElement[bool]:
     return Booking.owner_id == user.id
 
 
-def list_bookings(user: User, tab: BookingTab, cursor: str | None, limit: int) -> Page[Booking]:
-    return paginate(
-        select_bookings().where(
-            build_visibility_filter(user), Booking.status.in_(TAB_STATUSES[tab])
-        ),
-        [Booking.start_at, Booking.id],
-        cursor=cursor,
-        limit=limit,
-        descending=tab != BookingTab.UPCOMING,
+def get_booking(user: User, booking_id: UUID) -> Booking:
+    """Return the stored state, which a concurrent job may have changed since an earlier read."""
+    return get_or_404(
+        select_bookings()
+        .where(Booking.id == booking_id, build_visibility_filter(user))
+        .execution_options(populate_existing=True)
     )
+
+
+def list_pet_visits(owner: User, pet_id: UUID, cursor: str | None, limit: int) -> Page[Booking]:
+    """Return the pet's completed bookings, newest first."""
+    statement = select_bookings().where(
+        Booking.pet_id == get_pet(owner, pet_id).id, Booking.status == BookingStatus.COMPLETED
+    )
+    return paginate(statement, [Booking.start_at, Booking.id], cursor=cursor, limit=limit)

@@ -1,9 +1,12 @@
-from marshmallow import fields
+from typing import Any
 
-from rifqa.bookings.models import BookingStatus
-from rifqa.bookings.queries import BookingTab
-from rifqa.bookings.transitions import BookingAction
-from rifqa.core.pagination import PageQuerySchema, build_page_schema
+from marshmallow import fields, validate
+
+from rifqa.accounts.authorization import get_current_user
+from rifqa.accounts.identifiers import Phone
+from rifqa.bookings.models import Booking, BookingStatus
+from rifqa.bookings.transitions import BOOKING_MACHINE, BookingAction, get_actor
+from rifqa.core.pagination import build_page_schema
 from rifqa.core.schemas import (
     Choice,
     Instant,
@@ -15,32 +18,42 @@ from rifqa.core.schemas import (
 )
 from rifqa.media.schemas import PersonSchema
 from rifqa.payments.schemas import CheckoutSchema, PaymentSchema
-from rifqa.pets.schemas import PetSummarySchema
+from rifqa.pets.schemas import PetSummarySchema, VaccinationSchema
 from rifqa.providers.models import ServiceKind
 from rifqa.providers.schemas import ProviderContactSchema
 from rifqa.scheduling.schemas import ResourceSchema
 
+MAX_NOTE_LENGTH = 500
+
 
 class QuoteQuerySchema(RequestSchema):
     start_at = Instant(load_default=None)
+    night_count = fields.Integer(
+        load_default=None, validate=validate.Range(min=1, error="too_small:{min}")
+    )
 
 
-class BookingRequestSchema(RequestSchema):
+class BookingRequestSchema(QuoteQuerySchema):
     service_id = fields.UUID(required=True)
     pet_id = fields.UUID(required=True)
     start_at = Instant(required=True)
     resource_id = fields.UUID(load_default=None)
-    note = Text(500, load_default=None)
+    note = Text(MAX_NOTE_LENGTH, load_default=None)
     checkout = fields.Nested(CheckoutSchema, required=True)
+    feeding_notes = Text(MAX_NOTE_LENGTH, load_default=None)
+    medication_notes = Text(MAX_NOTE_LENGTH, load_default=None)
+    emergency_contact_name = Text(60, load_default=None)
+    emergency_contact_phone = Phone(load_default=None)
 
 
-class BookingQuerySchema(PageQuerySchema):
-    tab = Choice(BookingTab, load_default=BookingTab.UPCOMING)
+class RescheduleRequestSchema(RequestSchema):
+    start_at = Instant(required=True)
+    resource_id = fields.UUID(load_default=None)
 
 
 class BookingActionRequestSchema(RequestSchema):
     action = Choice(BookingAction, required=True)
-    reason = Text(500, load_default=None)
+    reason = Text(MAX_NOTE_LENGTH, load_default=None)
     refund_to_wallet = fields.Boolean(load_default=False)
 
 
@@ -54,14 +67,27 @@ class PriceSchema(ResponseSchema):
 
 class QuoteSchema(ResponseSchema):
     price = fields.Nested(PriceSchema)
+    night_count = fields.Integer(allow_none=True)
+    nightly_price_minor = fields.Integer(allow_none=True)
     cancel_deadline = ZonedInstant(allow_none=True)
     is_refundable = fields.Boolean()
+
+
+class AllowedActions(fields.List[BookingAction]):
+    """The actions open to the requesting user. Computing them takes no query."""
+
+    def __init__(self) -> None:
+        super().__init__(Choice(BookingAction))
+
+    def get_value(self, obj: Booking, *_args: Any, **_options: Any) -> Any:
+        return BOOKING_MACHINE.list_allowed_actions(obj, get_actor(get_current_user()))
 
 
 class BookingSchema(PriceSchema):
     id = fields.UUID()
     number = fields.Integer()
     status = Choice(BookingStatus)
+    allowed_actions = AllowedActions()
     kind = Choice(ServiceKind)
     service_id = fields.UUID()
     title = Localized()
@@ -69,9 +95,12 @@ class BookingSchema(PriceSchema):
     start_at = ZonedInstant()
     end_at = ZonedInstant()
     night_count = fields.Integer(allow_none=True)
+    nightly_price_minor = fields.Integer(allow_none=True)
     response_deadline = ZonedInstant(allow_none=True)
     cancel_deadline = ZonedInstant()
+    cancel_window_hours = fields.Integer()
     note = fields.String(allow_none=True)
+    courier_fee_minor = fields.Integer()
     earning_minor = fields.Integer()
     owner = fields.Nested(PersonSchema)
     pet = fields.Nested(PetSummarySchema)
@@ -86,10 +115,27 @@ class BookingEventSchema(ResponseSchema):
     created_at = Instant()
 
 
+class BookingCareSchema(ResponseSchema):
+    """Private fields, which the provider sees only while the booking is pending or confirmed."""
+
+    owner_phone = fields.String(attribute="owner.phone", allow_none=True)
+    feeding_notes = fields.String(allow_none=True)
+    medication_notes = fields.String(allow_none=True)
+    emergency_contact_name = fields.String(allow_none=True)
+    emergency_contact_phone = fields.String(allow_none=True)
+
+
+class PetHealthSchema(ResponseSchema):
+    notes = fields.String(allow_none=True)
+    vaccinations = fields.Nested(VaccinationSchema, many=True)
+
+
 class BookingDetailSchema(ResponseSchema):
     booking = fields.Nested(BookingSchema)
     timeline = fields.Nested(BookingEventSchema, many=True)
-    allowed_actions = fields.List(Choice(BookingAction))
+    expected_response_deadline = ZonedInstant()
+    care = fields.Nested(BookingCareSchema, allow_none=True)
+    pet_health = fields.Nested(PetHealthSchema, allow_none=True)
 
 
 BookingPageSchema = build_page_schema(BookingSchema)

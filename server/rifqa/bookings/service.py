@@ -2,43 +2,59 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from rifqa.accounts.models import Role, User
+from rifqa.accounts.models import User
 from rifqa.bookings.lifecycle import apply_booking_action, lock_booking
-from rifqa.bookings.models import Booking
-from rifqa.bookings.queries import build_visibility_filter, select_bookings
-from rifqa.bookings.transitions import BOOKING_MACHINE, BookingAction
-from rifqa.core.database import commit, get_or_404
+from rifqa.bookings.models import Booking, BookingStatus
+from rifqa.bookings.pricing import compute_response_deadline
+from rifqa.bookings.queries import get_booking
+from rifqa.bookings.transitions import BookingAction, get_actor
+from rifqa.core.clock import get_now
+from rifqa.core.config import get_config
+from rifqa.core.database import commit
 from rifqa.core.errors import InvalidFieldError
 from rifqa.core.state_machine import Actor, StatusChange, list_status_changes
 from rifqa.payments.models import OPEN_STATUSES
 from rifqa.payments.settlement import sync_payment
+from rifqa.pets.models import Pet
+from rifqa.pets.service import get_pet
+
+# The statuses in which the provider sees the medical, contact and address details.
+CARE_STATUSES = (BookingStatus.PENDING, BookingStatus.CONFIRMED)
 
 
 @dataclass(frozen=True)
 class BookingDetail:
     booking: Booking
     timeline: Sequence[StatusChange]
-    allowed_actions: list[BookingAction]
+    # The booking itself when the user may see its private fields, otherwise None.
+    care: Booking | None
+    # For the provider only; the owner has the pet's own page.
+    pet_health: Pet | None
 
+    @property
+    def time_zone(self) -> str:
+        return self.booking.time_zone
 
-def get_actor(user: User) -> Actor:
-    return Actor.PROVIDER if user.role == Role.PROVIDER else Actor.OWNER
-
-
-def get_booking(user: User, booking_id: UUID) -> Booking:
-    return get_or_404(
-        select_bookings().where(Booking.id == booking_id, build_visibility_filter(user))
-    )
+    @property
+    def expected_response_deadline(self) -> datetime:
+        """The response deadline; before payment, the one that paying now would set."""
+        return self.booking.response_deadline or compute_response_deadline(
+            self.booking.start_at, get_now(), get_config()
+        )
 
 
 def get_booking_detail(user: User, booking_id: UUID) -> BookingDetail:
     booking = get_booking(user, booking_id)
+    is_owner = booking.owner_id == user.id
+    is_caregiver = not is_owner and booking.status in CARE_STATUSES
     return BookingDetail(
         booking=booking,
         timeline=list_status_changes(booking.id),
-        allowed_actions=BOOKING_MACHINE.list_allowed_actions(booking, get_actor(user)),
+        care=booking if is_owner or is_caregiver else None,
+        pet_health=get_pet(booking.owner, booking.pet_id) if is_caregiver else None,
     )
 
 
@@ -54,6 +70,9 @@ def open_booking(user: User, booking_id: UUID) -> BookingDetail:
 def perform_action(
     user: User, booking_id: UUID, action: BookingAction, reason: str | None, refund_to_wallet: bool
 ) -> BookingDetail:
+    if action == BookingAction.RESCHEDULE:
+        # It needs a new start, which only POST /bookings/{id}/reschedule accepts.
+        raise InvalidFieldError("action", "invalid")
     if action == BookingAction.CANCEL_BY_PROVIDER and not reason:
         raise InvalidFieldError("reason", "required")
     actor = get_actor(user)

@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 
+from rifqa.accounts.models import Role, User
 from rifqa.bookings.models import ACTIVE_STATUSES, Booking
 from rifqa.bookings.models import BookingStatus as Status
 from rifqa.core.clock import get_now
@@ -17,6 +18,7 @@ class BookingAction(StrEnum):
     ACCEPT = "accept"
     DECLINE = "decline"
     AUTO_DECLINE = "auto_decline"
+    RESCHEDULE = "reschedule"
     CANCEL_REQUEST = "cancel_request"
     CANCEL = "cancel"
     CANCEL_BY_PROVIDER = "cancel_by_provider"
@@ -36,6 +38,10 @@ def is_past_response_deadline(booking: Booking) -> bool:
 
 def is_before_cancel_deadline(booking: Booking) -> bool:
     return get_now() < booking.cancel_deadline
+
+
+def can_reschedule(booking: Booking) -> bool:
+    return is_before_cancel_deadline(booking) and booking.provider.is_listed
 
 
 def can_complete(booking: Booking) -> bool:
@@ -68,6 +74,9 @@ BOOKING_MACHINE = StateMachine[Booking, BookingAction](
         BookingAction.AUTO_DECLINE: Transition(
             [Status.PENDING], Status.DECLINED, [Actor.SYSTEM], is_past_response_deadline
         ),
+        BookingAction.RESCHEDULE: Transition(
+            [Status.PENDING, Status.CONFIRMED], Status.PENDING, [Actor.OWNER], can_reschedule
+        ),
         BookingAction.CANCEL_REQUEST: Transition(
             [Status.AWAITING_PAYMENT, Status.PENDING], Status.CANCELLED, [Actor.OWNER]
         ),
@@ -91,3 +100,7 @@ BOOKING_MACHINE = StateMachine[Booking, BookingAction](
         ),
     }
 )
+
+
+def get_actor(user: User) -> Actor:
+    return Actor(user.role or Role.OWNER)

@@ -1,4 +1,4 @@
-"""Which slots and nights of a service are free."""
+"""Which slots and nights are free."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -10,18 +10,40 @@ from sqlalchemy import select, union_all
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
 from rifqa.core.database import db
-from rifqa.providers.hours import Period, convert_to_instant, list_dates, merge_periods
+from rifqa.providers.hours import (
+    Period,
+    convert_to_instant,
+    list_closed_periods,
+    list_dates,
+    merge_periods,
+)
 from rifqa.providers.models import Provider, Service, ServiceKind
 from rifqa.scheduling.models import Reservation, Resource, ResourceKind, TimeOff
 from rifqa.scheduling.slots import BusyPeriods, find_free_resource, generate_slots
 
+# An upper bound for the length of a slot or of one night.
+MAX_SLOT_DURATION = timedelta(days=2)
+
 
 @dataclass(frozen=True)
-class DayAvailability:
-    """The free start times of a local date. For a stay, that is the night's check-in time."""
+class SlotCriteria:
+    """What a new or rescheduled booking needs from a provider's schedule."""
 
-    date: date
-    start_times: list[datetime]
+    provider: Provider
+    kind: ServiceKind
+    # Unused for a stay.
+    duration: timedelta
+    # None accepts any staff member or room.
+    resource_id: UUID | None = None
+    # The reservation that a rescheduled booking gives up, which counts as free.
+    replaced_reservation_id: UUID | None = None
+
+
+def build_criteria(
+    provider: Provider, service: Service, resource_id: UUID | None = None
+) -> SlotCriteria:
+    duration = timedelta(minutes=service.duration_minutes)
+    return SlotCriteria(provider, service.kind, duration, resource_id)
 
 
 def get_bookable_range() -> Period:
@@ -37,6 +59,14 @@ def get_stay_period(provider: Provider, check_in_date: date, night_count: int) -
     )
 
 
+def compute_period(criteria: SlotCriteria, start_at: datetime, night_count: int | None) -> Period:
+    """Return the period that a booking from the UTC instant `start_at` occupies."""
+    if night_count is None:
+        return Period(start_at, start_at + criteria.duration)
+    check_in_date = start_at.astimezone(criteria.provider.zone).date()
+    return Period(start_at, get_stay_period(criteria.provider, check_in_date, night_count).end)
+
+
 def list_active_resources(provider_id: UUID) -> Sequence[Resource]:
     return db.session.scalars(
         select(Resource)
@@ -45,70 +75,55 @@ def list_active_resources(provider_id: UUID) -> Sequence[Resource]:
     ).all()
 
 
-def load_busy_periods(
-    service: Service, period: Period, resource_id: UUID | None = None
-) -> BusyPeriods:
-    """Return the reservations and time off that overlap `period`, for the service's resources."""
-    kind = ResourceKind.ROOM if service.kind == ServiceKind.STAY else ResourceKind.STAFF
+def load_busy_periods(criteria: SlotCriteria, period: Period) -> BusyPeriods:
+    """Return each matching resource's reservations, time off and off-shift hours in `period`."""
+    provider = criteria.provider
     rows = db.session.execute(
         union_all(
             *(
                 select(model.resource_id, model.start_at, model.end_at).where(
-                    model.provider_id == service.provider_id,
+                    model.provider_id == provider.id,
                     model.end_at > period.start,
                     model.start_at < period.end,
+                    model.id != criteria.replaced_reservation_id,
                 )
                 for model in (Reservation, TimeOff)
             )
         )
     ).all()
+
+    def list_busy_periods(resource: Resource) -> list[Period]:
+        periods = [
+            Period(start, end) for row_id, start, end in rows if row_id in (resource.id, None)
+        ]
+        if resource.hours is not None:
+            periods += list_closed_periods(resource.hours, provider.zone, period)
+        return merge_periods(periods)
+
+    kind = ResourceKind.ROOM if criteria.kind == ServiceKind.STAY else ResourceKind.STAFF
     return {
-        resource.id: merge_periods(
-            Period(start, end) for busy_id, start, end in rows if busy_id in (resource.id, None)
-        )
-        for resource in list_active_resources(service.provider_id)
-        if resource.kind == kind and resource_id in (resource.id, None)
+        resource.id: list_busy_periods(resource)
+        for resource in list_active_resources(provider.id)
+        if resource.kind == kind and criteria.resource_id in (resource.id, None)
     }
 
 
-def generate_offered_periods(
-    provider: Provider, service: Service, start_range: Period
-) -> Iterator[Period]:
-    """Yield the service's slots, or its single nights, that start in `start_range`, busy or not."""
-    if service.kind != ServiceKind.STAY:
+def generate_offered_periods(criteria: SlotCriteria, start_range: Period) -> Iterator[Period]:
+    """Yield the bookable slots, or single nights, that start in `start_range`, busy or not."""
+    provider, bookable = criteria.provider, get_bookable_range()
+    start_range = Period(max(start_range.start, bookable.start), min(start_range.end, bookable.end))
+    if criteria.kind != ServiceKind.STAY:
         step = timedelta(minutes=provider.slot_minutes)
-        duration = timedelta(minutes=service.duration_minutes)
-        return generate_slots(provider.hours, provider.zone, step, duration, start_range)
+        return generate_slots(provider.hours, provider.zone, step, criteria.duration, start_range)
     first_date = start_range.start.astimezone(provider.zone).date()
     dates = list_dates(first_date, (start_range.end - start_range.start).days + 2)
     nights = (get_stay_period(provider, day, 1) for day in dates)
     return (night for night in nights if start_range.start <= night.start < start_range.end)
 
 
-def generate_free_periods(
-    provider: Provider, service: Service, start_range: Period, resource_id: UUID | None = None
-) -> Iterator[Period]:
+def find_first_free_start(criteria: SlotCriteria) -> datetime | None:
     bookable = get_bookable_range()
-    start_range = Period(max(start_range.start, bookable.start), min(start_range.end, bookable.end))
-    # No slot or night lasts two days.
-    busy_range = Period(start_range.start, start_range.end + timedelta(days=2))
-    busy_periods = load_busy_periods(service, busy_range, resource_id)
-    offered_periods = generate_offered_periods(provider, service, start_range)
-    return (period for period in offered_periods if find_free_resource(busy_periods, period))
-
-
-def list_availability(
-    service: Service, from_date: date | None, day_count: int, resource_id: UUID | None
-) -> list[DayAvailability]:
-    provider = service.provider
-    zone = provider.zone
-    dates = list_dates(from_date or get_now().astimezone(zone).date(), day_count)
-    start_range = Period(
-        convert_to_instant(dates[0], 0, zone),
-        convert_to_instant(dates[-1] + timedelta(days=1), 0, zone),
-    )
-    days = {day: DayAvailability(day, []) for day in dates}
-    for period in generate_free_periods(provider, service, start_range, resource_id):
-        local_start = period.start.astimezone(zone)
-        days[local_start.date()].start_times.append(local_start)
-    return list(days.values())
+    busy_range = Period(bookable.start, bookable.end + MAX_SLOT_DURATION)
+    busy_periods = load_busy_periods(criteria, busy_range)
+    periods = generate_offered_periods(criteria, bookable)
+    return next((item.start for item in periods if find_free_resource(busy_periods, item)), None)

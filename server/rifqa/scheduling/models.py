@@ -3,11 +3,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, column, text
-from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rifqa.core.database import Record
 from rifqa.core.localization import LocalizedText
+from rifqa.providers.hours import OpeningInterval
 
 
 class ResourceKind(StrEnum):
@@ -22,6 +23,8 @@ class Resource(Record):
     kind: Mapped[ResourceKind]
     name: Mapped[LocalizedText]
     is_active: Mapped[bool] = mapped_column(default=True)
+    # A staff member's weekly shifts. Null means whenever the provider is open.
+    hours: Mapped[list[OpeningInterval] | None] = mapped_column(JSONB(none_as_null=True))
 
 
 class Reservation(Record):

@@ -8,7 +8,7 @@ from rifqa.core.config import get_config
 from rifqa.core.database import commit, lock_row, run_after_commit
 from rifqa.providers.models import Provider, Service
 from rifqa.providers.service import list_active_services
-from rifqa.scheduling.availability import generate_free_periods, get_bookable_range
+from rifqa.scheduling.availability import build_criteria, find_first_free_start
 
 # A provider with no free time is checked this often, as new days enter the bookable range.
 RECHECK_INTERVAL = timedelta(hours=6)
@@ -23,9 +23,9 @@ def refresh_next_available(provider_id: UUID) -> None:
     ):
         shortest_services.setdefault(service.kind, service)
     candidates = [
-        (period.start, service.kind)
+        (first_start, service.kind)
         for service in shortest_services.values()
-        if (period := next(generate_free_periods(provider, service, get_bookable_range()), None))
+        if (first_start := find_first_free_start(build_criteria(provider, service)))
     ]
     start_at, kind = min(candidates, default=(None, None))
     provider.next_available_at = start_at

@@ -2,7 +2,7 @@
 
 from bisect import bisect_right
 from collections.abc import Iterator, Mapping, Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -16,6 +16,8 @@ from rifqa.providers.hours import (
 
 # Maps each resource id to its busy periods, merged and in order.
 BusyPeriods = Mapping[UUID, Sequence[Period]]
+
+MAX_INSTANT = datetime.max.replace(tzinfo=UTC)
 
 
 def generate_slots(
@@ -45,9 +47,14 @@ def generate_slots(
             start += step
 
 
+def find_next_busy_start(periods: Sequence[Period], instant: datetime) -> datetime:
+    """Return the start of the first of `periods` that ends after `instant`, or MAX_INSTANT."""
+    index = bisect_right(periods, instant, key=lambda busy: busy.end)
+    return periods[index].start if index < len(periods) else MAX_INSTANT
+
+
 def find_free_resource(busy_periods: BusyPeriods, period: Period) -> UUID | None:
     for resource_id, periods in busy_periods.items():
-        index = bisect_right(periods, period.start, key=lambda busy: busy.end)
-        if index == len(periods) or not periods[index].overlaps(period):
+        if period.end <= find_next_busy_start(periods, period.start):
             return resource_id
     return None
