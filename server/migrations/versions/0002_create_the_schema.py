@@ -101,6 +101,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "label",
+            sa.Enum("home", "work", "other", name="addresslabel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("building", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_addresses_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_owner_id"), "addresses", ["owner_id"], unique=False)
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -868,6 +888,97 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_services_provider_id"), "services", ["provider_id"], unique=False)
     op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("order", "booking", name="trippurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("courier_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unassigned",
+                "assigned",
+                "picked_up",
+                "delivered",
+                "failed",
+                "cancelled",
+                name="tripstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "pickup", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("dropoff", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column(
+            "position",
+            Cube(),
+            sa.Computed(
+                "cube(ARRAY[6371.0 * cos(radians(latitude)) * cos(radians(longitude)), 6371.0 * cos(radians(latitude)) * sin(radians(longitude)), 6371.0 * sin(radians(latitude))])",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("picked_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "status = 'cancelled' OR (status = 'unassigned') = (courier_id IS NULL)",
+            name=op.f("ck_trips_courier_matches_status"),
+        ),
+        sa.ForeignKeyConstraint(["courier_id"], ["users.id"], name=op.f("fk_trips_courier_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_trips_owner_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_trips_payment_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_trips_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        op.f("ix_trips_courier_id_updated_at_id"),
+        "trips",
+        ["courier_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_trips_owner_id"), "trips", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_trips_position"),
+        "trips",
+        ["position"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'unassigned'"),
+    )
+    op.create_index(
+        op.f("ix_trips_status_created_at_id"), "trips", ["status", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trips_subject_id"),
+        "trips",
+        ["subject_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.create_table(
         "vaccinations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -952,6 +1063,70 @@ def upgrade() -> None:
         ["recipient_id", "conversation_id"],
         unique=False,
         postgresql_where=sa.text("viewed_at IS NULL"),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "number", sa.BigInteger(), sa.Identity(always=False, start=50001), nullable=False
+        ),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "placed",
+                "preparing",
+                "out_for_delivery",
+                "delivered",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subtotal_minor", sa.BigInteger(), nullable=False),
+        sa.Column("delivery_fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("response_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "total_minor = subtotal_minor + delivery_fee_minor", name=op.f("ck_orders_total")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_orders_owner_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_orders_provider_id")
+        ),
+        sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_orders_trip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
+        sa.UniqueConstraint("trip_id", name=op.f("uq_orders_trip_id")),
+    )
+    op.create_index(
+        op.f("ix_orders_owner_id_created_at_id"),
+        "orders",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_provider_id_created_at_id"),
+        "orders",
+        ["provider_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_status_response_deadline"),
+        "orders",
+        ["status", "response_deadline"],
+        unique=False,
     )
     op.create_table(
         "reservations",
@@ -1111,6 +1286,28 @@ def upgrade() -> None:
         ["status", "response_deadline"],
         unique=False,
     )
+    op.create_table(
+        "order_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "title", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("unit_price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_order_items_positive_quantity")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_items_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_items")),
+        sa.UniqueConstraint(
+            "order_id", "product_id", name=op.f("uq_order_items_order_id_product_id")
+        ),
+    )
     op.create_foreign_key(
         "fk_reels_pinned_comment_id",
         "reels",
@@ -1127,6 +1324,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_constraint("fk_reels_pinned_comment_id", "reels")
     op.drop_constraint("fk_users_avatar_id", "users")
+    op.drop_table("order_items")
     op.drop_index(op.f("ix_bookings_status_response_deadline"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_status_end_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_provider_id_start_at_id"), table_name="bookings")
@@ -1137,6 +1335,10 @@ def downgrade() -> None:
     op.drop_table("time_off")
     op.drop_index(op.f("ix_reservations_provider_id_end_at"), table_name="reservations")
     op.drop_table("reservations")
+    op.drop_index(op.f("ix_orders_status_response_deadline"), table_name="orders")
+    op.drop_index(op.f("ix_orders_provider_id_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_owner_id_created_at_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(
         op.f("ix_messages_recipient_id_conversation_id"),
         table_name="messages",
@@ -1148,6 +1350,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_vaccinations_pet_id"), table_name="vaccinations")
     op.drop_index(op.f("ix_vaccinations_due_on"), table_name="vaccinations")
     op.drop_table("vaccinations")
+    op.drop_index(
+        op.f("ix_trips_subject_id"),
+        table_name="trips",
+        postgresql_where=sa.text("status <> 'cancelled'"),
+    )
+    op.drop_index(op.f("ix_trips_status_created_at_id"), table_name="trips")
+    op.drop_index(
+        op.f("ix_trips_position"),
+        table_name="trips",
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'unassigned'"),
+    )
+    op.drop_index(op.f("ix_trips_owner_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_courier_id_updated_at_id"), table_name="trips")
+    op.drop_table("trips")
     op.drop_index(op.f("ix_services_provider_id"), table_name="services")
     op.drop_table("services")
     op.drop_index(op.f("ix_resources_provider_id"), table_name="resources")
@@ -1238,6 +1455,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_addresses_owner_id"), table_name="addresses")
+    op.drop_table("addresses")
     op.drop_table("users")
     op.drop_index(op.f("ix_status_changes_subject_id"), table_name="status_changes")
     op.drop_table("status_changes")

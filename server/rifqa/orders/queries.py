@@ -1,0 +1,55 @@
+"""Which orders a user sees."""
+
+from enum import StrEnum
+
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import joinedload, selectinload
+
+from rifqa.accounts.models import Role, User
+from rifqa.core.pagination import Page, paginate
+from rifqa.orders.models import ACTIVE_STATUSES, Order, OrderItem, OrderStatus
+from rifqa.providers.models import Product, Provider
+
+
+class OrderTab(StrEnum):
+    UPCOMING = "upcoming"
+    PAST = "past"
+    CANCELLED = "cancelled"
+
+
+TAB_STATUSES = {
+    OrderTab.UPCOMING: ACTIVE_STATUSES,
+    OrderTab.PAST: (OrderStatus.DELIVERED,),
+    OrderTab.CANCELLED: (OrderStatus.CANCELLED,),
+}
+
+
+def select_orders() -> Select[Order]:
+    return select(Order).options(
+        selectinload(Order.items)
+        .joinedload(OrderItem.product, innerjoin=True)
+        .joinedload(Product.cover),
+        joinedload(Order.owner, innerjoin=True).joinedload(User.avatar),
+        joinedload(Order.provider, innerjoin=True).joinedload(Provider.cover),
+        joinedload(Order.payment, innerjoin=True),
+        joinedload(Order.trip),
+    )
+
+
+def build_visibility_filter(user: User) -> ColumnElement[bool]:
+    if user.role == Role.PROVIDER:
+        provider_id = (
+            select(Provider.id).where(Provider.user_id == user.id).correlate(None).scalar_subquery()
+        )
+        return (Order.provider_id == provider_id) & Order.response_deadline.is_not(None)
+    return Order.owner_id == user.id
+
+
+def list_orders(user: User, tab: OrderTab, cursor: str | None, limit: int) -> Page[Order]:
+    return paginate(
+        select_orders().where(build_visibility_filter(user), Order.status.in_(TAB_STATUSES[tab])),
+        [Order.created_at, Order.id],
+        cursor=cursor,
+        limit=limit,
+        descending=tab != OrderTab.UPCOMING,
+    )
