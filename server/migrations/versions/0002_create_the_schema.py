@@ -537,6 +537,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
         sa.Column("amount_minor", sa.BigInteger(), nullable=False),
         sa.Column(
             "status",
@@ -550,9 +551,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_account_closure", sa.Boolean(), nullable=False),
+        sa.Column("iban", sa.Text(), nullable=True),
+        sa.Column("holder_name", sa.Text(), nullable=True),
+        sa.Column("bank_reference", sa.Text(), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("amount_minor > 0", name=op.f("ck_withdrawals_positive_amount")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_withdrawals_user_id_idempotency_key")
+        ),
     )
     op.create_index(
         op.f("ix_withdrawals_status_created_at_id"),
@@ -560,7 +570,6 @@ def upgrade() -> None:
         ["status", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_withdrawals_user_id"), "withdrawals", ["user_id"], unique=False)
     op.create_table(
         "pets",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -786,6 +795,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "not_provided",
+                "not_as_described",
+                "pet_safety",
+                "other",
+                name="disputecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "refunded", "rejected", name="disputestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("decision_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_disputes_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_disputes_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_disputes_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_disputes_payment_id")),
+    )
+    op.create_index(op.f("ix_disputes_owner_id"), "disputes", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_disputes_provider_id"), "disputes", ["provider_id"], unique=False)
+    op.create_index(
+        op.f("ix_disputes_status_created_at_id"),
+        "disputes",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "favorites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -835,6 +892,47 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_products_provider_id_created_at_id"),
         "products",
+        ["provider_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("visit", "trip", "courier", name="ratingtarget", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=True),
+        sa.Column("courier_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "service_title",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("stars", sa.BigInteger(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_star_range")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_ratings_author_id")),
+        sa.ForeignKeyConstraint(["courier_id"], ["users.id"], name=op.f("fk_ratings_courier_id")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_ratings_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint(
+            "target_id", "target_type", name=op.f("uq_ratings_target_id_target_type")
+        ),
+    )
+    op.create_index(op.f("ix_ratings_author_id"), "ratings", ["author_id"], unique=False)
+    op.create_index(op.f("ix_ratings_courier_id"), "ratings", ["courier_id"], unique=False)
+    op.create_index(
+        op.f("ix_ratings_provider_id_created_at_id"),
+        "ratings",
         ["provider_id", "created_at", "id"],
         unique=False,
     )
@@ -1369,10 +1467,18 @@ def downgrade() -> None:
     op.drop_table("services")
     op.drop_index(op.f("ix_resources_provider_id"), table_name="resources")
     op.drop_table("resources")
+    op.drop_index(op.f("ix_ratings_provider_id_created_at_id"), table_name="ratings")
+    op.drop_index(op.f("ix_ratings_courier_id"), table_name="ratings")
+    op.drop_index(op.f("ix_ratings_author_id"), table_name="ratings")
+    op.drop_table("ratings")
     op.drop_index(op.f("ix_products_provider_id_created_at_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
+    op.drop_index(op.f("ix_disputes_status_created_at_id"), table_name="disputes")
+    op.drop_index(op.f("ix_disputes_provider_id"), table_name="disputes")
+    op.drop_index(op.f("ix_disputes_owner_id"), table_name="disputes")
+    op.drop_table("disputes")
     op.drop_index(
         op.f("ix_conversations_provider_id_last_message_at_id"), table_name="conversations"
     )
@@ -1408,7 +1514,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
     op.drop_index(op.f("ix_pets_cover_id"), table_name="pets")
     op.drop_table("pets")
-    op.drop_index(op.f("ix_withdrawals_user_id"), table_name="withdrawals")
     op.drop_index(op.f("ix_withdrawals_status_created_at_id"), table_name="withdrawals")
     op.drop_table("withdrawals")
     op.drop_index(

@@ -1,6 +1,7 @@
 """What the payer is told about a review and a refund."""
 
 from dataclasses import replace
+from uuid import UUID
 
 from rifqa.core.money import localize_amount
 from rifqa.notifications.models import Target
@@ -42,10 +43,12 @@ REFUNDED_TO_WALLET = Template(
 )
 
 
-def notify_about_payment(payment: Payment, template: Template) -> None:
-    """Send `template` to the payer, with the payment's purchase as its target."""
+def notify_about_payment(
+    payment: Payment, template: Template, recipient_id: UUID | None = None
+) -> None:
+    """Send `template`, by default to the payer, with the payment's purchase as its target."""
     notify(
-        payment.user_id,
+        recipient_id or payment.user_id,
         replace(template, target=Target(payment.purpose)),
         payment.purchase_id,
         amount=localize_amount(payment.amount_minor),

@@ -70,3 +70,33 @@ def record_earning(
         user_id, TransactionKind.EARNING, amount_minor, source_id, description, available_at
     )
     earning.is_held = is_held
+
+
+def find_earning(user_id: UUID, source_id: UUID) -> WalletTransaction | None:
+    return db.session.scalar(
+        select(WalletTransaction).where(
+            WalletTransaction.source_id == source_id,
+            WalletTransaction.kind == TransactionKind.EARNING,
+            WalletTransaction.user_id == user_id,
+        )
+    )
+
+
+def set_earning_hold(user_id: UUID, source_id: UUID, *, is_held: bool) -> None:
+    """Hold or release the user's earning from `source_id`, if it has been recorded."""
+    if earning := find_earning(user_id, source_id):
+        earning.is_held = is_held
+        publish_change(user_id, "wallet")
+
+
+def reverse_earning(user_id: UUID, source_id: UUID) -> None:
+    """Cancel an earning with a row of the same `available_at`, so that no balance goes negative."""
+    if earning := find_earning(user_id, source_id):
+        record_transaction(
+            user_id,
+            TransactionKind.REVERSAL,
+            -earning.amount_minor,
+            source_id,
+            earning.description,
+            earning.available_at,
+        )

@@ -3,8 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from rifqa.accounts.models import User
+from rifqa.core.clock import get_now
 from rifqa.core.database import Record
 from rifqa.core.localization import LocalizedText
 
@@ -42,14 +44,34 @@ class WalletTransaction(Record):
     # True while a dispute about the source is open.
     is_held: Mapped[bool] = mapped_column(default=False)
 
+    @property
+    def pending_until(self) -> datetime | None:
+        return self.available_at if self.available_at > get_now() else None
+
 
 class Withdrawal(Record):
     __tablename__ = "withdrawals"
     __table_args__ = (
+        UniqueConstraint("user_id", "idempotency_key"),
         CheckConstraint("amount_minor > 0", name="positive_amount"),
         Index(None, "status", "created_at", "id"),
     )
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    idempotency_key: Mapped[UUID]
     amount_minor: Mapped[int]
     status: Mapped[WithdrawalStatus] = mapped_column(default=WithdrawalStatus.REQUESTED)
+    # True for the whole balance of an account that is about to be deleted.
+    is_account_closure: Mapped[bool] = mapped_column(default=False)
+    # Both are null once the account is purged.
+    iban: Mapped[str | None]
+    holder_name: Mapped[str | None]
+    bank_reference: Mapped[str | None]
+    rejection_reason: Mapped[str | None]
+    decided_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship(lazy="raise")
+
+    @property
+    def iban_suffix(self) -> str:
+        return (self.iban or "")[-4:]

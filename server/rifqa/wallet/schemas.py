@@ -1,9 +1,83 @@
-from marshmallow import fields
+from typing import Any
 
-from rifqa.core.schemas import ResponseSchema
+from marshmallow import ValidationError, fields
+from stdnum import iban
+
+from rifqa.core.pagination import build_page_schema
+from rifqa.core.schemas import (
+    Amount,
+    Choice,
+    Instant,
+    Localized,
+    RequestSchema,
+    ResponseSchema,
+    Text,
+)
+from rifqa.core.text import normalize_token
+from rifqa.wallet.models import TransactionKind, WithdrawalStatus
+
+
+class Iban(Text):
+    """Loads a typed or pasted IBAN in its compact upper-case form."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **options: Any) -> Any:
+        text = normalize_token(super()._deserialize(value, attr, data, **options))
+        number = text.upper().removeprefix("IBAN").removeprefix(":")
+        if not iban.is_valid(number):
+            raise ValidationError("invalid_iban")
+        return iban.compact(number)
+
+
+class WithdrawalRequestSchema(RequestSchema):
+    idempotency_key = fields.UUID(required=True)
+    amount_minor = Amount(minimum=1, required=True)
+    iban = Iban(80, required=True)
+    holder_name = Text(70, required=True)
+    is_account_closure = fields.Boolean(load_default=False)
 
 
 class BalanceSchema(ResponseSchema):
     total_minor = fields.Integer()
     pending_minor = fields.Integer()
     withdrawable_minor = fields.Integer()
+
+
+class WithdrawalSchema(ResponseSchema):
+    id = fields.UUID()
+    created_at = Instant()
+    amount_minor = fields.Integer()
+    status = Choice(WithdrawalStatus)
+    iban_suffix = fields.String()
+    rejection_reason = fields.String(allow_none=True)
+
+
+class BankAccountSchema(ResponseSchema):
+    iban = fields.String()
+    holder_name = fields.String()
+
+
+class DailyEarningSchema(ResponseSchema):
+    date = fields.Date()
+    amount_minor = fields.Integer()
+
+
+class WalletOverviewSchema(ResponseSchema):
+    balance = fields.Nested(BalanceSchema)
+    can_withdraw = fields.Boolean()
+    min_withdrawal_minor = fields.Integer()
+    daily_earnings = fields.Nested(DailyEarningSchema, many=True)
+    withdrawals = fields.Nested(WithdrawalSchema, many=True)
+    last_bank_account = fields.Nested(BankAccountSchema, allow_none=True)
+
+
+class WalletTransactionSchema(ResponseSchema):
+    id = fields.UUID()
+    created_at = Instant()
+    kind = Choice(TransactionKind)
+    amount_minor = fields.Integer()
+    description = Localized()
+    pending_until = Instant(allow_none=True)
+    is_held = fields.Boolean()
+
+
+WalletTransactionPageSchema = build_page_schema(WalletTransactionSchema)
