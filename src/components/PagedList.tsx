@@ -79,6 +79,6 @@ export function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   return query.isFetchNextPageError ? (
     <Button variant="text" label={t('common.retry')} onPress={query.fetchNextPage} />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.link} className="py-4" />
+    <ActivityIndicator aria-label={t('common.loadingMore')} color={colors.link} className="py-4" />
   );
 }

@@ -16,6 +16,7 @@ export const common: Arabic<typeof english> = {
   continue: 'متابعة',
   retry: 'إعادة المحاولة',
   loading: 'جارٍ التحميل',
+  loadingMore: 'جارٍ تحميل المزيد',
   optional: '%{label} (اختياري)',
   call: 'اتصال',
   directions: 'الاتجاهات',

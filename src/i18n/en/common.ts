@@ -13,6 +13,7 @@ export const common = {
   continue: 'Continue',
   retry: 'Retry',
   loading: 'Loading',
+  loadingMore: 'Loading more',
   optional: '%{label} (optional)',
   call: 'Call',
   directions: 'Directions',
