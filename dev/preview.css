@@ -49,3 +49,8 @@ textarea {
   border-radius: 8px;
   background: white;
 }
+
+/* Tailwind's reset overrides the placeholderTextColor prop. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}

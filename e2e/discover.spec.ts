@@ -9,12 +9,19 @@ const findCards = (page) => page.getByTestId('provider-card').filter({ visible: 
 /** Returns the cards' distances from top to bottom. Recycled rows are not in that order in the DOM. */
 async function readDistances(page) {
   const cards = await findCards(page).evaluateAll((elements) =>
-    elements.map((element) => ({ top: element.getBoundingClientRect().top, text: element.innerText })),
+    elements.map((element) => ({
+      top: element.getBoundingClientRect().top,
+      text: element.innerText,
+    })),
   );
-  return cards.sort((first, second) => first.top - second.top).map(({ text }) => Number(/([\d.]+) km/.exec(text)[1]));
+  return cards
+    .sort((first, second) => first.top - second.top)
+    .map(({ text }) => Number(/([\d.]+) km/.exec(text)[1]));
 }
 
-test('AC-02 a refused location leads to a city, and providers sort by distance from it', async ({ openApp }) => {
+test('AC-02 a refused location leads to a city, and providers sort by distance from it', async ({
+  openApp,
+}) => {
   const page = await openApp(await createUser(), '/', { point: null, permissions: [] });
 
   await tapButton(page, 'Use my location');
@@ -29,7 +36,11 @@ test('AC-02 a refused location leads to a city, and providers sort by distance f
 });
 
 test('an allowed location shows the providers around it', async ({ openApp }) => {
-  const page = await openApp(await createUser(), '/', { point: null, permissions: ['geolocation'], geolocation: RIYADH });
+  const page = await openApp(await createUser(), '/', {
+    point: null,
+    permissions: ['geolocation'],
+    geolocation: RIYADH,
+  });
 
   await tapButton(page, 'Use my location');
 
@@ -42,7 +53,9 @@ test('Home makes at most three API requests', async ({ openApp }) => {
     const { origin, pathname } = new URL(request.url());
     if (origin === API_URL && request.resourceType() === 'xhr') paths.push(pathname);
   };
-  const page = await openApp(await createUser(), '/', { beforeLoad: (newPage) => newPage.on('request', recordRequest) });
+  const page = await openApp(await createUser(), '/', {
+    beforeLoad: (newPage) => newPage.on('request', recordRequest),
+  });
 
   await expect(findCards(page).first()).toBeVisible();
   await page.waitForLoadState('networkidle');
@@ -76,7 +89,9 @@ test('scrolling loads the next page', async ({ openApp }) => {
 
 test('the empty state widens the radius', async ({ openApp }) => {
   const { point } = await createProvider({ provider: { name: { en: 'Far Dunes Clinic' } } });
-  const page = await openApp(await createUser(), '/', { point: { ...point, latitude: point.latitude + 15 / KM_PER_DEGREE } });
+  const page = await openApp(await createUser(), '/', {
+    point: { ...point, latitude: point.latitude + 15 / KM_PER_DEGREE },
+  });
   await fillField(page, 'Search', 'far dunes');
 
   await expect(findText(page, 'No providers within 10 km')).toBeVisible();

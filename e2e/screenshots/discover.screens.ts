@@ -19,7 +19,9 @@ test('home', async ({ captureStates, capture }) => {
 });
 
 test('no results', async ({ openApp, capture }) => {
-  const page = await openApp(await createUser(), '/', { point: { ...createRemotePoint(), latitude: 10 } });
+  const page = await openApp(await createUser(), '/', {
+    point: { ...createRemotePoint(), latitude: 10 },
+  });
   await expect(findText(page, t('discover.emptyMessage'))).toBeVisible();
   await capture(page, 'home-empty');
 });
@@ -31,7 +33,10 @@ test('location', async ({ openApp, capture }) => {
   await tapButton(page, t('location.useMyLocation'));
   await expect(findText(page, t('location.refused'))).toBeVisible();
   await capture(page, 'location-refused');
-  await page.getByRole('button', { name: /Riyadh/ }).first().click();
+  await page
+    .getByRole('button', { name: /Riyadh/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: t('discover.changePlace', { place: '' }) }).click();
   await capture(page, 'location-city');
   await page.getByRole('radio', { name: t('location.pinLabel') }).click();
@@ -47,7 +52,11 @@ test('clinic', async ({ captureStates, capture }) => {
   await capture(page, 'provider-scrolled');
 });
 
-for (const [name, query] of Object.entries({ long: 'northern paws', shop: 'bayt alif', stay: 'whiskers' })) {
+for (const [name, query] of Object.entries({
+  long: 'northern paws',
+  shop: 'bayt alif',
+  stay: 'whiskers',
+})) {
   test(`provider: ${name}`, async ({ openApp, capture }) => {
     const user = await getSeededUser('owner');
     const page = await openApp(user, `/provider?id=${await findProviderId(user, query)}`);

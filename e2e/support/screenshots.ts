@@ -16,7 +16,9 @@ export const test = base.extend({
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
       if (!isLoading)
-        await expect(page.getByRole('progressbar', { name: t('common.loading'), exact: true })).toHaveCount(0);
+        await expect(
+          page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
+        ).toHaveCount(0);
       // Images fade in, and the insets reach the layout after a CSS transition.
       await page.waitForTimeout(400);
       await page.screenshot({ path: `screenshots/${variant}/${area}-${name}.png` });

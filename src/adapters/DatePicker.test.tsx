@@ -11,7 +11,9 @@ jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 test.each([0, 1, 23])('a date picked at hour %i keeps its calendar date', async (hour) => {
   jest.useFakeTimers();
   const onSelect = jest.fn();
-  renderScreen(() => <DatePicker title="Birth date" value="2024-03-01" onSelect={onSelect} onClose={() => {}} />);
+  renderScreen(() => (
+    <DatePicker title="Birth date" value="2024-03-01" onSelect={onSelect} onClose={() => {}} />
+  ));
   await act(() => jest.advanceTimersByTimeAsync(100));
 
   act(() => DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2024, 2, 5, hour)));

@@ -38,7 +38,11 @@ describe('crashReporter', () => {
 
     crashReporter.start();
 
-    expect(Bugsnag.start.mock.lastCall[0].enabledBreadcrumbTypes).toEqual(['error', 'navigation', 'state']);
+    expect(Bugsnag.start.mock.lastCall[0].enabledBreadcrumbTypes).toEqual([
+      'error',
+      'navigation',
+      'state',
+    ]);
   });
 });
 
@@ -56,7 +60,9 @@ describe('map', () => {
     const onPress = jest.fn();
     render(<map.View center={point} radiusKm={1} pins={[]} onPress={onPress} />);
 
-    fireEvent.press(screen.UNSAFE_getByType(NativeMapView), { nativeEvent: { action, coordinate: point } });
+    fireEvent.press(screen.UNSAFE_getByType(NativeMapView), {
+      nativeEvent: { action, coordinate: point },
+    });
 
     expect(onPress.mock.calls).toEqual(expectedCalls);
   });
@@ -68,13 +74,18 @@ test('layoutDirection forces the direction before it reloads', async () => {
   await layoutDirection.reloadWithDirection(true);
 
   expect(forceRTL).toHaveBeenCalledWith(true);
-  expect(forceRTL.mock.invocationCallOrder[0]).toBeLessThan(reloadAppAsync.mock.invocationCallOrder[0]);
+  expect(forceRTL.mock.invocationCallOrder[0]).toBeLessThan(
+    reloadAppAsync.mock.invocationCallOrder[0],
+  );
 });
 
 test('paymentBrowser waits for the return link', async () => {
   await paymentBrowser.open('https://pay.example.com/1');
 
-  expect(openAuthSessionAsync.mock.lastCall.slice(0, 2)).toEqual(['https://pay.example.com/1', 'rifqa://payment-return']);
+  expect(openAuthSessionAsync.mock.lastCall.slice(0, 2)).toEqual([
+    'https://pay.example.com/1',
+    'rifqa://payment-return',
+  ]);
 });
 
 test('sessionStorage writes to the secure store', async () => {

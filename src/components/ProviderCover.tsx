@@ -21,20 +21,24 @@ const SHAPE_CLASSES = { square: 'rounded-xl', round: 'rounded-full', banner: 'pt
 /** A provider's photo, or an illustration composed from its category and id. */
 export function ProviderCover({ provider, size, shape = 'square' }: ProviderCoverProps) {
   const tint = useColors()[provider.category];
-  const subjectSize = size * (shape === 'banner' ? 0.5 : 0.66);
+  // A banner's top is saturated, because the light status bar lies on it.
+  const isBanner = shape === 'banner';
+  const subjectSize = size * (isBanner ? 0.5 : 0.66);
   return (
     <View
       className={`items-center justify-center overflow-hidden bg-surface ${SHAPE_CLASSES[shape]}`}
-      style={{ width: shape === 'banner' ? '100%' : size, height: size }}
+      style={{ width: isBanner ? '100%' : size, height: size }}
     >
       <LinearGradient
-        colors={[applyOpacity(tint, 0.12), applyOpacity(tint, 0.34)]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
+        colors={
+          isBanner
+            ? [tint, applyOpacity(tint, 0.2)]
+            : [applyOpacity(tint, 0.12), applyOpacity(tint, 0.34)]
+        }
         style={StyleSheet.absoluteFill}
       />
       {provider.cover ? (
-        <MediaImage media={provider.cover} size={shape === 'banner' ? 'display' : 'thumbnail'} />
+        <MediaImage media={provider.cover} size={isBanner ? 'display' : 'thumbnail'} />
       ) : (
         <View style={{ paddingEnd: subjectSize * 0.2, paddingBottom: subjectSize * 0.14 }}>
           <Illustration

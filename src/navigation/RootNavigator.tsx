@@ -11,6 +11,7 @@ import { LaunchScreen } from '@/screens/auth/LaunchScreen';
 import { LegalScreen } from '@/screens/auth/LegalScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { RealtimeConnection } from '@/screens/chat/RealtimeConnection';
 import { useSession } from '@/stores/session';
 import { useColors, useScheme } from '@/theme/useColors';
 
@@ -39,6 +40,7 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}
     >
+      {hasSignedUp && <RealtimeConnection />}
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: 250 }}>
           {!isSignedIn && (

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/forms/useDebouncedValue';
 import { t } from '@/i18n';
+import { NotificationBell } from '@/screens/notifications/components/NotificationBell';
 import { getPlaceName, type Place, useLocation } from '@/stores/location';
 
 import { CategoryRow } from './components/CategoryRow';
@@ -83,6 +84,7 @@ function NearbyProviders({ place }: { place: Place }) {
           placeName={getPlaceName(place)}
           searchText={searchText}
           activeFilterCount={countActiveFilters(filters)}
+          actions={<NotificationBell />}
           onChangePlace={changePlace}
           onSearchTextChange={setSearchText}
           onOpenFilters={openFilters}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useProfile } from '@/api/profile';
@@ -12,6 +13,8 @@ import { computeDistanceKm } from '@/format/geography';
 import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 import type { ScreenProps } from '@/navigation/routes';
+import { useOpenChat } from '@/screens/chat/useOpenChat';
+import { MediaViewer } from '@/screens/media/MediaViewer';
 import { useLocation } from '@/stores/location';
 
 import { AddressCard } from './components/AddressCard';
@@ -27,6 +30,8 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
   const providerQuery = useProvider(providerId);
   const { role, premiumDiscountPercent } = useProfile();
   const place = useLocation((state) => state.place);
+  const { openChat, isOpening } = useOpenChat();
+  const [photoIndex, setPhotoIndex] = useState<number | null>(null);
   const detail = providerQuery.data;
   if (!detail) return <PendingScreen title="" query={providerQuery} />;
 
@@ -39,7 +44,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
   return (
     <PhotoFrame
       title={provider.name}
-      gallery={<ProviderGallery provider={provider} photos={gallery} onOpenPhoto={() => {}} />}
+      gallery={<ProviderGallery provider={provider} photos={gallery} onOpenPhoto={setPhotoIndex} />}
       actions={
         isOwner && (
           <FavoriteButton
@@ -52,6 +57,14 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
       footer={
         isOwner && (
           <View className="flex-row gap-2">
+            <Button
+              variant="outline"
+              icon="chatbubble-outline"
+              label={t('common.message')}
+              isLoading={isOpening}
+              onPress={() => openChat({ providerId })}
+              className="flex-[2]"
+            />
             {services.length > 0 && (
               <Button
                 label={t('common.book')}
@@ -115,6 +128,13 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
       <Section title={t('discover.address')}>
         <AddressCard provider={provider} onPress={() => openDirections(provider)} />
       </Section>
+      {photoIndex !== null && (
+        <MediaViewer
+          items={gallery}
+          initialIndex={photoIndex}
+          onClose={() => setPhotoIndex(null)}
+        />
+      )}
     </PhotoFrame>
   );
 }

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -11,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, Footer, OfflineBanner } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { applyOpacity, useColors } from '@/theme/useColors';
 
 import { GALLERY_HEIGHT } from './ProviderGallery';
 
@@ -27,7 +25,6 @@ interface PhotoFrameProps extends PropsWithChildren {
 
 /** A screen frame with photos in place of the band, which fades in as they scroll away. */
 export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoFrameProps) {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
@@ -51,16 +48,6 @@ export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoF
         </View>
       </Animated.ScrollView>
       {footer ? <Footer bottomInset={insets.bottom}>{footer}</Footer> : null}
-      {/* Keeps the light status bar legible over a pale photo. */}
-      <LinearGradient
-        colors={[applyOpacity(colors.black, 0.4), applyOpacity(colors.black, 0)]}
-        style={{
-          position: 'absolute',
-          width: '100%',
-          height: insets.top * 1.6,
-          pointerEvents: 'none',
-        }}
-      />
       <Animated.View
         aria-hidden
         style={[{ position: 'absolute', width: '100%', pointerEvents: 'none' }, bandStyle]}
