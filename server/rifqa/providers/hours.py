@@ -31,6 +31,13 @@ class Period(NamedTuple):
         return self.start <= other.start and other.end <= self.end
 
 
+class MinuteRange(NamedTuple):
+    """A half-open range of clock time within one day, in minutes from 0 to 1440."""
+
+    start_minute: int
+    end_minute: int
+
+
 def get_duration_minutes(interval: OpeningInterval) -> int:
     return (interval["close_minute"] - interval["open_minute"]) % MINUTES_PER_DAY or MINUTES_PER_DAY
 
@@ -38,6 +45,18 @@ def get_duration_minutes(interval: OpeningInterval) -> int:
 def convert_to_instant(day: date, minute: int, zone: ZoneInfo) -> datetime:
     """Return the UTC instant at which the clock in `zone` shows `minute` past midnight of `day`."""
     return (datetime.combine(day, time(), zone) + timedelta(minutes=minute)).astimezone(UTC)
+
+
+def get_day_period(day: date, zone: ZoneInfo) -> Period:
+    return Period(convert_to_instant(day, 0, zone), convert_to_instant(day, MINUTES_PER_DAY, zone))
+
+
+def convert_to_minute_range(period: Period, day: date, zone: ZoneInfo) -> MinuteRange:
+    """Return the clock times in `zone` at which `period` starts and ends, clamped to `day`."""
+    midnight = datetime.combine(day, time(), zone)
+    # Subtracting two times of one zone gives the difference in clock time.
+    minutes = ((instant.astimezone(zone) - midnight) // timedelta(minutes=1) for instant in period)
+    return MinuteRange(*(min(max(minute, 0), MINUTES_PER_DAY) for minute in minutes))
 
 
 def list_dates(first_date: date, day_count: int) -> list[date]:
@@ -113,6 +132,11 @@ def list_week_minute_ranges(hours: Sequence[OpeningInterval]) -> list[tuple[int,
     return ranges
 
 
-def has_overlapping_intervals(hours: Sequence[OpeningInterval]) -> bool:
-    ranges = sorted(list_week_minute_ranges(hours))
-    return any(next_start < end for (_, end), (next_start, _) in pairwise(ranges))
+def find_overlapping_interval(hours: Sequence[OpeningInterval]) -> int | None:
+    """Return the index of an interval that opens before another one closes, if there is one."""
+    ranges = sorted(
+        (start, end, index)
+        for index, interval in enumerate(hours)
+        for start, end in list_week_minute_ranges([interval])
+    )
+    return next((index for (_, end, _), (start, _, index) in pairwise(ranges) if start < end), None)

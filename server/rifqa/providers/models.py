@@ -101,6 +101,8 @@ class Service(Record):
     is_premium_eligible: Mapped[bool] = mapped_column(default=False)
     cancel_window_hours: Mapped[int] = mapped_column(default=24)
     is_active: Mapped[bool] = mapped_column(default=True)
+    # A deleted service is archived and inactive, because its bookings reference it.
+    archived_at: Mapped[datetime | None]
 
     provider: Mapped[Provider] = relationship(lazy="raise")
 

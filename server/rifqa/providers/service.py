@@ -1,6 +1,7 @@
 """Look-ups of providers and services, and the columns that search reads."""
 
 from collections.abc import Sequence
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +9,7 @@ from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import contains_eager
 
 from rifqa.accounts.models import User
-from rifqa.core.database import db, get_or_404
+from rifqa.core.database import db, get_or_404, lock_row
 from rifqa.core.text import normalize_search_text
 from rifqa.providers.hours import list_week_minute_ranges
 from rifqa.providers.models import Category, Product, Provider, Service
@@ -24,8 +25,21 @@ CATEGORY_KEYWORDS = {
 }
 
 
+class ListingRequirement(StrEnum):
+    """What a listing needs before search shows it. An offer is an active service or product."""
+
+    LOCATION = "location"
+    HOURS = "hours"
+    OFFER = "offer"
+
+
 def get_own_provider(user: User) -> Provider:
     return get_or_404(select(Provider).where(Provider.user_id == user.id))
+
+
+def lock_own_provider(user: User) -> Provider:
+    """Take the lock that serialises a provider's edits and its bookings' checkouts."""
+    return lock_row(Provider, get_own_provider(user).id)
 
 
 def get_bookable_service(service_id: UUID) -> Service:
@@ -47,6 +61,15 @@ def list_active_services(provider_id: UUID) -> Sequence[Service]:
     ).all()
 
 
+def list_missing_requirements(provider: Provider) -> list[ListingRequirement]:
+    fulfilment = {
+        ListingRequirement.LOCATION: provider.latitude is not None,
+        ListingRequirement.HOURS: bool(provider.hours),
+        ListingRequirement.OFFER: provider.starting_price_minor is not None,
+    }
+    return [requirement for requirement, is_met in fulfilment.items() if not is_met]
+
+
 def refresh_listing(provider: Provider) -> None:
     """Recompute the search columns after a change to the provider, its services or products."""
     products = db.session.scalars(
@@ -64,10 +87,6 @@ def refresh_listing(provider: Provider) -> None:
     provider.open_week_minutes = [
         Range(*bounds) for bounds in list_week_minute_ranges(provider.hours)
     ]
-    provider.is_listed = bool(
-        provider.is_active
-        and not provider.suspended_at
-        and provider.latitude is not None
-        and provider.hours
-        and offers
+    provider.is_listed = (
+        provider.is_active and not provider.suspended_at and not list_missing_requirements(provider)
     )
