@@ -13,7 +13,6 @@ from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.queries import select_bookings
 from rifqa.business.listing import get_local_date
 from rifqa.business.time_off import TimeOffEntry, build_time_off_entries
-from rifqa.business.today import AgendaItem
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
 from rifqa.core.database import db
@@ -48,7 +47,8 @@ class BookingSpan(NamedTuple):
 
 
 @dataclass(frozen=True)
-class CalendarBooking(AgendaItem):
+class CalendarBooking:
+    booking: Booking
     minutes: MinuteRange
 
 

@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from rifqa.accounts.identifiers import Phone
 from rifqa.core.schemas import (
@@ -106,11 +106,20 @@ class ServiceRequestSchema(RequestSchema):
     kind = Choice(ServiceKind, required=True)
     title = fields.Nested(BusinessNameSchema, required=True)
     price_minor = Amount(1, required=True, strict=True)
-    duration_minutes = WholeNumber(10, 12 * 60, required=True)
+    duration_minutes = WholeNumber(10, 12 * 60, load_default=None)
     species = fields.List(Choice(Species), required=True, validate=validate_species)
     is_premium_eligible = fields.Boolean(required=True)
     cancel_window_hours = WholeNumber(0, 30 * 24, required=True)
     is_active = fields.Boolean(required=True)
+
+    @post_load
+    def resolve_duration(self, data: dict[str, Any], **_: Any) -> dict[str, Any]:
+        """A stay is sold by the night, so only the other kinds take a duration."""
+        if data["kind"] == ServiceKind.STAY:
+            return data | {"duration_minutes": MINUTES_PER_DAY}
+        if data["duration_minutes"] is None:
+            raise ValidationError("required", "durationMinutes")
+        return data
 
 
 class EarningQuoteQuerySchema(RequestSchema):
@@ -132,13 +141,13 @@ class ResourceRequestSchema(RequestSchema):
 
 
 class TimeOffRequestSchema(RequestSchema):
-    """Whole days by default. A minute of 1440 or more is on the following day."""
+    """Without the minutes, the range is whole days and includes `end_date`."""
 
     resource_id = fields.UUID(load_default=None)
     start_date = CalendarDate(required=True)
     start_minute = WholeNumber(0, MINUTES_PER_DAY - 1, load_default=0)
     end_date = CalendarDate(required=True)
-    end_minute = WholeNumber(0, 2 * MINUTES_PER_DAY, load_default=MINUTES_PER_DAY)
+    end_minute = WholeNumber(0, MINUTES_PER_DAY, load_default=MINUTES_PER_DAY)
     reason = Text(100, load_default=None)
 
 

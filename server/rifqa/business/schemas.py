@@ -2,7 +2,6 @@ from marshmallow import fields
 
 from rifqa.bookings.models import BookingStatus
 from rifqa.bookings.schemas import BookingSchema
-from rifqa.bookings.transitions import BookingAction
 from rifqa.core.pagination import build_page_schema
 from rifqa.core.schemas import Choice, Instant, ResponseSchema, TranslationsSchema, ZonedInstant
 from rifqa.core.species import Species
@@ -95,18 +94,13 @@ class TimeOffSchema(ResponseSchema):
     resource = fields.Nested(ResourceSchema, allow_none=True)
 
 
-class AgendaItemSchema(ResponseSchema):
-    booking = fields.Nested(BookingSchema)
-    allowed_actions = fields.List(Choice(BookingAction))
-
-
 class TodaySchema(ResponseSchema):
     booking_count = fields.Integer()
     recent_earning_minor = fields.Integer()
     request_count = fields.Integer()
-    requests = fields.Nested(AgendaItemSchema, many=True)
-    upcoming = fields.Nested(AgendaItemSchema, many=True)
-    overdue = fields.Nested(AgendaItemSchema, many=True)
+    requests = fields.Nested(BookingSchema, many=True)
+    upcoming = fields.Nested(BookingSchema, many=True)
+    overdue = fields.Nested(BookingSchema, many=True)
 
 
 class MinuteRangeSchema(ResponseSchema):
@@ -114,7 +108,8 @@ class MinuteRangeSchema(ResponseSchema):
     end_minute = fields.Integer()
 
 
-class CalendarBookingSchema(AgendaItemSchema):
+class CalendarBookingSchema(ResponseSchema):
+    booking = fields.Nested(BookingSchema)
     minutes = fields.Nested(MinuteRangeSchema)
 
 

@@ -10,11 +10,9 @@ from sqlalchemy import ColumnElement, case, func, select
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.queries import select_bookings
-from rifqa.bookings.transitions import BOOKING_MACHINE, BookingAction
 from rifqa.business.listing import get_local_date
 from rifqa.core.clock import get_now
 from rifqa.core.database import db
-from rifqa.core.state_machine import Actor
 from rifqa.providers.hours import convert_to_instant, get_day_period
 from rifqa.providers.models import Provider, ServiceKind
 from rifqa.providers.service import get_own_provider
@@ -27,15 +25,6 @@ EARNING_DAY_COUNT = 7
 
 
 @dataclass(frozen=True)
-class AgendaItem:
-    booking: Booking
-
-    @property
-    def allowed_actions(self) -> list[BookingAction]:
-        return BOOKING_MACHINE.list_allowed_actions(self.booking, Actor.PROVIDER)
-
-
-@dataclass(frozen=True)
 class Today:
     # The confirmed and completed bookings that overlap today.
     booking_count: int
@@ -43,11 +32,11 @@ class Today:
     recent_earning_minor: int
     request_count: int
     # The pending bookings whose response deadlines are nearest.
-    requests: Sequence[AgendaItem]
+    requests: Sequence[Booking]
     # Confirmed bookings that have not ended, by their next event: a start, or a check-out.
-    upcoming: Sequence[AgendaItem]
+    upcoming: Sequence[Booking]
     # Confirmed bookings that have ended, and await Complete or No-show.
-    overdue: Sequence[AgendaItem]
+    overdue: Sequence[Booking]
 
 
 def get_today(user: User) -> Today:
@@ -65,9 +54,9 @@ def get_today(user: User) -> Today:
         booking_count=count_bookings(provider, is_served & is_on_day),
         recent_earning_minor=sum_recent_earnings(provider),
         request_count=count_bookings(provider, is_pending),
-        requests=list_agenda(provider, is_pending, Booking.response_deadline, MAX_REQUEST_COUNT),
-        upcoming=list_agenda(provider, is_upcoming, build_next_event_time(now), MAX_UPCOMING_COUNT),
-        overdue=list_agenda(provider, is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
+        requests=list_bookings(provider, is_pending, Booking.response_deadline, MAX_REQUEST_COUNT),
+        upcoming=list_bookings(provider, is_upcoming, build_next_event_time(now), MAX_UPCOMING_COUNT),
+        overdue=list_bookings(provider, is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
     )
 
 
@@ -81,12 +70,11 @@ def count_bookings(provider: Provider, condition: ColumnElement[bool]) -> int:
     return db.session.scalars(statement).one()
 
 
-def list_agenda(
+def list_bookings(
     provider: Provider, condition: ColumnElement[bool], sort_key: Any, limit: int
-) -> list[AgendaItem]:
+) -> Sequence[Booking]:
     statement = select_bookings().where(Booking.provider_id == provider.id, condition)
-    bookings = db.session.scalars(statement.order_by(sort_key, Booking.id).limit(limit))
-    return [AgendaItem(booking) for booking in bookings]
+    return db.session.scalars(statement.order_by(sort_key, Booking.id).limit(limit)).all()
 
 
 def sum_recent_earnings(provider: Provider) -> int:
