@@ -682,6 +682,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
         sa.UniqueConstraint("user_id", name=op.f("uq_providers_user_id")),
     )
+    op.create_index(op.f("ix_providers_cover_id"), "providers", ["cover_id"], unique=False)
+    op.create_index(
+        op.f("ix_providers_created_at_id"),
+        "providers",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed AND NOT is_verified"),
+    )
     op.create_index(
         op.f("ix_providers_next_available_expires_at"),
         "providers",
@@ -874,11 +882,47 @@ def upgrade() -> None:
         sa.Column(
             "description", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "food",
+                "treats",
+                "toys",
+                "grooming",
+                "health",
+                "litter",
+                "accessories",
+                "housing",
+                "other",
+                name="productcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "species",
+            sa.Enum(
+                "cat",
+                "dog",
+                "bird",
+                "rabbit",
+                "rodent",
+                "reptile",
+                "fish",
+                "other",
+                name="species",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("price_minor", sa.BigInteger(), nullable=False),
         sa.Column("stock", sa.BigInteger(), nullable=False),
         sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("cover_id", sa.Uuid(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("price_minor > 0", name=op.f("ck_products_positive_price")),
         sa.CheckConstraint("stock >= 0", name=op.f("ck_products_non_negative_stock")),
         sa.ForeignKeyConstraint(
@@ -889,6 +933,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
     )
+    op.create_index(op.f("ix_products_cover_id"), "products", ["cover_id"], unique=False)
     op.create_index(
         op.f("ix_products_provider_id_created_at_id"),
         "products",
@@ -978,6 +1023,7 @@ def upgrade() -> None:
         sa.Column("is_premium_eligible", sa.Boolean(), nullable=False),
         sa.Column("cancel_window_hours", sa.BigInteger(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("price_minor > 0", name=op.f("ck_services_positive_price")),
         sa.ForeignKeyConstraint(
             ["provider_id"], ["providers.id"], name=op.f("fk_services_provider_id")
@@ -1472,6 +1518,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ratings_author_id"), table_name="ratings")
     op.drop_table("ratings")
     op.drop_index(op.f("ix_products_provider_id_created_at_id"), table_name="products")
+    op.drop_index(op.f("ix_products_cover_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(op.f("ix_favorites_user_id_created_at_id"), table_name="favorites")
     op.drop_table("favorites")
@@ -1510,6 +1557,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("is_listed"),
     )
     op.drop_index(op.f("ix_providers_next_available_expires_at"), table_name="providers")
+    op.drop_index(
+        op.f("ix_providers_created_at_id"),
+        table_name="providers",
+        postgresql_where=sa.text("is_listed AND NOT is_verified"),
+    )
+    op.drop_index(op.f("ix_providers_cover_id"), table_name="providers")
     op.drop_table("providers")
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
     op.drop_index(op.f("ix_pets_cover_id"), table_name="pets")

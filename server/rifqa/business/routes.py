@@ -5,7 +5,16 @@ from flask_smorest import Blueprint
 
 from rifqa.accounts.authorization import authorize, get_current_user
 from rifqa.accounts.models import Role
-from rifqa.business import calendar, catalog, listing, request_schemas, schemas, team, time_off, today
+from rifqa.business import (
+    calendar,
+    catalog,
+    listing,
+    request_schemas,
+    schemas,
+    team,
+    time_off,
+    today,
+)
 from rifqa.business.edits import EditResult
 from rifqa.core.pagination import Page, PageQuerySchema
 from rifqa.providers.models import Service

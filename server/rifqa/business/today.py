@@ -55,7 +55,9 @@ def get_today(user: User) -> Today:
         recent_earning_minor=sum_recent_earnings(provider),
         request_count=count_bookings(provider, is_pending),
         requests=list_bookings(provider, is_pending, Booking.response_deadline, MAX_REQUEST_COUNT),
-        upcoming=list_bookings(provider, is_upcoming, build_next_event_time(now), MAX_UPCOMING_COUNT),
+        upcoming=list_bookings(
+            provider, is_upcoming, build_next_event_time(now), MAX_UPCOMING_COUNT
+        ),
         overdue=list_bookings(provider, is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
     )
 

@@ -30,6 +30,18 @@ class ServiceKind(StrEnum):
     TRANSPORT = "transport"
 
 
+class ProductCategory(StrEnum):
+    FOOD = "food"
+    TREATS = "treats"
+    TOYS = "toys"
+    GROOMING = "grooming"
+    HEALTH = "health"
+    LITTER = "litter"
+    ACCESSORIES = "accessories"
+    HOUSING = "housing"
+    OTHER = "other"
+
+
 class Provider(Record):
     __tablename__ = "providers"
     __table_args__ = (
@@ -40,6 +52,7 @@ class Provider(Record):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
+        Index(None, "created_at", "id", postgresql_where=text("is_listed AND NOT is_verified")),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
@@ -57,7 +70,9 @@ class Provider(Record):
     check_out_minute: Mapped[int] = mapped_column(default=12 * 60)
     delivery_radius_km: Mapped[int] = mapped_column(default=15)
     media_ids: Mapped[list[UUID]] = mapped_column(default=list)
-    cover_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    cover_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
     is_active: Mapped[bool] = mapped_column(default=True)
     is_verified: Mapped[bool] = mapped_column(default=False)
     suspended_at: Mapped[datetime | None]
@@ -118,10 +133,17 @@ class Product(Record):
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("providers.id"))
     title: Mapped[LocalizedText]
     description: Mapped[LocalizedText | None]
+    category: Mapped[ProductCategory] = mapped_column(default=ProductCategory.OTHER)
+    # Null when the product suits every species.
+    species: Mapped[Species | None]
     price_minor: Mapped[int]
     stock: Mapped[int]
     media_ids: Mapped[list[UUID]] = mapped_column(default=list)
-    cover_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    cover_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
     is_active: Mapped[bool] = mapped_column(default=True)
+    # A deleted product is archived and inactive, because its orders reference it.
+    archived_at: Mapped[datetime | None]
 
     cover: Mapped[Media | None] = relationship(lazy="raise")
