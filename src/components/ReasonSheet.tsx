@@ -1,6 +1,7 @@
 import { useApiForm } from '@/forms/useApiForm';
 
 import { Button } from './Button';
+import { Chip, ChipGroup } from './Chip';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -11,6 +12,8 @@ interface ReasonSheetProps {
   message?: string;
   label: string;
   confirmLabel: string;
+  /** Common reasons, each entered with one tap. */
+  suggestions?: string[];
   isOptional?: boolean;
   isDestructive?: boolean;
   /** Sends the request. Its mutation sets `handlesError`, and names the text `reason`. */
@@ -31,6 +34,7 @@ function ReasonForm({
   message,
   label,
   confirmLabel,
+  suggestions,
   isOptional,
   isDestructive,
   onSubmit,
@@ -45,7 +49,21 @@ function ReasonForm({
       {message ? <Text color="secondaryText">{message}</Text> : null}
       <form.Field name="reason">
         {(field) => (
-          <TextField label={label} isOptional={isOptional} multiline {...bindField(field)} />
+          <>
+            {suggestions && (
+              <ChipGroup>
+                {suggestions.map((text) => (
+                  <Chip
+                    key={text}
+                    label={text}
+                    isSelected={field.state.value === text}
+                    onPress={() => bindField(field).onChange(text)}
+                  />
+                ))}
+              </ChipGroup>
+            )}
+            <TextField label={label} isOptional={isOptional} multiline {...bindField(field)} />
+          </>
         )}
       </form.Field>
       <Button

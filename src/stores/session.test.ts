@@ -16,7 +16,7 @@ const INVALID_TOKEN = [401, { code: 'invalid_token' }];
 
 let adapters;
 
-beforeAll(() => configureApiClient('http://api.test'));
+beforeAll(() => configureApiClient('http://127.0.0.1'));
 beforeEach(async () => {
   adapters = installTestAdapters();
   await startSession(NOURA);

@@ -28,7 +28,7 @@ test('a direction that is still wrong after the reload causes no second reload',
   expect(getLanguage()).toBe('ar');
 });
 
-test('a first launch in Arabic with a left-to-right layout reloads once', async () => {
+test('a first launch in Arabic with the wrong direction reloads once', async () => {
   const { layoutDirection } = installTestAdapters();
   await useSettings.setState({ language: 'ar' });
 

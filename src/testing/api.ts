@@ -8,8 +8,8 @@ import { client } from '@/api/generated/client.gen';
  */
 export function mockApi(handlers) {
   const requests = [];
-  client.instance.defaults.adapter = async (config) => {
-    const url = new URL(config.url, 'http://api.test');
+  const adapter = async (config) => {
+    const url = new URL(config.url, 'http://127.0.0.1');
     const key = `${config.method.toUpperCase()} ${url.pathname}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const request = { key, body, query: Object.fromEntries(url.searchParams) };
@@ -20,5 +20,6 @@ export function mockApi(handlers) {
     if (status >= 400) throw new AxiosError(`Status ${status}.`, undefined, config, null, response);
     return response;
   };
+  client.setConfig({ adapter });
   return requests;
 }
