@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Market, Profile } from './generated';
 import {
+  changeContactMutation,
   getMarketOptions,
   getProfileOptions,
   getProfileQueryKey,
@@ -34,6 +35,15 @@ export function useUpdateProfile() {
   const queryClient = useQueryClient();
   return useMutation({
     ...updateProfileMutation(),
+    meta: { handlesError: true },
+    onSuccess: (profile) => queryClient.setQueryData(getProfileQueryKey(), profile),
+  });
+}
+
+export function useChangeContact() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...changeContactMutation(),
     meta: { handlesError: true },
     onSuccess: (profile) => queryClient.setQueryData(getProfileQueryKey(), profile),
   });

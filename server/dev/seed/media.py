@@ -26,8 +26,12 @@ def import_file(owner: User, kind: MediaKind, path: Path) -> Media:
     return import_content(owner, kind, path.read_bytes())
 
 
-def find_photo(owner: User, keyword: str) -> Media | None:
-    """Import the first file in SEED_PHOTO_DIRECTORY whose name contains `keyword`, if any."""
+def list_photo_paths(keyword: str) -> list[Path]:
+    """Return the files in SEED_PHOTO_DIRECTORY whose names contain `keyword`; none if unset."""
     directory = os.environ.get("SEED_PHOTO_DIRECTORY")
-    path = min(Path(directory).glob(f"*{keyword}*"), default=None) if directory else None
-    return import_file(owner, MediaKind.PHOTO, path) if path else None
+    return sorted(Path(directory).glob(f"*{keyword}*")) if directory else []
+
+
+def find_photo(owner: User, keyword: str) -> Media | None:
+    paths = list_photo_paths(keyword)
+    return import_file(owner, MediaKind.PHOTO, paths[0]) if paths else None

@@ -1130,7 +1130,6 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("given_on", sa.Date(), nullable=True),
         sa.Column("due_on", sa.Date(), nullable=True),
-        sa.Column("reminded_due_on", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(["pet_id"], ["pets.id"], name=op.f("fk_vaccinations_pet_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_vaccinations")),
     )

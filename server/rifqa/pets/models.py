@@ -42,5 +42,3 @@ class Vaccination(Record):
     name: Mapped[str]
     given_on: Mapped[date | None]
     due_on: Mapped[date | None] = mapped_column(index=True)
-    # The due date that the latest reminder was about. A new due date gets a new reminder.
-    reminded_due_on: Mapped[date | None]

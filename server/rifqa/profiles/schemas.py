@@ -10,6 +10,7 @@ class ProfileUpdateSchema(RequestSchema):
     name = Text(60)
     role = Choice(Role, validate=validate.OneOf([Role.OWNER, Role.PROVIDER]))
     language = Choice(Language)
+    avatar_id = fields.UUID(allow_none=True)
 
 
 class ProfileSchema(PersonSchema):

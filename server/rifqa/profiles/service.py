@@ -3,13 +3,15 @@ from typing import Any
 from babel.numbers import get_currency_precision
 from phonenumbers import country_code_for_region
 
-from rifqa.accounts.models import Role, User
+from rifqa.accounts.models import User
 from rifqa.adapters.registry import get_adapters
 from rifqa.core.config import get_config
-from rifqa.core.database import commit, db, lock_row
-from rifqa.core.errors import InvalidFieldError
-from rifqa.core.localization import Language
+from rifqa.core.database import assign_attributes, commit, db, lock_row
+from rifqa.core.errors import InvalidFieldError, UnauthorizedError
 from rifqa.core.money import get_currency_labels
+from rifqa.core.realtime import publish_change
+from rifqa.media.models import MediaKind
+from rifqa.media.service import attach_media
 
 
 def load_profile(user: User) -> User:
@@ -17,17 +19,22 @@ def load_profile(user: User) -> User:
     return user
 
 
-def update_profile(
-    user: User, name: str | None = None, role: Role | None = None, language: Language | None = None
-) -> User:
-    lock_row(User, user.id)
-    if role and user.role not in (None, role):
+def update_profile(user: User, attributes: dict[str, Any]) -> User:
+    lock_active_user(user)
+    if "role" in attributes and user.role not in (None, attributes["role"]):
         raise InvalidFieldError("role", "role_already_chosen")
-    user.role = role or user.role
-    user.name = name or user.name
-    user.language = language or user.language
+    if attributes.get("avatar_id"):
+        attach_media(user.id, [attributes["avatar_id"]], [MediaKind.PHOTO], "avatarId")
+    assign_attributes(user, attributes)
+    publish_change(user.id, "profile")
     commit()
     return load_profile(user)
+
+
+def lock_active_user(user: User) -> None:
+    """Lock the user's row. Raise if the account was deleted since the request was authenticated."""
+    if lock_row(User, user.id).deleted_at:
+        raise UnauthorizedError("invalid_token", "The token's session was revoked.")
 
 
 def get_market() -> dict[str, Any]:

@@ -2,8 +2,11 @@ import type { Vaccination } from '@/api/generated';
 import type { Tone } from '@/components/tones';
 import { countDaysFromToday } from '@/format/dates';
 import { t } from '@/i18n';
+import type { Species } from '@/theme/illustrations';
 
 const DUE_SOON_DAYS = 30;
+const CAT_VACCINES = ['rabies', 'fvrcp', 'leukaemia'] as const;
+const DOG_VACCINES = ['rabies', 'dhpp', 'leptospirosis', 'kennelCough'] as const;
 
 interface DueStatus {
   label: string;
@@ -28,4 +31,19 @@ export function getDueStatus({ givenOn, dueOn }: Vaccination): DueStatus | null 
   return givenOn
     ? { label: t('pets.vaccinations.upToDate'), tone: 'success', needsVisit: false }
     : { label: t('pets.vaccinations.planned'), tone: 'neutral', needsVisit: false };
+}
+
+/** Returns the status of the first vaccine that needs a visit. The API sorts by due date. */
+export function findUrgentStatus(vaccinations: Vaccination[]) {
+  for (const vaccination of vaccinations) {
+    const status = getDueStatus(vaccination);
+    if (status?.needsVisit) return { ...status, vaccine: vaccination.name };
+  }
+  return null;
+}
+
+export function listCommonVaccines(species: Species): string[] {
+  if (species !== 'cat' && species !== 'dog') return [];
+  const vaccines = species === 'cat' ? CAT_VACCINES : DOG_VACCINES;
+  return vaccines.map((vaccine) => t(`pets.vaccinations.common.${vaccine}`));
 }

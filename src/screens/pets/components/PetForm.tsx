@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useState } from 'react';
 
 import type { Pet, PetRequest } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -16,13 +16,18 @@ import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 import { ALL_SPECIES, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
-interface PetFormProps extends PropsWithChildren {
+import { MediaGalleryField } from '../../media/MediaGalleryField';
+
+const MAX_MEDIA_COUNT = 12;
+
+interface PetFormProps {
   title: string;
   pet?: Pet;
   onSave: (request: PetRequest) => Promise<unknown>;
 }
 
-export function PetForm({ title, pet, onSave, children }: PetFormProps) {
+export function PetForm({ title, pet, onSave }: PetFormProps) {
+  const [isUploading, setIsUploading] = useState(false);
   const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     defaultValues: {
       name: pet?.name ?? '',
@@ -31,16 +36,29 @@ export function PetForm({ title, pet, onSave, children }: PetFormProps) {
       birthDate: pet?.birthDate ?? null,
       weightKg: String(pet?.weightKg ?? ''),
       notes: pet?.notes ?? '',
+      gallery: pet?.gallery ?? [],
     },
-    onSubmit: (values) => onSave({ ...values, weightKg: parseNumber(values.weightKg, 'weightKg') }),
+    onSubmit: ({ gallery, ...values }) =>
+      onSave({
+        ...values,
+        mediaIds: gallery.map((media) => media.id),
+        weightKg: parseNumber(values.weightKg, 'weightKg'),
+      }),
   });
-  useDiscardGuard(hasUnsavedChanges);
+  useDiscardGuard(hasUnsavedChanges || isUploading);
 
   return (
     <Screen
       title={title}
       offlineMessage={t('common.offlineAction')}
-      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isSubmitting}
+          disabledReason={isUploading && t('media.waitForUploads')}
+          onPress={submit}
+        />
+      }
     >
       <ScreenScroll>
         <form.Field name="name">
@@ -61,6 +79,18 @@ export function PetForm({ title, pet, onSave, children }: PetFormProps) {
                 ))}
               </ChipGroup>
             </Field>
+          )}
+        </form.Field>
+        <form.Field name="gallery">
+          {(field) => (
+            <MediaGalleryField
+              label={t('pets.gallery')}
+              isOptional
+              kinds={['photo', 'video']}
+              maxCount={MAX_MEDIA_COUNT}
+              onBusyChange={setIsUploading}
+              {...bindField(field)}
+            />
           )}
         </form.Field>
         <form.Field name="breed">
@@ -98,7 +128,6 @@ export function PetForm({ title, pet, onSave, children }: PetFormProps) {
             />
           )}
         </form.Field>
-        {children}
       </ScreenScroll>
     </Screen>
   );

@@ -1,0 +1,21 @@
+import type { Profile } from '@/api/generated';
+import { Row } from '@/components/Row';
+import { formatFullDate } from '@/format/dates';
+import { t } from '@/i18n';
+
+export function PremiumRow({ profile, onPress }: { profile: Profile; onPress: () => void }) {
+  const { isPremium, premiumUntil, premiumDiscountPercent: percent } = profile;
+  return (
+    <Row
+      icon={isPremium ? 'ribbon' : 'ribbon-outline'}
+      tone="warning"
+      title={t('profile.premium')}
+      subtitle={
+        isPremium && premiumUntil
+          ? t('profile.premiumActive', { percent, date: formatFullDate(premiumUntil) })
+          : t('profile.premiumInactive')
+      }
+      onPress={onPress}
+    />
+  );
+}
