@@ -50,7 +50,8 @@ textarea {
   background: white;
 }
 
-/* Tailwind's reset overrides the placeholderTextColor prop. */
-#root ::placeholder {
-  color: var(--placeholderTextColor);
+/* With dir="auto", an empty input is left to right. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+  direction: inherit;
 }

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import colors from '../src/theme/colors.json';
 
 const OUTPUT_DIRECTORY = 'assets/illustrations';
-const ILLUSTRATION_SIZE = 288;
+const ILLUSTRATION_SIZE = 360;
 
 async function renderIllustration(name: string): Promise<void> {
   const icon = icons.icons[name];

@@ -45,7 +45,7 @@ export function Chip({
       className="min-h-11 max-w-full justify-center"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${getSelectionClasses(Boolean(isSelected))}`}
+        className={`min-h-9 flex-row items-center gap-1 rounded-full px-2.5 py-1 ${getSelectionClasses(Boolean(isSelected))}`}
       >
         {icon ? <Icon name={icon} size={16} color={color} /> : leading}
         <Text color={color} isStrong={isSelected} numberOfLines={1} className="shrink">
@@ -65,7 +65,7 @@ export function ChipRow({ children }: PropsWithChildren) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2 px-4"
+        contentContainerClassName="grow gap-1.5 px-4"
       >
         {children}
       </ScrollView>

@@ -74,17 +74,17 @@ export const CATEGORY_ILLUSTRATIONS: Record<Category, IllustrationName> = {
   shop: 'bags',
   grooming: 'scissors',
   boarding: 'house',
-  training: 'ball',
+  training: 'guideDog',
   transport: 'van',
 };
 
 /** The animals that an illustrated cover of each category can show. */
 export const COVER_SUBJECTS: Record<Category, IllustrationName[]> = {
-  clinic: ['cat', 'dog', 'rabbit', 'catFace', 'dogFace', 'parrot'],
+  clinic: ['rabbit', 'dog', 'cat', 'catFace', 'dogFace', 'parrot'],
   shop: ['fish', 'hamster', 'catFace', 'parrot', 'dogFace', 'turtle'],
   grooming: ['poodle', 'catFace', 'dogFace', 'blackCat'],
   boarding: ['cat', 'dog', 'blackCat', 'rabbit'],
-  training: ['guideDog', 'dog', 'poodle'],
+  training: ['dogFace', 'bone', 'poodle'],
   transport: ['dogFace', 'catFace', 'dog'],
 };
 
