@@ -5,7 +5,10 @@ from uuid import NAMESPACE_URL, uuid5
 from dev import factories
 from dev.factories import build_hours
 from dev.seed import catalog, logins
-from rifqa.accounts.models import Role
+from dev.seed.media import import_file, list_photo_paths
+from rifqa.accounts.models import Role, User
+from rifqa.core.database import db
+from rifqa.media.models import MediaKind
 from rifqa.providers.models import Category, Provider
 from rifqa.scheduling.models import ResourceKind
 
@@ -27,6 +30,7 @@ def seed_providers() -> None:
     with Path(__file__).with_name("providers.csv").open(encoding="utf-8") as file:
         for index, row in enumerate(csv.DictReader(file)):
             provider = create_listing(row, index)
+            add_photos(provider, index)
             create_staff(provider)
             create_services(provider, PRICE_OFFSETS[index % len(PRICE_OFFSETS)])
 
@@ -51,6 +55,15 @@ def create_listing(row: dict[str, str], index: int) -> Provider:
         hours=HOURS[row["hours"]],
         is_verified=index % 3 != 2,
     )
+
+
+def add_photos(provider: Provider, index: int) -> None:
+    user = db.session.get_one(User, provider.user_id)
+    keyword = catalog.PHOTO_KEYWORDS[provider.category]
+    paths = list_photo_paths(keyword)
+    rotated_paths = [paths[(index + offset) % len(paths)] for offset in range(min(len(paths), 3))]
+    provider.media_ids = [import_file(user, MediaKind.PHOTO, path).id for path in rotated_paths]
+    provider.cover_id = next(iter(provider.media_ids), None)
 
 
 def create_staff(provider: Provider) -> None:
