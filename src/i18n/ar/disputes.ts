@@ -1,4 +1,39 @@
 import type { disputes as english } from '../en/disputes';
 import type { Arabic } from '../types';
 
-export const disputes: Arabic<typeof english> = {};
+export const disputes: Arabic<typeof english> = {
+  report: 'الإبلاغ عن مشكلة',
+  deadline: 'متاح حتى %{time}',
+  explanation: 'نعلّق المبلغ ريثما يراجع فريقنا بلاغك، وإن قبلناه أعدنا إليك المبلغ كاملًا.',
+  category: 'ما المشكلة؟',
+  categories: {
+    not_provided: 'لم أحصل على طلبي',
+    not_as_described: 'مخالف للوصف',
+    pet_safety: 'سلامة أليفي',
+    other: 'مشكلة أخرى',
+  },
+  text: 'أخبرنا بما حدث',
+  textHint: 'سيطّلع عليه فريقنا ومقدّم الخدمة.',
+  send: 'أرسل البلاغ',
+  sent: 'استلمنا بلاغك.',
+  reported: 'بلاغ عن مشكلة',
+  statuses: { open: 'قيد الدراسة', refunded: 'مقبول', rejected: 'لم يُقبل' },
+  outcomes: {
+    owner: {
+      open: 'علّقنا المبلغ، وسنبلغك بقرارنا.',
+      refunded: 'يعود إليك المبلغ كاملًا.',
+      rejected: 'راجعنا البلاغ ولا يمكننا إعادة المبلغ.',
+    },
+    provider: {
+      open: 'أرباحك معلّقة إلى أن يبتّ فريقنا في البلاغ.',
+      refunded: 'يعود المبلغ كاملًا إلى العميل، لذا لن تُحتسب أرباحه.',
+      rejected: 'أغلقنا البلاغ ورفعنا التعليق عن أرباحك.',
+    },
+  },
+  decision: 'ردّ فريقنا: %{reason}',
+  errors: {
+    already_disputed: 'سبق أن أبلغت عن مشكلة هنا.',
+    dispute_window_closed: 'لم يعد الإبلاغ عن مشكلة متاحًا هنا.',
+  },
+  fieldErrors: { problem_required: 'اختر الأقرب إلى مشكلتك.' },
+};

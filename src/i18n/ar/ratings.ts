@@ -1,4 +1,44 @@
 import type { ratings as english } from '../en/ratings';
 import type { Arabic } from '../types';
 
-export const ratings: Arabic<typeof english> = {};
+export const ratings: Arabic<typeof english> = {
+  reviews: 'التقييمات',
+  seeAllReviews: 'عرض كل التقييمات',
+  reviewCount: {
+    zero: 'لا تقييمات',
+    one: 'تقييم واحد',
+    two: 'تقييمان',
+    few: '%{count} تقييمات',
+    many: '%{count} تقييمًا',
+    other: '%{count} تقييم',
+  },
+  all: 'الكل',
+  edited: 'مُعدَّل',
+  shopOrder: 'طلب من المتجر',
+  reportReview: 'الإبلاغ عن تقييم %{name}',
+  emptyTitle: 'لا تقييمات بعد',
+  emptyMessage: 'التقييم متاح فقط لمن أكمل زيارة أو استلم طلبًا.',
+  visitQuestion: 'كيف كانت تجربتك؟',
+  tripQuestion: 'كيف كانت الرحلة؟',
+  orderQuestion: 'ما رأيك في طلبك؟',
+  courierQuestion: 'كيف كان المندوب؟',
+  tapToRate: 'اختر عدد النجوم',
+  meanings: { '1': 'سيئ جدًا', '2': 'سيئ', '3': 'مقبول', '4': 'جيد', '5': 'ممتاز' },
+  text: 'رأيك',
+  publicHint: 'سيظهر للآخرين مع اسمك.',
+  send: 'أرسل التقييم',
+  pickBoth: 'قيّم الاثنين للإرسال. لا يمكن تعديل التقييم لاحقًا.',
+  saved: 'شكرًا لك، حفظنا تقييمك.',
+  yourRating: 'تقييمك',
+  customerRating: 'تقييم العميل',
+  trip: 'الرحلة',
+  order: 'الطلب',
+  courier: 'المندوب',
+  edit: 'تعديل التقييم',
+  editableUntil: 'يمكنك تعديله حتى %{date}.',
+  hidden: 'أخفى فريقنا هذا التقييم بعد الإبلاغ عنه.',
+  errors: {
+    rating_locked: 'لم يعد تعديل هذا التقييم ممكنًا.',
+    already_rated: 'سبق أن قيّمت هذه الرحلة.',
+  },
+};

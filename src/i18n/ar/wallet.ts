@@ -1,4 +1,57 @@
 import type { wallet as english } from '../en/wallet';
 import type { Arabic } from '../types';
 
-export const wallet: Arabic<typeof english> = {};
+export const wallet: Arabic<typeof english> = {
+  title: 'المحفظة',
+  availableToWithdraw: 'المتاح للسحب',
+  availableToSpend: 'رصيدك المتاح',
+  spendingHint: 'ادفع به حجوزاتك وطلباتك واشتراك بريميوم بلمسة واحدة.',
+  withdraw: 'سحب الرصيد',
+  pending: 'قيد الانتظار',
+  total: 'الإجمالي',
+  chartTitle: 'أرباح آخر 7 أيام',
+  withdrawals: 'طلبات السحب',
+  withdrawalStatuses: { requested: 'قيد التنفيذ', paid: 'تم التحويل', rejected: 'مرفوض' },
+  ibanEnding: 'آيبان ينتهي بـ %{suffix}',
+  activity: 'العمليات',
+  kinds: {
+    reversal: 'أُعيد إلى العميل',
+    refund: 'استرداد',
+    payment: 'دفع',
+    withdrawal: 'سحب',
+  },
+  held: 'معلّق بسبب بلاغ',
+  availableOn: 'يتاح %{date}',
+  noEarningsTitle: 'لا أرباح بعد',
+  noEarningsMessage: 'يظهر هنا ربح كل عمل تنجزه، مع موعد إتاحته للسحب.',
+  noCreditTitle: 'محفظتك فارغة',
+  noCreditMessage: 'إن ألغيت حجزًا أو طلبًا، يمكنك استرداد المبلغ هنا واستخدامه فورًا.',
+  findCare: 'ابحث عن رعاية قريبة',
+  amount: 'المبلغ',
+  useAll: 'كامل المبلغ',
+  minimumHint: 'الحد الأدنى %{minimum}.',
+  iban: 'رقم الآيبان',
+  ibanHint: 'انسخه من تطبيق البنك، ولا بأس بالمسافات.',
+  holderName: 'اسم صاحب الحساب',
+  holderNameHint: 'كما هو مسجّل لدى البنك تمامًا.',
+  closureNote: 'سنحوّل رصيدك كاملًا إلى حسابك البنكي لتتمكن من حذف حسابك.',
+  requestWithdrawal: 'اطلب السحب',
+  belowMinimum: 'يمكنك السحب حين يبلغ المتاح %{minimum}.',
+  nothingToWithdraw: 'لا يوجد رصيد للسحب.',
+  requestedTitle: 'استلمنا طلب السحب',
+  steps: {
+    requested: 'حجزنا المبلغ من رصيدك',
+    check: 'نراجع البيانات',
+    transfer: 'التحويل إلى حسابك البنكي',
+    transferDetail: 'سنرسل إليك مرجع الحوالة.',
+  },
+  errors: {
+    earnings_pending: 'بعض أرباحك ما زال قيد الانتظار. حاول مجددًا بعد إتاحته.',
+    balance_changed: 'تغيّر رصيدك. راجع المبلغ الجديد وحاول مجددًا.',
+  },
+  fieldErrors: {
+    below_min_withdrawal: 'المبلغ أقل من الحد الأدنى للسحب.',
+    exceeds_withdrawable: 'المبلغ أكبر من رصيدك المتاح.',
+    invalid_iban: 'رقم الآيبان غير صحيح. راجع حروفه وأرقامه.',
+  },
+};

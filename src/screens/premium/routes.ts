@@ -1,5 +1,7 @@
+import { PremiumScreen } from './PremiumScreen';
+
 export type Params = {
   Premium: undefined;
 };
 
-export const stackScreens = {};
+export const stackScreens = { Premium: PremiumScreen };

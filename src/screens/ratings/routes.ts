@@ -1,5 +1,7 @@
+import { ReviewsScreen } from './ReviewsScreen';
+
 export type Params = {
   Reviews: { providerId: string };
 };
 
-export const stackScreens = {};
+export const stackScreens = { Reviews: ReviewsScreen };

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Rating } from '@/api/generated';
+import { useProfile } from '@/api/profile';
+import { useRateVisit, useVisitRating } from '@/api/ratings';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
+import { formatFullDate } from '@/format/dates';
+import { useApiForm } from '@/forms/useApiForm';
+import { useDiscardGuard } from '@/forms/useDiscardGuard';
+import { t } from '@/i18n';
+
+import { StarField, Stars } from './components/Stars';
+
+/** The rating of a completed booking, or its form. Renders nothing for any other booking. */
+export function VisitRatingCard({ bookingId }: { bookingId: string }) {
+  const { data } = useVisitRating(bookingId);
+  const isOwner = useProfile().role === 'owner';
+  const [isEditing, setIsEditing] = useState(false);
+  if (!data) return null;
+
+  const { rating, canRate } = data;
+  if (canRate && (isEditing || !rating)) {
+    return <RatingForm bookingId={bookingId} rating={rating} onClose={() => setIsEditing(false)} />;
+  }
+  if (!rating) return null;
+  return (
+    <Card>
+      <View className="flex-row items-center justify-between gap-2">
+        <Text role="heading" variant="cardTitle" className="shrink">
+          {t(isOwner ? 'ratings.yourRating' : 'ratings.customerRating')}
+        </Text>
+        {rating.editedAt ? <Pill tone="neutral" label={t('ratings.edited')} /> : null}
+      </View>
+      <Stars value={rating.stars} size={24} />
+      {rating.text ? <Text>{rating.text}</Text> : null}
+      {rating.hiddenAt ? <Notice message={t('ratings.hidden')} /> : null}
+      {canRate && (
+        <>
+          <Button
+            variant="outline"
+            size="small"
+            label={t('ratings.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('ratings.editableUntil', { date: formatFullDate(rating.editableUntil) })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+interface RatingFormProps {
+  bookingId: string;
+  rating: Rating | null;
+  onClose: () => void;
+}
+
+function RatingForm({ bookingId, rating, onClose }: RatingFormProps) {
+  const { mutateAsync: rateVisit } = useRateVisit();
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+    defaultValues: { stars: rating?.stars ?? 0, text: rating?.text ?? '' },
+    onSubmit: async (body) => {
+      await rateVisit({ path: { id: bookingId }, body });
+      showToast(t('ratings.saved'));
+      onClose();
+    },
+  });
+  useDiscardGuard(hasUnsavedChanges);
+  return (
+    <Card>
+      <form.Field name="stars">
+        {(starsField) => (
+          <>
+            <StarField label={t('ratings.visitQuestion')} {...bindField(starsField)} />
+            {starsField.state.value > 0 && (
+              <>
+                <form.Field name="text">
+                  {(field) => (
+                    <TextField
+                      label={t('ratings.text')}
+                      hint={t('ratings.publicHint')}
+                      isOptional
+                      multiline
+                      {...bindField(field)}
+                    />
+                  )}
+                </form.Field>
+                <Button label={t('ratings.send')} isLoading={isSubmitting} onPress={submit} />
+              </>
+            )}
+          </>
+        )}
+      </form.Field>
+      {rating && <Button variant="text" size="small" label={t('common.cancel')} onPress={onClose} />}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import type { WalletOverview } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { formatMoney } from '@/format/money';
+import { t } from '@/i18n';
+
+interface BalanceHeaderProps {
+  overview: WalletOverview;
+  onWithdraw: () => void;
+}
+
+export function BalanceHeader({ overview, onWithdraw }: BalanceHeaderProps) {
+  const { balance, canWithdraw } = overview;
+  return (
+    <>
+      <View accessible>
+        <Text color="onHeader" align="center">
+          {t(canWithdraw ? 'wallet.availableToWithdraw' : 'wallet.availableToSpend')}
+        </Text>
+        <Text variant="display" color="onHeader" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(balance.withdrawableMinor)}
+        </Text>
+      </View>
+      {canWithdraw ? (
+        <Button variant="onHeader" label={t('wallet.withdraw')} onPress={onWithdraw} />
+      ) : (
+        <Text color="onHeader" align="center" className="px-6 pb-2">
+          {t('wallet.spendingHint')}
+        </Text>
+      )}
+    </>
+  );
+}
