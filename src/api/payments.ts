@@ -5,7 +5,15 @@ import { getAdapters } from '@/adapters/registry';
 import { getPayment, type Payment } from './generated';
 
 /** The tags of everything that a payment can change. */
-export const PAYMENT_TAGS = ['activity', 'bookings', 'orders', 'premium', 'profile', 'providers', 'wallet'];
+export const PAYMENT_TAGS = [
+  'activity',
+  'bookings',
+  'orders',
+  'premium',
+  'profile',
+  'providers',
+  'wallet',
+];
 
 /** Makes the server query the processor, and returns the result. */
 async function fetchPayment(id: string): Promise<Payment> {

@@ -3,9 +3,12 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import {
   getCourierRatingOptions,
   getProviderRatingOptions,
+  getTripRatingOptions,
+  getTripRatingQueryKey,
   getVisitRatingOptions,
   getVisitRatingQueryKey,
   listReviewsInfiniteOptions,
+  rateTripMutation,
   rateVisitMutation,
 } from './generated/@tanstack/react-query.gen';
 import { PAGING_OPTIONS } from './queryClient';
@@ -37,5 +40,18 @@ export function useRateVisit() {
     ...rateVisitMutation(),
     meta: RATING_MUTATION_META,
     onSuccess: (data, { path }) => queryClient.setQueryData(getVisitRatingQueryKey({ path }), data),
+  });
+}
+
+export function useTripRating(tripId: string, { enabled }: { enabled: boolean }) {
+  return useQuery({ ...getTripRatingOptions({ path: { id: tripId } }), enabled });
+}
+
+export function useRateTrip() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...rateTripMutation(),
+    meta: RATING_MUTATION_META,
+    onSuccess: (data, { path }) => queryClient.setQueryData(getTripRatingQueryKey({ path }), data),
   });
 }

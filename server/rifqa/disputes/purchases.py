@@ -12,7 +12,8 @@ from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
 from rifqa.core.database import db, get_or_404
 from rifqa.core.state_machine import Actor
-from rifqa.payments.models import Payment
+from rifqa.orders.models import Order
+from rifqa.payments.models import Payment, PaymentPurpose
 from rifqa.providers.models import Provider
 
 
@@ -42,6 +43,10 @@ def get_booking(payment: Payment) -> Booking:
 
 def get_purchase(payment: Payment) -> Purchase:
     """Raise NotFoundError for a premium payment."""
+    if payment.purpose == PaymentPurpose.ORDER:
+        order = get_or_404(select(Order).where(Order.payment_id == payment.id))
+        provider = db.session.get_one(Provider, order.provider_id)
+        return Purchase(provider, is_in_progress=False, completed_at=order.delivered_at)
     booking = get_booking(payment)
     is_in_progress = booking.status == BookingStatus.CONFIRMED and booking.start_at <= get_now()
     provider = db.session.get_one(Provider, booking.provider_id)

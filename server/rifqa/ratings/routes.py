@@ -6,7 +6,7 @@ from flask_smorest import Blueprint
 from rifqa.accounts.authorization import authorize, get_current_user
 from rifqa.accounts.models import Role
 from rifqa.core.pagination import Page
-from rifqa.ratings import reviews, schemas, visits
+from rifqa.ratings import reviews, schemas, trips, visits
 from rifqa.ratings.models import Rating
 
 blueprint = Blueprint("ratings", __name__)
@@ -48,3 +48,18 @@ def get_visit_rating(id: UUID) -> visits.VisitRating:
 @blueprint.response(200, schemas.VisitRatingSchema)
 def rate_visit(body: dict[str, Any], id: UUID) -> visits.VisitRating:
     return visits.rate_visit(get_current_user(), id, **body)
+
+
+@blueprint.get("/trips/<uuid:id>/rating")
+@authorize(Role.OWNER)
+@blueprint.response(200, schemas.TripRatingSchema)
+def get_trip_rating(id: UUID) -> trips.TripRating:
+    return trips.get_trip_rating(get_current_user(), id)
+
+
+@blueprint.post("/trips/<uuid:id>/rating")
+@authorize(Role.OWNER)
+@blueprint.arguments(schemas.TripRatingRequestSchema)
+@blueprint.response(201, schemas.TripRatingSchema)
+def rate_trip(body: dict[str, Any], id: UUID) -> trips.TripRating:
+    return trips.rate_trip(get_current_user(), id, **body)

@@ -27,6 +27,12 @@ class VisitRatingRequestSchema(RequestSchema):
     text = Text(MAX_TEXT_LENGTH, load_default=None)
 
 
+class TripRatingRequestSchema(RequestSchema):
+    trip_stars = Stars(required=True, strict=True)
+    courier_stars = Stars(required=True, strict=True)
+    text = Text(MAX_TEXT_LENGTH, load_default=None)
+
+
 class ReviewQuerySchema(PageQuerySchema):
     stars = Stars(load_default=None)
 
@@ -44,6 +50,13 @@ class RatingSchema(ResponseSchema):
 class VisitRatingSchema(ResponseSchema):
     rating = fields.Nested(RatingSchema, allow_none=True)
     can_rate = fields.Boolean()
+
+
+class TripRatingSchema(ResponseSchema):
+    trip_rating = fields.Nested(RatingSchema, allow_none=True)
+    courier_rating = fields.Nested(RatingSchema, allow_none=True)
+    can_rate = fields.Boolean()
+    is_shop_review = fields.Boolean()
 
 
 class ReviewSchema(ResponseSchema):

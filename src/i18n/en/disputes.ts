@@ -1,7 +1,8 @@
 export const disputes = {
   report: 'Report a problem',
   deadline: 'Until %{time}',
-  explanation: 'We hold the money while our team looks into it. If we agree, you get a full refund.',
+  explanation:
+    'We hold the money while our team looks into it. If we agree, you get a full refund.',
   category: 'What went wrong?',
   categories: {
     not_provided: 'I didn’t get it',

@@ -34,7 +34,9 @@ export function ProblemReportCard({ paymentId }: { paymentId: string }) {
           icon="alert-circle-outline"
           tone="warning"
           title={t('disputes.report')}
-          subtitle={data.deadline && t('disputes.deadline', { time: formatDateTime(data.deadline) })}
+          subtitle={
+            data.deadline && t('disputes.deadline', { time: formatDateTime(data.deadline) })
+          }
           onPress={() => setIsSheetOpen(true)}
         />
       </RowCard>

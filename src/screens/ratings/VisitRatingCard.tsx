@@ -100,7 +100,9 @@ function RatingForm({ bookingId, rating, onClose }: RatingFormProps) {
           </>
         )}
       </form.Field>
-      {rating && <Button variant="text" size="small" label={t('common.cancel')} onPress={onClose} />}
+      {rating && (
+        <Button variant="text" size="small" label={t('common.cancel')} onPress={onClose} />
+      )}
     </Card>
   );
 }

@@ -17,7 +17,12 @@ export function Stars({ value, size = 14 }: { value: number; size?: number }) {
       className="flex-row gap-0.5"
     >
       {STAR_VALUES.map((stars) => (
-        <Icon key={stars} name={stars <= value ? 'star' : 'star-outline'} size={size} color="star" />
+        <Icon
+          key={stars}
+          name={stars <= value ? 'star' : 'star-outline'}
+          size={size}
+          color="star"
+        />
       ))}
     </View>
   );

@@ -19,7 +19,13 @@ export function BalanceHeader({ overview, onWithdraw }: BalanceHeaderProps) {
         <Text color="onHeader" align="center">
           {t(canWithdraw ? 'wallet.availableToWithdraw' : 'wallet.availableToSpend')}
         </Text>
-        <Text variant="display" color="onHeader" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="display"
+          color="onHeader"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatMoney(balance.withdrawableMinor)}
         </Text>
       </View>

@@ -1,0 +1,80 @@
+"""The owner's ratings of a delivered trip and of its courier."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rifqa.accounts.models import User
+from rifqa.core.database import commit, db, get_or_404, lock_row
+from rifqa.core.errors import ConflictError
+from rifqa.core.realtime import publish_change
+from rifqa.providers.models import Provider
+from rifqa.ratings.models import Rating, RatingTarget
+from rifqa.ratings.reviews import refresh_provider_average
+from rifqa.trips.models import Trip, TripPurpose, TripStatus
+
+
+@dataclass(frozen=True)
+class TripRating:
+    trip_rating: Rating | None
+    courier_rating: Rating | None
+    can_rate: bool
+    # True for an order, whose trip rating is a public review of the shop.
+    is_shop_review: bool
+
+
+def get_own_trip(owner: User, trip_id: UUID) -> Trip:
+    return get_or_404(select(Trip).where(Trip.id == trip_id, Trip.owner_id == owner.id))
+
+
+def get_trip_rating(owner: User, trip_id: UUID) -> TripRating:
+    return load_trip_rating(get_own_trip(owner, trip_id))
+
+
+def load_trip_rating(trip: Trip) -> TripRating:
+    ratings = {
+        rating.target_type: rating
+        for rating in db.session.scalars(select(Rating).where(Rating.target_id == trip.id))
+    }
+    return TripRating(
+        trip_rating=ratings.get(RatingTarget.TRIP),
+        courier_rating=ratings.get(RatingTarget.COURIER),
+        can_rate=trip.status == TripStatus.DELIVERED and not ratings,
+        is_shop_review=trip.purpose == TripPurpose.ORDER,
+    )
+
+
+def rate_trip(
+    owner: User, trip_id: UUID, trip_stars: int, courier_stars: int, text: str | None
+) -> TripRating:
+    """Save both ratings in one transaction. Neither can be repeated or edited."""
+    trip = get_own_trip(owner, trip_id)
+    lock_row(Provider, trip.provider_id)
+    current = load_trip_rating(trip)
+    if current.trip_rating:
+        raise ConflictError("already_rated", f"Trip {trip.id} already has a rating.")
+    if not (current.can_rate and trip.courier_id):
+        raise ConflictError("action_not_allowed", f"The trip's status is {trip.status}.")
+
+    trip_rating = Rating(
+        author_id=owner.id,
+        target_type=RatingTarget.TRIP,
+        target_id=trip.id,
+        provider_id=trip.provider_id if current.is_shop_review else None,
+        stars=trip_stars,
+        text=text,
+    )
+    courier_rating = Rating(
+        author_id=owner.id,
+        target_type=RatingTarget.COURIER,
+        target_id=trip.id,
+        courier_id=trip.courier_id,
+        stars=courier_stars,
+    )
+    db.session.add_all([trip_rating, courier_rating])
+    if current.is_shop_review:
+        refresh_provider_average(trip.provider_id)
+    publish_change(trip.courier_id, "ratings")
+    commit()
+    return load_trip_rating(trip)

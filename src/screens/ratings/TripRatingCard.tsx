@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+
+import { useProfile } from '@/api/profile';
+import { useRateTrip, useTripRating } from '@/api/ratings';
+import { Button } from '@/components/Button';
+import { Card, Divider } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/Toast';
+import { useApiForm } from '@/forms/useApiForm';
+import { useDiscardGuard } from '@/forms/useDiscardGuard';
+import { t } from '@/i18n';
+
+import { StarField, Stars } from './components/Stars';
+
+/** The owner's ratings of a delivered trip, or their form. Otherwise it renders nothing. */
+export function TripRatingCard({ tripId }: { tripId: string }) {
+  const { data } = useTripRating(tripId, { enabled: useProfile().role === 'owner' });
+  if (!data) return null;
+
+  const { tripRating, courierRating, canRate, isShopReview } = data;
+  if (canRate) return <TripRatingForm tripId={tripId} isShopReview={isShopReview} />;
+  if (!tripRating || !courierRating) return null;
+  return (
+    <Card>
+      <Text role="heading" variant="cardTitle">
+        {t('ratings.yourRating')}
+      </Text>
+      <StarsRow
+        label={t(isShopReview ? 'ratings.order' : 'ratings.trip')}
+        stars={tripRating.stars}
+      />
+      <StarsRow label={t('ratings.courier')} stars={courierRating.stars} />
+      {tripRating.text ? <Text>{tripRating.text}</Text> : null}
+    </Card>
+  );
+}
+
+function StarsRow({ label, stars }: { label: string; stars: number }) {
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <Text color="secondaryText">{label}</Text>
+      <Stars value={stars} size={20} />
+    </View>
+  );
+}
+
+function TripRatingForm({ tripId, isShopReview }: { tripId: string; isShopReview: boolean }) {
+  const { mutateAsync: rateTrip } = useRateTrip();
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+    defaultValues: { tripStars: 0, courierStars: 0, text: '' },
+    onSubmit: async (body) => {
+      await rateTrip({ path: { id: tripId }, body });
+      showToast(t('ratings.saved'));
+    },
+  });
+  useDiscardGuard(hasUnsavedChanges);
+  const question = t(isShopReview ? 'ratings.orderQuestion' : 'ratings.tripQuestion');
+  return (
+    <Card>
+      <form.Field name="tripStars">
+        {(field) => <StarField label={question} {...bindField(field)} />}
+      </form.Field>
+      <Divider />
+      <form.Field name="courierStars">
+        {(field) => <StarField label={t('ratings.courierQuestion')} {...bindField(field)} />}
+      </form.Field>
+      <form.Subscribe selector={({ values }) => values.tripStars > 0 && values.courierStars > 0}>
+        {(isComplete) => (
+          <>
+            {isComplete && isShopReview && (
+              <form.Field name="text">
+                {(field) => (
+                  <TextField
+                    label={t('ratings.text')}
+                    hint={t('ratings.publicHint')}
+                    isOptional
+                    multiline
+                    {...bindField(field)}
+                  />
+                )}
+              </form.Field>
+            )}
+            <Button
+              label={t('ratings.send')}
+              isLoading={isSubmitting}
+              disabledReason={!isComplete && t('ratings.pickBoth')}
+              onPress={submit}
+            />
+          </>
+        )}
+      </form.Subscribe>
+    </Card>
+  );
+}
