@@ -79,7 +79,7 @@ def insert_paid_booking(
     requested_at = compute_request_time(start_at, status)
     payment = insert_payment(charges, pet, service, quote.price.total_minor, requested_at)
     booking = build_booking(pet, service, quote, reservation, payment)
-    booking.status, booking.created_at = status, requested_at
+    booking.pet, booking.status, booking.created_at = pet, status, requested_at
     booking.response_deadline = compute_response_deadline(start_at, requested_at, get_config())
     assign_attributes(booking, attributes)
     payment.purchase_id = insert_row(booking).id
@@ -144,7 +144,7 @@ def record_past_earning(booking: Booking, provider_user_id: UUID) -> None:
         TransactionKind.EARNING,
         booking.earning_minor,
         booking.payment_id,
-        booking.title,
+        booking.earning_description,
         available_at=completed_at + get_config().earning_hold_duration,
     )
     earning.created_at = completed_at

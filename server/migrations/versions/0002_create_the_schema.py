@@ -1363,6 +1363,17 @@ def upgrade() -> None:
         sa.Column("emergency_contact_name", sa.Text(), nullable=True),
         sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
         sa.Column(
+            "pickup_address",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "dropoff_address",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("picked_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
             "kind",
             sa.Enum("visit", "stay", "transport", name="servicekind", native_enum=False, length=40),
             nullable=False,

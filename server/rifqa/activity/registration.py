@@ -1,5 +1,8 @@
 from flask import Flask
 
+from rifqa.activity import routes
+from rifqa.core.api import register_blueprints
 
-def register(_app: Flask) -> None:
-    pass
+
+def register(app: Flask) -> None:
+    register_blueprints(app, routes.blueprint)

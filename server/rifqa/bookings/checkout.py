@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from rifqa.accounts.models import User
+from rifqa.addresses.service import build_snapshot, get_address
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.quotes import Quote, compute_quote
 from rifqa.bookings.schemas import QuoteSchema
@@ -38,6 +39,8 @@ class BookingRequest:
     medication_notes: str | None
     emergency_contact_name: str | None
     emergency_contact_phone: str | None
+    pickup_address_id: UUID | None
+    dropoff_address_id: UUID | None
 
 
 def create_booking(owner: User, request: BookingRequest) -> UUID:
@@ -59,7 +62,7 @@ def insert_booking(owner: User, request: BookingRequest) -> Payment:
     service = get_bookable_service(request.service_id)
     if pet.species not in service.species:
         raise InvalidFieldError("petId", "species_not_accepted")
-    details = get_stay_details(request) if service.kind == ServiceKind.STAY else {}
+    details = get_kind_details(owner, service.kind, request)
 
     start_at = request.start_at.astimezone(UTC)
     quote = compute_quote(owner, service, start_at, request.night_count)
@@ -105,6 +108,30 @@ def build_booking(
         courier_fee_minor=get_config().delivery_fee_minor if is_transport else 0,
         **asdict(quote.price),
     )
+
+
+def get_kind_details(owner: User, kind: ServiceKind, request: BookingRequest) -> dict[str, Any]:
+    """Validate and return the booking attributes that only `kind` has. The others are ignored."""
+    match kind:
+        case ServiceKind.STAY:
+            return get_stay_details(request)
+        case ServiceKind.TRANSPORT:
+            return get_transport_details(owner, request)
+        case ServiceKind.VISIT:
+            return {}
+
+
+def get_transport_details(owner: User, request: BookingRequest) -> dict[str, Any]:
+    if request.pickup_address_id is None:
+        raise InvalidFieldError("pickupAddressId", "required")
+    if request.dropoff_address_id is None:
+        raise InvalidFieldError("dropoffAddressId", "required")
+    if request.dropoff_address_id == request.pickup_address_id:
+        raise InvalidFieldError("dropoffAddressId", "same_address")
+    return {
+        "pickup_address": build_snapshot(get_address(owner, request.pickup_address_id)),
+        "dropoff_address": build_snapshot(get_address(owner, request.dropoff_address_id)),
+    }
 
 
 def get_stay_details(request: BookingRequest) -> dict[str, Any]:

@@ -1,4 +1,4 @@
-"""Applies a booking transition together with its effects on the slot and the money."""
+"""Applies a booking transition together with its effects on the slot, the money and the trip."""
 
 from uuid import UUID
 
@@ -15,7 +15,10 @@ from rifqa.core.database import db, get_or_404, lock_row
 from rifqa.core.state_machine import Actor
 from rifqa.payments.models import Payment, PaymentStatus
 from rifqa.payments.refunds import void_payment
+from rifqa.providers.models import ServiceKind
 from rifqa.scheduling.reservations import release_reservation
+from rifqa.trips.lifecycle import cancel_subject_trip, create_trip
+from rifqa.trips.models import TripPurpose
 from rifqa.wallet.ledger import record_earning
 
 
@@ -48,7 +51,28 @@ def apply_booking_action(
         case BookingStatus.NO_SHOW:
             release_reservation(booking.provider_id, booking.reservation_id)
             pay_provider(booking)
+    if booking.kind == ServiceKind.TRANSPORT:
+        update_trip(booking)
     notify_transition(booking, action)
+
+
+def update_trip(booking: Booking) -> None:
+    """Keep a trip open exactly while the booking is confirmed."""
+    if booking.status != BookingStatus.CONFIRMED:
+        cancel_subject_trip(booking.id)
+    elif booking.dropoff_address:
+        create_trip(
+            TripPurpose.BOOKING,
+            booking.id,
+            payment_id=booking.payment_id,
+            owner_id=booking.owner_id,
+            provider=booking.provider,
+            title=booking.title,
+            fee_minor=booking.courier_fee_minor,
+            pickup=booking.pickup_address,
+            dropoff=booking.dropoff_address,
+            scheduled_at=booking.start_at,
+        )
 
 
 def pay_provider(booking: Booking) -> None:
@@ -57,7 +81,7 @@ def pay_provider(booking: Booking) -> None:
         booking.provider.user_id,
         booking.earning_minor,
         booking.payment_id,
-        booking.title,
+        booking.earning_description,
         is_held=booking.payment.is_disputed,
     )
 

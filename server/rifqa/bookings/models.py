@@ -3,9 +3,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rifqa.accounts.models import User
+from rifqa.addresses.models import AddressSnapshot
+from rifqa.core.clock import get_now
 from rifqa.core.database import Record
 from rifqa.core.localization import LocalizedText
 from rifqa.payments.models import Payment
@@ -66,6 +69,12 @@ class Booking(Record):
     emergency_contact_name: Mapped[str | None]
     emergency_contact_phone: Mapped[str | None]
 
+    # Set for a transport.
+    pickup_address: Mapped[AddressSnapshot | None] = mapped_column(JSONB(none_as_null=True))
+    dropoff_address: Mapped[AddressSnapshot | None] = mapped_column(JSONB(none_as_null=True))
+    # Copied from the trip, so that computing the allowed actions takes no query.
+    picked_up_at: Mapped[datetime | None]
+
     # Snapshot of the service and the price at checkout.
     kind: Mapped[ServiceKind]
     title: Mapped[LocalizedText]
@@ -92,3 +101,12 @@ class Booking(Record):
     @property
     def nightly_price_minor(self) -> int | None:
         return self.night_count and self.base_price_minor // self.night_count
+
+    @property
+    def is_refundable(self) -> bool:
+        """True until the cancellation deadline or the pickup. The deadline itself is too late."""
+        return get_now() < self.cancel_deadline and self.picked_up_at is None
+
+    @property
+    def earning_description(self) -> LocalizedText:
+        return {language: f"{title} · {self.pet.name}" for language, title in self.title.items()}

@@ -88,6 +88,20 @@ CANCELLED_UNPAID = Template(
     },
     is_urgent=True,
 )
+NO_COURIER = Template(
+    Target.BOOKING,
+    title={"en": "No courier was available", "ar": "لم يتوفر مندوب"},
+    body={
+        "en": "The ride for {pet}, {time}, is cancelled and refunded in full.",
+        "ar": "أُلغي مشوار {pet}، {time}، ويُعاد المبلغ كاملًا.",
+    },
+    is_urgent=True,
+)
+DELIVERED = Template(
+    Target.BOOKING,
+    title={"en": "Safely dropped off", "ar": "تم التوصيل بسلام"},
+    body={"en": "The ride for {pet} is complete.", "ar": "اكتمل مشوار {pet}."},
+)
 COMPLETED = Template(
     Target.BOOKING,
     title={"en": "How did it go?", "ar": "كيف كانت التجربة؟"},
@@ -114,6 +128,8 @@ OWNER_TEMPLATES = {
     BookingAction.CANCEL_BY_PLATFORM: CANCELLED_WITH_REFUND,
     BookingAction.COMPLETE: COMPLETED,
     BookingAction.AUTO_COMPLETE: COMPLETED,
+    BookingAction.CANCEL_UNASSIGNED: NO_COURIER,
+    BookingAction.DELIVER: DELIVERED,
     BookingAction.NO_SHOW: MISSED,
 }
 PROVIDER_TEMPLATES = {
@@ -123,13 +139,23 @@ PROVIDER_TEMPLATES = {
     BookingAction.CANCEL_REQUEST: SLOT_RELEASED,
     BookingAction.CANCEL: SLOT_RELEASED,
     BookingAction.CANCEL_BY_PLATFORM: SLOT_RELEASED,
+    BookingAction.CANCEL_UNASSIGNED: NO_COURIER,
+    BookingAction.DELIVER: DELIVERED,
 }
 
 
 def notify_transition(booking: Booking, action: BookingAction) -> None:
-    notify_user(booking.owner_id, booking, select_owner_template(booking, action))
+    publish_booking_change(booking)
+    if template := select_owner_template(booking, action):
+        notify_user(booking.owner_id, template, booking)
+    if booking.response_deadline and action in PROVIDER_TEMPLATES:
+        notify_user(booking.provider.user_id, PROVIDER_TEMPLATES[action], booking)
+
+
+def publish_booking_change(booking: Booking) -> None:
+    publish_change(booking.owner_id, "bookings")
     if booking.response_deadline:
-        notify_user(booking.provider.user_id, booking, PROVIDER_TEMPLATES.get(action))
+        publish_change(booking.provider.user_id, "bookings")
 
 
 def select_owner_template(booking: Booking, action: BookingAction) -> Template | None:
@@ -142,16 +168,13 @@ def select_owner_template(booking: Booking, action: BookingAction) -> Template |
     return OWNER_TEMPLATES.get(action)
 
 
-def notify_user(user_id: UUID, booking: Booking, template: Template | None) -> None:
-    """Refresh the user's booking screens, and send `template` if there is one."""
-    publish_change(user_id, "bookings")
-    if template:
-        notify(
-            user_id,
-            template,
-            booking.id,
-            service=booking.title,
-            pet=booking.pet.name,
-            provider=booking.provider.name,
-            time=localize_datetime(booking.start_at, booking.time_zone),
-        )
+def notify_user(user_id: UUID, template: Template, booking: Booking) -> None:
+    notify(
+        user_id,
+        template,
+        booking.id,
+        service=booking.title,
+        pet=booking.pet.name,
+        provider=booking.provider.name,
+        time=localize_datetime(booking.start_at, booking.time_zone),
+    )

@@ -6,8 +6,9 @@ from uuid import UUID
 from rifqa.accounts.models import User
 from rifqa.bookings.lifecycle import apply_booking_action, lock_booking
 from rifqa.bookings.models import Booking
-from rifqa.bookings.pricing import compute_cancel_deadline
+from rifqa.bookings.pricing import compute_cancel_deadline, compute_price
 from rifqa.bookings.queries import get_booking
+from rifqa.bookings.quotes import Quote
 from rifqa.bookings.transitions import BOOKING_MACHINE, BookingAction
 from rifqa.core.database import commit, lock_row
 from rifqa.core.errors import ConflictError
@@ -33,6 +34,18 @@ def get_availability(
 ) -> calendar.Availability:
     criteria = build_criteria(get_booking(owner, booking_id), resource_id)
     return calendar.get_availability(criteria, from_date, day_count)
+
+
+def compute_quote(owner: User, booking_id: UUID, start_at: datetime | None) -> Quote:
+    """Return the booking's own price with the cancellation terms that `start_at` would give."""
+    booking = get_booking(owner, booking_id)
+    return Quote(
+        price=compute_price(booking.base_price_minor, booking.discount_percent, booking.fee_minor),
+        night_count=booking.night_count,
+        nightly_price_minor=booking.nightly_price_minor,
+        time_zone=booking.time_zone,
+        cancel_deadline=start_at and compute_cancel_deadline(start_at, booking.cancel_window_hours),
+    )
 
 
 def reschedule_booking(

@@ -57,6 +57,14 @@ def get_reschedule_availability(query: dict[str, Any], id: UUID) -> Availability
     return rescheduling.get_availability(get_current_user(), id, **query)
 
 
+@blueprint.get("/bookings/<uuid:id>/quote")
+@authorize(Role.OWNER)
+@blueprint.arguments(schemas.RescheduleQuoteQuerySchema, location="query")
+@blueprint.response(200, schemas.QuoteSchema)
+def get_reschedule_quote(query: dict[str, Any], id: UUID) -> quotes.Quote:
+    return rescheduling.compute_quote(get_current_user(), id, **query)
+
+
 @blueprint.post("/bookings/<uuid:id>/reschedule")
 @authorize(Role.OWNER)
 @blueprint.arguments(schemas.RescheduleRequestSchema)

@@ -4,6 +4,7 @@ from marshmallow import fields, validate
 
 from rifqa.accounts.authorization import get_current_user
 from rifqa.accounts.identifiers import Phone
+from rifqa.addresses.schemas import AddressSnapshotSchema
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.transitions import BOOKING_MACHINE, BookingAction, get_actor
 from rifqa.core.pagination import build_page_schema
@@ -44,6 +45,12 @@ class BookingRequestSchema(QuoteQuerySchema):
     medication_notes = Text(MAX_NOTE_LENGTH, load_default=None)
     emergency_contact_name = Text(60, load_default=None)
     emergency_contact_phone = Phone(load_default=None)
+    pickup_address_id = fields.UUID(load_default=None)
+    dropoff_address_id = fields.UUID(load_default=None)
+
+
+class RescheduleQuoteQuerySchema(RequestSchema):
+    start_at = Instant(load_default=None)
 
 
 class RescheduleRequestSchema(RequestSchema):
@@ -98,7 +105,7 @@ class BookingSchema(PriceSchema):
     nightly_price_minor = fields.Integer(allow_none=True)
     response_deadline = ZonedInstant(allow_none=True)
     cancel_deadline = ZonedInstant()
-    cancel_window_hours = fields.Integer()
+    is_refundable = fields.Boolean()
     note = fields.String(allow_none=True)
     courier_fee_minor = fields.Integer()
     earning_minor = fields.Integer()
@@ -123,6 +130,8 @@ class BookingCareSchema(ResponseSchema):
     medication_notes = fields.String(allow_none=True)
     emergency_contact_name = fields.String(allow_none=True)
     emergency_contact_phone = fields.String(allow_none=True)
+    pickup_address = fields.Nested(AddressSnapshotSchema, allow_none=True)
+    dropoff_address = fields.Nested(AddressSnapshotSchema, allow_none=True)
 
 
 class PetHealthSchema(ResponseSchema):
@@ -134,6 +143,7 @@ class BookingDetailSchema(ResponseSchema):
     booking = fields.Nested(BookingSchema)
     timeline = fields.Nested(BookingEventSchema, many=True)
     expected_response_deadline = ZonedInstant()
+    trip_id = fields.UUID(allow_none=True)
     care = fields.Nested(BookingCareSchema, allow_none=True)
     pet_health = fields.Nested(PetHealthSchema, allow_none=True)
 

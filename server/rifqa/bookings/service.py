@@ -20,6 +20,8 @@ from rifqa.payments.models import OPEN_STATUSES
 from rifqa.payments.settlement import sync_payment
 from rifqa.pets.models import Pet
 from rifqa.pets.service import get_pet
+from rifqa.providers.models import ServiceKind
+from rifqa.trips.lifecycle import find_subject_trip
 
 # The statuses in which the provider sees the medical, contact and address details.
 CARE_STATUSES = (BookingStatus.PENDING, BookingStatus.CONFIRMED)
@@ -29,6 +31,7 @@ CARE_STATUSES = (BookingStatus.PENDING, BookingStatus.CONFIRMED)
 class BookingDetail:
     booking: Booking
     timeline: Sequence[StatusChange]
+    trip_id: UUID | None
     # The booking itself when the user may see its private fields, otherwise None.
     care: Booking | None
     # For the provider only; the owner has the pet's own page.
@@ -50,9 +53,11 @@ def get_booking_detail(user: User, booking_id: UUID) -> BookingDetail:
     booking = get_booking(user, booking_id)
     is_owner = booking.owner_id == user.id
     is_caregiver = not is_owner and booking.status in CARE_STATUSES
+    trip = find_subject_trip(booking.id) if booking.kind == ServiceKind.TRANSPORT else None
     return BookingDetail(
         booking=booking,
         timeline=list_status_changes(booking.id),
+        trip_id=trip.id if trip else None,
         care=booking if is_owner or is_caregiver else None,
         pet_health=get_pet(booking.owner, booking.pet_id) if is_caregiver else None,
     )

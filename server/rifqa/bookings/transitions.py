@@ -23,9 +23,11 @@ class BookingAction(StrEnum):
     CANCEL = "cancel"
     CANCEL_BY_PROVIDER = "cancel_by_provider"
     CANCEL_BY_PLATFORM = "cancel_by_platform"
+    CANCEL_UNASSIGNED = "cancel_unassigned"
     COMPLETE = "complete"
     NO_SHOW = "no_show"
     AUTO_COMPLETE = "auto_complete"
+    DELIVER = "deliver"
 
 
 def is_before_response_deadline(booking: Booking) -> bool:
@@ -36,12 +38,16 @@ def is_past_response_deadline(booking: Booking) -> bool:
     return not is_before_response_deadline(booking)
 
 
-def is_before_cancel_deadline(booking: Booking) -> bool:
-    return get_now() < booking.cancel_deadline
+def is_refundable(booking: Booking) -> bool:
+    return booking.is_refundable
+
+
+def is_before_pickup(booking: Booking) -> bool:
+    return booking.picked_up_at is None
 
 
 def can_reschedule(booking: Booking) -> bool:
-    return is_before_cancel_deadline(booking) and booking.provider.is_listed
+    return booking.is_refundable and booking.provider.is_listed
 
 
 def can_complete(booking: Booking) -> bool:
@@ -81,13 +87,16 @@ BOOKING_MACHINE = StateMachine[Booking, BookingAction](
             [Status.AWAITING_PAYMENT, Status.PENDING], Status.CANCELLED, [Actor.OWNER]
         ),
         BookingAction.CANCEL: Transition(
-            [Status.CONFIRMED], Status.CANCELLED, [Actor.OWNER], is_before_cancel_deadline
+            [Status.CONFIRMED], Status.CANCELLED, [Actor.OWNER], is_refundable
         ),
         BookingAction.CANCEL_BY_PROVIDER: Transition(
-            [Status.CONFIRMED], Status.CANCELLED, [Actor.PROVIDER]
+            [Status.CONFIRMED], Status.CANCELLED, [Actor.PROVIDER], is_before_pickup
         ),
         BookingAction.CANCEL_BY_PLATFORM: Transition(
             ACTIVE_STATUSES, Status.CANCELLED, [Actor.MODERATOR, Actor.SYSTEM]
+        ),
+        BookingAction.CANCEL_UNASSIGNED: Transition(
+            [Status.CONFIRMED], Status.CANCELLED, [Actor.SYSTEM]
         ),
         BookingAction.COMPLETE: Transition(
             [Status.CONFIRMED], Status.COMPLETED, [Actor.PROVIDER], can_complete
@@ -98,6 +107,7 @@ BOOKING_MACHINE = StateMachine[Booking, BookingAction](
         BookingAction.AUTO_COMPLETE: Transition(
             [Status.CONFIRMED], Status.COMPLETED, [Actor.SYSTEM], can_auto_complete
         ),
+        BookingAction.DELIVER: Transition([Status.CONFIRMED], Status.COMPLETED, [Actor.SYSTEM]),
     }
 )
 
