@@ -1,5 +1,10 @@
+import { OrderScreen } from './OrderScreen';
+import { OrdersScreen } from './OrdersScreen';
+
 export type Params = {
-  Order: { id: string };
+  /** `isNew` marks the arrival from checkout. */
+  Order: { id: string; isNew?: boolean };
+  Orders: undefined;
 };
 
-export const stackScreens = {};
+export const stackScreens = { Order: OrderScreen, Orders: OrdersScreen };

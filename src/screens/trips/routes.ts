@@ -1,8 +1,11 @@
-import { PetsScreen } from '../pets/PetsScreen';
+import { PastTripsScreen } from './PastTripsScreen';
+import { TripScreen } from './TripScreen';
+import { TripsScreen } from './TripsScreen';
 
 export type Params = {
   Trip: { id: string };
+  PastTrips: undefined;
 };
 
-export const stackScreens = {};
-export const tabScreens = { Trips: PetsScreen };
+export const stackScreens = { Trip: TripScreen, PastTrips: PastTripsScreen };
+export const tabScreens = { Trips: TripsScreen };

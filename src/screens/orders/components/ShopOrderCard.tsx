@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import type { OrderView } from '@/api/generated';
+import { Text } from '@/components/Text';
+import { formatRelativeDateTime } from '@/format/dates';
+import { t } from '@/i18n';
+
+import { OrderResponseButtons } from '../OrderResponseButtons';
+import { OrderCard } from './OrderCard';
+
+/** An order in the shop's lists. A new one shows its items, with Decline and Accept. */
+export function ShopOrderCard({ order, allowedActions }: OrderView) {
+  return (
+    <OrderCard order={order}>
+      {order.responseDeadline && allowedActions.includes('accept') && (
+        <>
+          <View className="gap-1 rounded-xl bg-screen px-3 py-2">
+            {order.items.map(({ product, quantity, title }) => (
+              <Text key={product.id} color="secondaryText">
+                {t('orders.quantityOf', { quantity, item: title })}
+              </Text>
+            ))}
+          </View>
+          <Text variant="caption" color="warning" isStrong>
+            {t('orders.answerBy', { time: formatRelativeDateTime(order.responseDeadline) })}
+          </Text>
+          <OrderResponseButtons key={order.id} orderId={order.id} size="small" />
+        </>
+      )}
+    </OrderCard>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Order, OrderDetail, OrderEvent } from '@/api/generated';
+import type { TimelineStep } from '@/components/Timeline';
+import { formatRelativeDateTime } from '@/format/dates';
+import { joinFacts } from '@/format/text';
+import { t } from '@/i18n';
+
+/** An order's status, refined by those of its payment and trip. */
+export type OrderStage = Order['status'] | 'under_review' | 'delivery_failed';
+
+const SUCCESSFUL_ACTIONS = ['pay', 'accept', 'pick_up', 'deliver'] as const;
+
+export function getOrderStage({ status, payment, trip }: Order): OrderStage {
+  if (status === 'awaiting_payment' && payment.status === 'under_review') return 'under_review';
+  return trip?.status === 'failed' ? 'delivery_failed' : status;
+}
+
+function describeEvent({ action, reason, createdAt }: OrderEvent): TimelineStep {
+  // The reason of a failed payment is a code, which the payment card explains.
+  const typedReason = action !== 'fail_payment' && reason;
+  return {
+    title: t(`orders.events.${action}`),
+    detail: joinFacts([formatRelativeDateTime(createdAt), typedReason]),
+    state: SUCCESSFUL_ACTIONS.some((successful) => successful === action) ? 'done' : 'failed',
+  };
+}
+
+/** Returns what has happened, followed by the steps that remain. */
+export function buildOrderTimeline({ order, timeline }: OrderDetail): TimelineStep[] {
+  const remainingActions = order.status === 'cancelled' ? [] : SUCCESSFUL_ACTIONS.slice(timeline.length);
+  return [
+    { title: t('orders.events.create'), detail: formatRelativeDateTime(order.createdAt), state: 'done' },
+    ...timeline.map(describeEvent),
+    ...remainingActions.map(
+      (action, index): TimelineStep => ({
+        title: t(`orders.nextSteps.${action}`),
+        state: index === 0 ? 'current' : 'upcoming',
+      }),
+    ),
+  ];
+}

@@ -1,0 +1,30 @@
+import { type ProductCategory, useCatalogCategories } from '@/api/products';
+import { Chip, ChipRow } from '@/components/Chip';
+import { t } from '@/i18n';
+
+import { CategoryChip } from './components/CategoryChip';
+
+interface CatalogFilterProps {
+  providerId: string;
+  value: ProductCategory | null;
+  onChange: (category: ProductCategory | null) => void;
+}
+
+/** The shop's categories as chips. Renders nothing when it has fewer than two. */
+export function CatalogFilter({ providerId, value, onChange }: CatalogFilterProps) {
+  const categories = useCatalogCategories(providerId).data?.items ?? [];
+  if (categories.length < 2 && value === null) return null;
+  return (
+    <ChipRow>
+      <Chip label={t('shop.all')} isSelected={value === null} onPress={() => onChange(null)} />
+      {categories.map((category) => (
+        <CategoryChip
+          key={category}
+          category={category}
+          isSelected={category === value}
+          onPress={() => onChange(category)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

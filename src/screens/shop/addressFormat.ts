@@ -1,0 +1,13 @@
+import type { Address, AddressSnapshot } from '@/api/generated';
+import type { IconName } from '@/components/Icon';
+import { joinFacts } from '@/format/text';
+
+export const ADDRESS_ICONS: Record<Address['label'], IconName> = {
+  home: 'home-outline',
+  work: 'briefcase-outline',
+  other: 'location-outline',
+};
+
+export function formatAddress({ building, district }: AddressSnapshot): string {
+  return joinFacts([building, district]);
+}

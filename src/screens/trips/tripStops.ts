@@ -1,0 +1,40 @@
+import type { AddressSnapshot, Trip, TripContacts } from '@/api/generated';
+import type { Point } from '@/format/geography';
+import { joinFacts } from '@/format/text';
+
+export interface Stop {
+  kind: 'pickup' | 'dropoff';
+  title: string;
+  detail: string | null;
+  note: string | null;
+  /** The point and the phone are null while the user may not see them. */
+  point: Point | null;
+  phone: string | null;
+}
+
+function describeOwnerStop(district: string, address?: AddressSnapshot | null, name?: string | null) {
+  return {
+    title: district,
+    detail: address ? joinFacts([address.building, name]) : null,
+    note: address?.note ?? null,
+    point: address ?? null,
+    phone: address?.phone ?? null,
+  };
+}
+
+function describeProviderStop({ provider }: Trip) {
+  const { name, address, phone } = provider;
+  return { title: name, detail: address, note: null, point: provider, phone };
+}
+
+export function listStops(trip: Trip, contacts: TripContacts | null): [Stop, Stop] {
+  const pickup =
+    trip.pickupDistrict === null
+      ? describeProviderStop(trip)
+      : describeOwnerStop(trip.pickupDistrict, contacts?.pickup, contacts?.ownerName);
+  const dropoff = describeOwnerStop(trip.dropoffDistrict, contacts?.dropoff, contacts?.ownerName);
+  return [
+    { kind: 'pickup', ...pickup },
+    { kind: 'dropoff', ...dropoff },
+  ];
+}
