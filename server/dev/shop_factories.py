@@ -8,6 +8,7 @@ from dev import factories
 from rifqa.accounts.models import Role, User
 from rifqa.addresses.models import Address, AddressLabel
 from rifqa.core.database import commit, insert_row
+from rifqa.core.species import Species
 from rifqa.core.state_machine import Actor
 from rifqa.orders import checkout
 from rifqa.orders.checkout import OrderRequest
@@ -17,7 +18,7 @@ from rifqa.orders.quote import compute_quote
 from rifqa.orders.transitions import OrderAction
 from rifqa.payments.checkout import Checkout
 from rifqa.payments.models import PaymentMethod
-from rifqa.providers.models import Category, Product, Provider
+from rifqa.providers.models import Category, Product, ProductCategory, Provider
 from rifqa.providers.service import refresh_listing
 from rifqa.trips.lifecycle import apply_trip_action, lock_trip
 from rifqa.trips.transitions import TripAction
@@ -50,6 +51,8 @@ def create_product(provider: Provider | None = None, **attributes: Any) -> Produ
     """Create a 40.00 product with a stock of 10."""
     defaults = {
         "title": {"en": "Salmon cat food", "ar": "طعام قطط بالسلمون"},
+        "category": ProductCategory.FOOD,
+        "species": Species.CAT,
         "price_minor": 4000,
         "stock": 10,
     }

@@ -65,7 +65,11 @@ export function useOwnProducts() {
 
 /** Not cached, so that the editor opens with the current stock. */
 export function useOwnProduct(id: string) {
-  return useQuery({ ...getOwnProductOptions({ path: { id } }), gcTime: 0, refetchOnMount: 'always' });
+  return useQuery({
+    ...getOwnProductOptions({ path: { id } }),
+    gcTime: 0,
+    refetchOnMount: 'always',
+  });
 }
 
 export function useCreateProduct() {

@@ -1,5 +1,8 @@
 from flask import Flask
 
+from rifqa.core.api import register_blueprints
+from rifqa.products import routes
 
-def register(_app: Flask) -> None:
-    pass
+
+def register(app: Flask) -> None:
+    register_blueprints(app, routes.blueprint)

@@ -66,7 +66,7 @@ def create_trip(
 
 def get_provider_point(provider: Provider) -> tuple[float, float]:
     if provider.latitude is None or provider.longitude is None:
-        raise ConflictError("location_required", f"Provider {provider.id} has no location.")
+        raise ConflictError("provider_without_location", f"Provider {provider.id} has no location.")
     return provider.latitude, provider.longitude
 
 

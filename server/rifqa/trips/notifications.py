@@ -11,14 +11,14 @@ from rifqa.trips.transitions import TripAction
 COURIER_FOUND = Template(
     Target.TRIP,
     title={"en": "A courier took your trip", "ar": "تم تعيين مندوب"},
-    body={"en": "{title}: {courier} is the courier.", "ar": "{title}: المندوب هو {courier}."},
+    body={"en": "{title}: you can now follow the trip.", "ar": "{title}: يمكنك الآن تتبّع الرحلة."},
 )
 PICKED_UP = Template(
     Target.TRIP,
     title={"en": "On the way", "ar": "في الطريق"},
     body={
-        "en": "{title}: {courier} is heading to {district}.",
-        "ar": "{title}: {courier} في طريقه إلى {district}.",
+        "en": "{title}: the courier is heading to {district}.",
+        "ar": "{title}: المندوب في طريقه إلى {district}.",
     },
 )
 FAILED = Template(
@@ -65,6 +65,5 @@ def notify_transition(trip: Trip, action: TripAction, previous_courier_id: UUID 
                 templates[action],
                 trip.id,
                 title=trip.title,
-                courier=(trip.courier and trip.courier.name) or "",
                 district=trip.dropoff_district,
             )

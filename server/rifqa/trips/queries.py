@@ -31,7 +31,6 @@ class CourierSummary:
     delivered_count: int
     today_count: int
     today_earning_minor: int
-    search_radius_km: int = SEARCH_RADIUS_KM
 
 
 def select_trips() -> Select[Trip]:

@@ -12,6 +12,7 @@ from rifqa.core.schemas import (
     ZonedInstant,
 )
 from rifqa.media.schemas import PersonSchema
+from rifqa.payments.schemas import PaymentSchema
 from rifqa.providers.schemas import ProviderContactSchema
 from rifqa.trips.models import TripPurpose, TripStatus
 from rifqa.trips.transitions import TripAction
@@ -71,13 +72,13 @@ class TripEventSchema(ResponseSchema):
 
 class TripDetailSchema(TripViewSchema):
     timeline = fields.Nested(TripEventSchema, many=True)
+    payment = fields.Nested(PaymentSchema, allow_none=True)
 
 
 class CourierSummarySchema(ResponseSchema):
     delivered_count = fields.Integer()
     today_count = fields.Integer()
     today_earning_minor = fields.Integer()
-    search_radius_km = fields.Integer()
 
 
 TripPageSchema = build_page_schema(TripSchema)

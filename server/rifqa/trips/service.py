@@ -7,10 +7,11 @@ from uuid import UUID
 
 from rifqa.accounts.models import Role, User
 from rifqa.addresses.models import AddressSnapshot
-from rifqa.core.database import commit, get_or_404, lock_row
+from rifqa.core.database import commit, db, get_or_404, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from rifqa.core.pagination import Page
 from rifqa.core.state_machine import Actor, StatusChange, list_status_changes
+from rifqa.payments.models import Payment
 from rifqa.trips import queries
 from rifqa.trips.lifecycle import apply_trip_action, lock_trip
 from rifqa.trips.models import ACTIVE_STATUSES, OPEN_STATUSES, Trip, TripStatus
@@ -44,6 +45,8 @@ class TripView:
 @dataclass(frozen=True)
 class TripDetail(TripView):
     timeline: Sequence[StatusChange]
+    # Set for the owner only.
+    payment: Payment | None
 
 
 def can_see_contacts(user: User, trip: Trip) -> bool:
@@ -73,7 +76,11 @@ def get_trip_detail(user: User, trip_id: UUID) -> TripDetail:
     trip = get_or_404(
         queries.select_trips().where(Trip.id == trip_id, queries.build_visibility_filter(user))
     )
-    return TripDetail(**vars(build_view(user, trip)), timeline=list_status_changes(trip.id))
+    return TripDetail(
+        **vars(build_view(user, trip)),
+        timeline=list_status_changes(trip.id),
+        payment=db.session.get(Payment, trip.payment_id) if user.id == trip.owner_id else None,
+    )
 
 
 def list_assigned_trips(courier: User, cursor: str | None, limit: int) -> Page[TripView]:

@@ -242,3 +242,10 @@ def test_summary_starts_a_new_day_at_local_midnight(create_order, courier_client
         1,
         1500,
     ]
+
+
+def test_only_the_owner_sees_the_payment(create_order, owner_client, courier_client):
+    path = f"/trips/{create_order('assigned').trip_id}"
+
+    assert owner_client.get(path).json["payment"]["amountMinor"] == 9500
+    assert courier_client.get(path).json["payment"] is None

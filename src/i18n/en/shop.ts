@@ -40,7 +40,8 @@ export const shop = {
     soldOut: 'This product has sold out.',
     discontinued: 'The shop no longer sells this.',
     priceChanged: 'The price changed from %{oldPrice} to %{newPrice}.',
-    outsideRadius: 'This address is %{distance} km from the shop, which delivers within %{radius} km.',
+    outsideRadius:
+      'This address is %{distance} km from the shop, which delivers within %{radius} km.',
     fixItems: 'Update the marked items to continue.',
     needsAddress: 'Add a delivery address to continue.',
     needsNearerAddress: 'Choose an address nearer to the shop to continue.',

@@ -10,7 +10,10 @@ export const trips = {
   earnedToday: 'Earned today',
   rating: 'Rating',
   deliveredCount: { one: '1 trip delivered', other: '%{count} trips delivered' },
-  ratedBy: { one: '%{average} out of 5, from 1 rating', other: '%{average} out of 5, from %{count} ratings' },
+  ratedBy: {
+    one: '%{average} out of 5, from 1 rating',
+    other: '%{average} out of 5, from %{count} ratings',
+  },
   notRated: 'No ratings yet',
   pickupNow: 'Pick up as soon as possible',
   pickupAt: 'Pickup: %{time}',
@@ -78,7 +81,8 @@ export const trips = {
       confirm: 'Release trip',
     },
   },
-  failMessage: 'The trip goes to our team, who reassign or cancel it. The customer sees your reason.',
+  failMessage:
+    'The trip goes to our team, who reassign or cancel it. The customer sees your reason.',
   failReason: 'What happened?',
   failConfirm: 'Send to our team',
   results: {

@@ -19,7 +19,13 @@ export function OrderContactRow({ detail, isShop }: { detail: OrderDetail; isSho
   const phone = isShop ? detail.address?.phone : provider.phone;
   return (
     <Row
-      leading={isShop ? <Avatar person={owner} size={44} /> : <ProviderCover provider={provider} size={44} />}
+      leading={
+        isShop ? (
+          <Avatar person={owner} size={44} />
+        ) : (
+          <ProviderCover provider={provider} size={44} />
+        )
+      }
       title={name}
       subtitle={isShop ? district : t('orders.itemCount', { count: itemCount })}
       trailing={

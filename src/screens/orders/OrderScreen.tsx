@@ -64,7 +64,10 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
           </RowCard>
         )}
         {isShop ? (
-          <ShopEarning amountMinor={order.subtotalMinor} isRefunded={payment.refundDestination !== null} />
+          <ShopEarning
+            amountMinor={order.subtotalMinor}
+            isRefunded={payment.refundDestination !== null}
+          />
         ) : (
           <PaymentStatusCard payment={payment}>
             <OrderTotals totals={order} />
@@ -72,7 +75,12 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
         )}
         <ProblemReportCard paymentId={payment.id} />
         {hasEnded && !isShop && (
-          <Button variant="outline" icon="repeat" label={t('orders.orderAgain')} onPress={orderAgain} />
+          <Button
+            variant="outline"
+            icon="repeat"
+            label={t('orders.orderAgain')}
+            onPress={orderAgain}
+          />
         )}
         <CancelOrderButton order={order} allowedActions={allowedActions} />
       </ScreenScroll>
@@ -83,7 +91,11 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
 function ShopEarning({ amountMinor, isRefunded }: { amountMinor: number; isRefunded: boolean }) {
   return (
     <Card className="gap-1 p-4">
-      <ValueRow isTotal label={t('orders.earning')} value={formatMoney(isRefunded ? 0 : amountMinor)} />
+      <ValueRow
+        isTotal
+        label={t('orders.earning')}
+        value={formatMoney(isRefunded ? 0 : amountMinor)}
+      />
       <Text variant="caption" color="secondaryText">
         {t(isRefunded ? 'orders.earningRefunded' : 'orders.earningNote')}
       </Text>

@@ -26,15 +26,18 @@ function describeEvent({ action, reason, createdAt }: OrderEvent): TimelineStep 
 
 /** Returns what has happened, followed by the steps that remain. */
 export function buildOrderTimeline({ order, timeline }: OrderDetail): TimelineStep[] {
-  const remainingActions = order.status === 'cancelled' ? [] : SUCCESSFUL_ACTIONS.slice(timeline.length);
+  const remainingActions =
+    order.status === 'cancelled' ? [] : SUCCESSFUL_ACTIONS.slice(timeline.length);
   return [
-    { title: t('orders.events.create'), detail: formatRelativeDateTime(order.createdAt), state: 'done' },
+    {
+      title: t('orders.events.create'),
+      detail: formatRelativeDateTime(order.createdAt),
+      state: 'done',
+    },
     ...timeline.map(describeEvent),
-    ...remainingActions.map(
-      (action, index): TimelineStep => ({
-        title: t(`orders.nextSteps.${action}`),
-        state: index === 0 ? 'current' : 'upcoming',
-      }),
-    ),
+    ...remainingActions.map((action, index): TimelineStep => ({
+      title: t(`orders.nextSteps.${action}`),
+      state: index === 0 ? 'current' : 'upcoming',
+    })),
   ];
 }

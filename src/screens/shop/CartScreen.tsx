@@ -61,7 +61,10 @@ async function confirmClearing(): Promise<void> {
 function FilledCart({ providerId }: { providerId: string }) {
   const navigation = useNavigation();
   const lines = useCart((cart) => cart.lines);
-  const { addressId, quoteQuery, checkout, payButtonProps } = useCartCheckout(providerId, showOrder);
+  const { addressId, quoteQuery, checkout, payButtonProps } = useCartCheckout(
+    providerId,
+    showOrder,
+  );
 
   function showOrder({ id }: Order) {
     navigation.reset({
@@ -100,11 +103,17 @@ function FilledCart({ providerId }: { providerId: string }) {
               {lines.map((line) => {
                 const quoteLine = quote.lines.find(({ product }) => product.id === line.productId);
                 return (
-                  quoteLine && <CartLineRow key={line.productId} line={line} quoteLine={quoteLine} />
+                  quoteLine && (
+                    <CartLineRow key={line.productId} line={line} quoteLine={quoteLine} />
+                  )
                 );
               })}
             </RowCard>
-            <AddressPicker label={t('shop.cart.deliverTo')} value={addressId} onChange={setCartAddress} />
+            <AddressPicker
+              label={t('shop.cart.deliverTo')}
+              value={addressId}
+              onChange={setCartAddress}
+            />
             {quote.isOutsideRadius && quote.distanceKm !== null && (
               <Notice
                 tone="danger"

@@ -14,7 +14,8 @@ import { ProductForm } from './components/ProductForm';
 
 export function EditProductScreen({ route }: ScreenProps<'EditProduct'>) {
   const productQuery = useOwnProduct(route.params.id);
-  if (!productQuery.data) return <PendingScreen title={t('shop.editor.edit')} query={productQuery} />;
+  if (!productQuery.data)
+    return <PendingScreen title={t('shop.editor.edit')} query={productQuery} />;
   return <ProductEditor loadedProduct={productQuery.data} />;
 }
 

@@ -82,7 +82,11 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
         />
       </RowCard>
       {photoIndex !== null && (
-        <MediaViewer items={gallery} initialIndex={photoIndex} onClose={() => setPhotoIndex(null)} />
+        <MediaViewer
+          items={gallery}
+          initialIndex={photoIndex}
+          onClose={() => setPhotoIndex(null)}
+        />
       )}
     </PhotoFrame>
   );

@@ -70,7 +70,9 @@ function NearbyTrips({ place, onChangeLocation }: { place: Place; onChangeLocati
           message={t('trips.noneAvailableMessage')}
         />
       )}
-      {items?.map((item) => <AvailableTripCard key={item.trip.id} {...item} />)}
+      {items?.map((item) => (
+        <AvailableTripCard key={item.trip.id} {...item} />
+      ))}
     </Section>
   );
 }

@@ -16,7 +16,10 @@ import { callPhone, openDirections } from '@/navigation/externalLinks';
 
 import { listStops } from './tripStops';
 
-type ImmediateAction = Extract<TripActionRequest['action'], 'take' | 'pick_up' | 'deliver' | 'release'>;
+type ImmediateAction = Extract<
+  TripActionRequest['action'],
+  'take' | 'pick_up' | 'deliver' | 'release'
+>;
 
 /** Returns `perform`, which confirms the actions that cannot be undone and reports the result. */
 function useImmediateAction({ trip }: Pick<TripView, 'trip'>) {
@@ -101,7 +104,11 @@ export function ActiveTripActions({ trip, contacts, allowedActions, earliestPick
           />
         ) : null}
       </View>
-      <Button icon="checkmark" disabledReason={getDisabledReason()} {...getButtonProps(nextAction)} />
+      <Button
+        icon="checkmark"
+        disabledReason={getDisabledReason()}
+        {...getButtonProps(nextAction)}
+      />
       <View className="-mb-2 flex-row gap-2">
         {allowedActions.includes('release') && (
           <Button variant="text" size="small" className="flex-1" {...getButtonProps('release')} />

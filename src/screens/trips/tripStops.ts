@@ -12,7 +12,11 @@ export interface Stop {
   phone: string | null;
 }
 
-function describeOwnerStop(district: string, address?: AddressSnapshot | null, name?: string | null) {
+function describeOwnerStop(
+  district: string,
+  address?: AddressSnapshot | null,
+  name?: string | null,
+) {
   return {
     title: district,
     detail: address ? joinFacts([address.building, name]) : null,

@@ -15,7 +15,10 @@ const REMAINING_STEPS = {
 
 /** Returns what has happened, followed by the steps that remain. */
 export function buildTripTimeline({ trip, timeline }: TripDetail): TimelineStep[] {
-  const events = [{ action: 'create', reason: null, createdAt: trip.createdAt } as const, ...timeline];
+  const events = [
+    { action: 'create', reason: null, createdAt: trip.createdAt } as const,
+    ...timeline,
+  ];
   return [
     ...events.map<TimelineStep>(({ action, reason, createdAt }) => ({
       title: t(`trips.events.${action}`),

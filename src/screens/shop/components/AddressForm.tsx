@@ -98,7 +98,12 @@ export function AddressForm({
         </form.Field>
         <form.Field name="note">
           {(field) => (
-            <TextField label={t('shop.addresses.note')} isOptional multiline {...bindField(field)} />
+            <TextField
+              label={t('shop.addresses.note')}
+              isOptional
+              multiline
+              {...bindField(field)}
+            />
           )}
         </form.Field>
         {children}
