@@ -1,0 +1,21 @@
+import { getErrorCode } from '@/api/errors';
+import { useReel } from '@/api/reels';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { PendingFeed } from './components/PendingFeed';
+import { ReelFeed } from './components/ReelFeed';
+
+/** The target of a comment notification: one reel, with its comments open. */
+export function ReelScreen({ route }: ScreenProps<'Reel'>) {
+  const query = useReel(route.params.id);
+  const isRemoved = query.error && getErrorCode(query.error) === 'not_found';
+  if (!query.data || isRemoved) return <PendingFeed query={query} />;
+  return (
+    <ReelFeed
+      key={query.data.id}
+      reels={[query.data]}
+      onRefresh={query.refetch}
+      initialCommentsReelId={query.data.id}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { t } from '@/i18n';
+import { useColors } from '@/theme/useColors';
+
+import { useIsMuted } from '../playbackState';
+import { useFeedBottomInset } from './useFeedBottomInset';
+
+const PROGRESS_INTERVAL_MS = 250;
+
+interface ReelPlayerProps {
+  url: string;
+  contentFit: 'cover' | 'contain';
+  isActive: boolean;
+  shouldPlay: boolean;
+  onRetry: () => void;
+}
+
+/** A looping video that starts to buffer when it mounts. It is transparent until its first frame. */
+export function ReelPlayer({ url, contentFit, isActive, shouldPlay, onRetry }: ReelPlayerProps) {
+  const colors = useColors();
+  const isMuted = useIsMuted();
+  const player = useVideoPlayer({ uri: url, useCaching: true }, (newPlayer) => {
+    newPlayer.loop = true;
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && status === 'readyToPlay') setHasLoaded(true);
+
+  useEffect(() => setMuted(player, isMuted), [player, isMuted]);
+  // The cleanup of a layout effect runs before useVideoPlayer releases the player.
+  useLayoutEffect(() => {
+    if (hasLoaded && shouldPlay) return startPlayback(player);
+  }, [player, hasLoaded, shouldPlay]);
+  useEffect(() => {
+    if (hasLoaded && !isActive) rewindPlayer(player);
+  }, [player, hasLoaded, isActive]);
+
+  return (
+    <>
+      <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+        <VideoView
+          player={player}
+          contentFit={contentFit}
+          nativeControls={false}
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          // Android's default surface ignores the transform and clipping of its parents.
+          surfaceType="textureView"
+          style={styles.video}
+        />
+        {shouldPlay && status === 'loading' && (
+          <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.white} />
+        )}
+      </View>
+      {isActive && <ProgressLine player={player} />}
+      {status === 'error' && (
+        <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
+          <View className="mx-12 gap-3 rounded-2xl bg-scrim p-4">
+            <Text color="white" align="center">
+              {t('reels.playbackFailed')}
+            </Text>
+            <Button variant="accent" size="small" label={t('common.retry')} onPress={onRetry} />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+function setMuted(player: VideoPlayer, isMuted: boolean): void {
+  player.muted = isMuted;
+}
+
+function rewindPlayer(player: VideoPlayer): void {
+  player.currentTime = 0;
+}
+
+/** Starts `player`, and returns the function that pauses it. */
+function startPlayback(player: VideoPlayer): () => void {
+  player.timeUpdateEventInterval = PROGRESS_INTERVAL_MS / 1000;
+  player.play();
+  return () => {
+    player.timeUpdateEventInterval = 0;
+    player.pause();
+  };
+}
+
+function ProgressLine({ player }: { player: VideoPlayer }) {
+  const colors = useColors();
+  const bottom = useFeedBottomInset();
+  const progress = useSharedValue(0);
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    const fraction = currentTime / player.duration || 0;
+    const timing = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
+    progress.set(fraction < progress.get() ? fraction : withTiming(fraction, timing));
+  });
+  // Media controls do not mirror in Arabic.
+  const style = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
+  return (
+    <Animated.View style={[styles.progress, { bottom, backgroundColor: colors.white }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+  progress: { position: 'absolute', width: '100%', height: 3, transformOrigin: 'left' },
+});
