@@ -1,8 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
-import { blockUserMutation, unblockUserMutation } from './generated/@tanstack/react-query.gen';
+import { blockUserMutation, listBlocksInfiniteOptions, unblockUserMutation } from './generated/@tanstack/react-query.gen';
+import { PAGING_OPTIONS } from './queryClient';
 
 const BLOCK_META = { invalidates: ['blocks', 'chat', 'reels', 'comments'] };
+
+export function useBlocks() {
+  return useInfiniteQuery({ ...listBlocksInfiniteOptions(), ...PAGING_OPTIONS });
+}
 
 export function useCreateBlock() {
   return useMutation({ ...blockUserMutation(), meta: BLOCK_META });

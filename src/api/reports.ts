@@ -11,6 +11,7 @@ import { PAGING_OPTIONS } from './queryClient';
 
 export type ReportTarget = ReportRequest['target'];
 export type ReportReason = ReportRequest['reason'];
+export type ResolutionAction = 'hide' | 'dismiss';
 
 export function useCreateReport() {
   // A report can auto-hide a comment.
@@ -24,9 +25,9 @@ export function useReportCases(target?: ReportTarget) {
   });
 }
 
-export function useResolveReports(resolution: 'hide' | 'dismiss') {
+export function useResolveReports(action: ResolutionAction) {
   return useMutation({
-    ...(resolution === 'hide' ? hideReportedContentMutation() : dismissReportsMutation()),
+    ...(action === 'hide' ? hideReportedContentMutation() : dismissReportsMutation()),
     meta: { invalidates: ['reports', 'moderation'], handlesError: true },
   });
 }

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rifqa.accounts.models import User
 from rifqa.core.database import Record
+from rifqa.providers.models import Provider
 
 
 class Block(Record):
@@ -19,3 +20,6 @@ class Block(Record):
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
 
     blocked: Mapped[User] = relationship(foreign_keys=blocked_id, lazy="raise")
+    blocked_provider: Mapped[Provider | None] = relationship(
+        primaryjoin="foreign(Block.blocked_id) == Provider.user_id", viewonly=True, lazy="raise"
+    )

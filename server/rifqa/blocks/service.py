@@ -4,13 +4,15 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from rifqa.accounts.models import User
 from rifqa.blocks.models import Block
 from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.errors import ConflictError
 from rifqa.core.realtime import publish_change
+from rifqa.core.pagination import Page, paginate
+from rifqa.providers.models import Provider
 
 # The OpenAPI tags whose responses depend on blocks.
 AFFECTED_TAGS = ("chat", "comments")
@@ -29,6 +31,14 @@ def build_block_condition(
 def is_blocked(user_id: UUID, other_id: UUID) -> bool:
     """Return True if either user has blocked the other."""
     return db.session.scalars(select(build_block_condition(user_id, other_id))).one()
+
+
+def list_blocks(user: User, cursor: str | None, limit: int) -> Page[Block]:
+    statement = select(Block).where(Block.blocker_id == user.id).options(
+        joinedload(Block.blocked).joinedload(User.avatar),
+        joinedload(Block.blocked_provider).joinedload(Provider.cover),
+    )
+    return paginate(statement, [Block.created_at, Block.id], cursor=cursor, limit=limit)
 
 
 def block_user(user: User, blocked_id: UUID) -> None:

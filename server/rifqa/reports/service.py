@@ -1,4 +1,4 @@
-"""Filing and resolving reports. Both lock the reported row, so its reports change serially."""
+"""Filing and resolving reports. The reports of one target change under one lock."""
 
 from uuid import UUID
 
@@ -21,7 +21,7 @@ AUTO_HIDE_REPORT_COUNT = 3
 def create_report(
     reporter: User, target: ReportTarget, target_id: UUID, reason: ReportReason
 ) -> None:
-    lock_target(target, target_id)
+    lock_reports(target_id)
     author_id = HANDLERS[target].get_author_id(reporter, target_id)
     if author_id == reporter.id:
         raise ConflictError("cannot_report_own", "The reporter is the author of targetId.")
@@ -47,32 +47,31 @@ def create_report(
 
 def hide_reported_content(moderator: User, report_id: UUID, reason: str | None) -> None:
     report = get_or_404(select(Report).where(Report.id == report_id))
-    is_target_present = lock_target(report.target, report.target_id)
+    lock_reports(report.target_id)
     close_open_reports(report.target_id, ReportStatus.HIDDEN)
-    if is_target_present:
-        HANDLERS[report.target].hide_content(report.target_id)
-    record_moderator_action(moderator, AuditAction.HIDE_CONTENT, report.target_id, reason)
+    handler = HANDLERS[report.target]
+    if handler.load_contents([report.target_id]):
+        handler.hide_content(report.target_id)
+    record_moderator_action(moderator, AuditAction.HIDE_CONTENT, report.target_id, reason, user_id=report.author_id)
     commit()
 
 
 def dismiss_reports(moderator: User, report_id: UUID, reason: str | None) -> None:
     """Close the open reports of the same content, and restore an auto-hidden comment."""
     report = get_or_404(select(Report).where(Report.id == report_id))
-    lock_target(report.target, report.target_id)
+    lock_reports(report.target_id)
     close_open_reports(report.target_id, ReportStatus.DISMISSED)
     if report.target == ReportTarget.COMMENT:
         db.session.execute(
             update(Comment).where(Comment.id == report.target_id).values(hidden_at=None)
         )
-    record_moderator_action(moderator, AuditAction.DISMISS_REPORTS, report.target_id, reason)
+    record_moderator_action(moderator, AuditAction.DISMISS_REPORTS, report.target_id, reason, user_id=report.author_id)
     commit()
 
 
-def lock_target(target: ReportTarget, target_id: UUID) -> bool:
-    """Lock the reported row. Return False if it does not exist."""
-    model = HANDLERS[target].model
-    statement = select(model.id).where(model.id == target_id).with_for_update(key_share=True)
-    return db.session.scalar(statement) is not None
+def lock_reports(target_id: UUID) -> None:
+    """Take an advisory lock, which leaves the order of row locks to the target's own domain."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(target_id)))))
 
 
 def count_open_reports(target_id: UUID) -> int:

@@ -10,7 +10,9 @@ from sqlalchemy.orm import aliased, joinedload
 
 from rifqa.accounts.models import User
 from rifqa.core.clock import get_now
-from rifqa.core.database import Record, db, lock_row
+from rifqa.core.database import db, get_or_404, lock_row
+from rifqa.chat.messages import hide_message
+from rifqa.chat.models import Message
 from rifqa.core.localization import LocalizedText
 from rifqa.media.models import Media
 from rifqa.reels.comments import hide_comment
@@ -36,9 +38,6 @@ class ReportedContent:
 
 
 class TargetHandler(Protocol):
-    @property
-    def model(self) -> type[Record]: ...
-
     def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
         """Raise NotFoundError unless `reporter` can see the content."""
 
@@ -48,8 +47,6 @@ class TargetHandler(Protocol):
 
 
 class CommentHandler:
-    model = Comment
-
     def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
         comment, _ = lock_visible_comment(reporter, target_id)
         return comment.author_id
@@ -78,8 +75,6 @@ class CommentHandler:
 
 
 class ReelHandler:
-    model = Reel
-
     def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
         return get_visible_reel(reporter, target_id).author_id
 
@@ -101,7 +96,28 @@ class ReelHandler:
         lock_row(Reel, target_id).hidden_at = get_now()
 
 
+class MessageHandler:
+    """A moderator sees the reported message, and nothing else of its conversation."""
+
+    def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
+        statement = select(Message).filter_by(id=target_id, recipient_id=reporter.id, hidden_at=None)
+        return get_or_404(statement).sender_id
+
+    def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
+        messages = db.session.scalars(
+            select(Message).where(Message.id.in_(target_ids)).options(joinedload(Message.media))
+        )
+        return {
+            message.id: ReportedContent(message.body, message.is_hidden, media=message.media)
+            for message in messages
+        }
+
+    def hide_content(self, target_id: UUID) -> None:
+        hide_message(db.session.get_one(Message, target_id))
+
+
 HANDLERS: dict[ReportTarget, TargetHandler] = {
     ReportTarget.COMMENT: CommentHandler(),
     ReportTarget.REEL: ReelHandler(),
+    ReportTarget.MESSAGE: MessageHandler(),
 }

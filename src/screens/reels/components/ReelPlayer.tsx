@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import { useColors } from '@/theme/useColors';
 
+import { claimPlayback } from '../../media/playback';
 import { useIsMuted } from '../playbackState';
 import { useFeedBottomInset } from './useFeedBottomInset';
 
@@ -69,7 +70,7 @@ export function ReelPlayer({ url, contentFit, isActive, shouldPlay, onRetry }: R
         <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
           <View className="mx-12 gap-3 rounded-2xl bg-scrim p-4">
             <Text color="white" align="center">
-              {t('reels.playbackFailed')}
+              {t('media.playbackFailed')}
             </Text>
             <Button variant="accent" size="small" label={t('common.retry')} onPress={onRetry} />
           </View>
@@ -89,9 +90,11 @@ function rewindPlayer(player: VideoPlayer): void {
 
 /** Starts `player`, and returns the function that pauses it. */
 function startPlayback(player: VideoPlayer): () => void {
+  const releasePlayback = claimPlayback(() => player.pause());
   player.timeUpdateEventInterval = PROGRESS_INTERVAL_MS / 1000;
   player.play();
   return () => {
+    releasePlayback();
     player.timeUpdateEventInterval = 0;
     player.pause();
   };
