@@ -1,6 +1,10 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
-import { blockUserMutation, listBlocksInfiniteOptions, unblockUserMutation } from './generated/@tanstack/react-query.gen';
+import {
+  blockUserMutation,
+  listBlocksInfiniteOptions,
+  unblockUserMutation,
+} from './generated/@tanstack/react-query.gen';
 import { PAGING_OPTIONS } from './queryClient';
 
 const BLOCK_META = { invalidates: ['blocks', 'chat', 'reels', 'comments'] };

@@ -36,7 +36,7 @@ export function useCommentVotes() {
     mutationKey: VOTE_KEY,
     scope: { id: 'commentVotes' },
     mutationFn: ({ commentId, value }: PendingVote) =>
-      setCommentVote({ path: { id: commentId }, body: { value }, throwOnError: true }),
+      setCommentVote({ path: { id: commentId }, body: { value } }),
     onSuccess: ({ data }) => replaceCachedComment(queryClient, data),
   });
   const pendingVotes = useMutationState({

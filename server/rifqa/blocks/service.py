@@ -10,8 +10,8 @@ from rifqa.accounts.models import User
 from rifqa.blocks.models import Block
 from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.errors import ConflictError
-from rifqa.core.realtime import publish_change
 from rifqa.core.pagination import Page, paginate
+from rifqa.core.realtime import publish_change
 from rifqa.providers.models import Provider
 
 # The OpenAPI tags whose responses depend on blocks.
@@ -34,9 +34,13 @@ def is_blocked(user_id: UUID, other_id: UUID) -> bool:
 
 
 def list_blocks(user: User, cursor: str | None, limit: int) -> Page[Block]:
-    statement = select(Block).where(Block.blocker_id == user.id).options(
-        joinedload(Block.blocked).joinedload(User.avatar),
-        joinedload(Block.blocked_provider).joinedload(Provider.cover),
+    statement = (
+        select(Block)
+        .where(Block.blocker_id == user.id)
+        .options(
+            joinedload(Block.blocked).joinedload(User.avatar),
+            joinedload(Block.blocked_provider).joinedload(Provider.cover),
+        )
     )
     return paginate(statement, [Block.created_at, Block.id], cursor=cursor, limit=limit)
 

@@ -52,7 +52,9 @@ def hide_reported_content(moderator: User, report_id: UUID, reason: str | None) 
     handler = HANDLERS[report.target]
     if handler.load_contents([report.target_id]):
         handler.hide_content(report.target_id)
-    record_moderator_action(moderator, AuditAction.HIDE_CONTENT, report.target_id, reason, user_id=report.author_id)
+    record_moderator_action(
+        moderator, AuditAction.HIDE_CONTENT, report.target_id, reason, user_id=report.author_id
+    )
     commit()
 
 
@@ -65,7 +67,9 @@ def dismiss_reports(moderator: User, report_id: UUID, reason: str | None) -> Non
         db.session.execute(
             update(Comment).where(Comment.id == report.target_id).values(hidden_at=None)
         )
-    record_moderator_action(moderator, AuditAction.DISMISS_REPORTS, report.target_id, reason, user_id=report.author_id)
+    record_moderator_action(
+        moderator, AuditAction.DISMISS_REPORTS, report.target_id, reason, user_id=report.author_id
+    )
     commit()
 
 

@@ -9,12 +9,15 @@ from sqlalchemy import select
 from sqlalchemy.orm import aliased, joinedload
 
 from rifqa.accounts.models import User
-from rifqa.core.clock import get_now
-from rifqa.core.database import db, get_or_404, lock_row
 from rifqa.chat.messages import hide_message
 from rifqa.chat.models import Message
+from rifqa.core.clock import get_now
+from rifqa.core.database import db, get_or_404, lock_row
 from rifqa.core.localization import LocalizedText
 from rifqa.media.models import Media
+from rifqa.providers.models import Provider
+from rifqa.ratings.models import Rating
+from rifqa.ratings.reviews import hide_review
 from rifqa.reels.comments import hide_comment
 from rifqa.reels.models import Comment, Reel
 from rifqa.reels.visibility import get_visible_reel, lock_visible_comment
@@ -38,7 +41,7 @@ class ReportedContent:
 
 
 class TargetHandler(Protocol):
-    def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
+    def get_author_id(self, reporter: User, target_id: UUID, /) -> UUID:
         """Raise NotFoundError unless `reporter` can see the content."""
 
     def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]: ...
@@ -96,11 +99,40 @@ class ReelHandler:
         lock_row(Reel, target_id).hidden_at = get_now()
 
 
+class ReviewHandler:
+    """A review is a rating of a provider. Other ratings are not public."""
+
+    def get_author_id(self, _reporter: User, target_id: UUID) -> UUID:
+        statement = select(Rating).filter_by(id=target_id, hidden_at=None)
+        return get_or_404(statement.where(Rating.provider_id.is_not(None))).author_id
+
+    def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
+        rows = db.session.execute(
+            select(Rating, Provider.name)
+            .join(Provider, Provider.id == Rating.provider_id)
+            .where(Rating.id.in_(target_ids))
+        )
+        return {
+            rating.id: ReportedContent(
+                rating.text,
+                is_hidden=rating.hidden_at is not None,
+                stars=rating.stars,
+                provider_name=provider_name,
+            )
+            for rating, provider_name in rows
+        }
+
+    def hide_content(self, target_id: UUID) -> None:
+        hide_review(db.session.get_one(Rating, target_id))
+
+
 class MessageHandler:
     """A moderator sees the reported message, and nothing else of its conversation."""
 
     def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
-        statement = select(Message).filter_by(id=target_id, recipient_id=reporter.id, hidden_at=None)
+        statement = select(Message).filter_by(
+            id=target_id, recipient_id=reporter.id, hidden_at=None
+        )
         return get_or_404(statement).sender_id
 
     def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
@@ -119,5 +151,6 @@ class MessageHandler:
 HANDLERS: dict[ReportTarget, TargetHandler] = {
     ReportTarget.COMMENT: CommentHandler(),
     ReportTarget.REEL: ReelHandler(),
+    ReportTarget.REVIEW: ReviewHandler(),
     ReportTarget.MESSAGE: MessageHandler(),
 }

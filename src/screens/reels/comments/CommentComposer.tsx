@@ -1,5 +1,4 @@
-import type { Ref } from 'react';
-import { type TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +6,7 @@ import { useCreateComment } from '@/api/comments';
 import { useIsOnline } from '@/api/useIsOnline';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Input } from '@/components/Input';
+import { Input, type InputProps } from '@/components/Input';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
@@ -19,7 +18,7 @@ const MAX_BODY_LENGTH = 1000;
 
 interface CommentComposerProps {
   reelId: string;
-  inputRef: Ref<TextInput>;
+  inputRef: InputProps['ref'];
   onThreadCreated: () => void;
 }
 

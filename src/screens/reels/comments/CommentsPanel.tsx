@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { type ComponentRef, useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import type { Comment, Reel } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
+import type { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 
@@ -17,7 +18,7 @@ import type { CommentListRow } from './useCommentRows';
 /** The content of the comments sheet. */
 export function CommentsPanel({ reel, onClose }: { reel: Reel; onClose: () => void }) {
   const listRef = useRef<FlashListRef<CommentListRow>>(null);
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<ComponentRef<typeof Input>>(null);
   const [menuComment, setMenuComment] = useState<Comment>();
   const [reportedCommentId, setReportedCommentId] = useState<string>();
 

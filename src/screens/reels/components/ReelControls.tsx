@@ -38,7 +38,10 @@ export function ReelControls({ reel, onShowComments }: ReelControlsProps) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteReel.mutate({ path: { id: reel.id } }, { onSuccess: () => showToast(t('reels.deleted')) });
+    deleteReel.mutate(
+      { path: { id: reel.id } },
+      { onSuccess: () => showToast(t('reels.deleted')) },
+    );
   };
 
   return (
