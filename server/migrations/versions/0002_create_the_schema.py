@@ -661,7 +661,7 @@ def upgrade() -> None:
             "position",
             Cube(),
             sa.Computed(
-                "cube(ARRAY[6371.0 * cos(radians(latitude)) * cos(radians(longitude)), 6371.0 * cos(radians(latitude)) * sin(radians(longitude)), 6371.0 * sin(radians(latitude))])",
+                "CASE WHEN latitude IS NOT NULL AND longitude IS NOT NULL THEN cube(ARRAY[6371.0 * cos(radians(latitude)) * cos(radians(longitude)), 6371.0 * cos(radians(latitude)) * sin(radians(longitude)), 6371.0 * sin(radians(latitude))]) END",
                 persisted=True,
             ),
             nullable=True,

@@ -1,5 +1,5 @@
 from functools import cache
-from typing import Any
+from typing import Any, cast
 from zoneinfo import available_timezones
 
 from marshmallow import ValidationError, fields, post_load, validates_schema
@@ -42,15 +42,6 @@ def validate_time_zone(name: str) -> None:
         raise ValidationError("invalid")
 
 
-def validate_hours(hours: list[OpeningInterval]) -> None:
-    if not hours:
-        raise ValidationError("no_open_day")
-    if len(hours) > MAX_INTERVAL_COUNT:
-        raise ValidationError(f"too_many:{MAX_INTERVAL_COUNT}")
-    if (index := find_overlapping_interval(hours)) is not None:
-        raise ValidationError({index: ["overlapping_hours"]})
-
-
 def validate_species(species: list[Species]) -> None:
     if not species:
         raise ValidationError("no_species")
@@ -69,6 +60,23 @@ class OpeningIntervalRequestSchema(RequestSchema):
     weekday = WholeNumber(0, 6, required=True)
     open_minute = WholeNumber(0, MINUTES_PER_DAY - 1, required=True)
     close_minute = WholeNumber(0, MINUTES_PER_DAY - 1, required=True)
+
+
+class WeeklyHours(fields.List[OpeningInterval]):
+    """At least one interval, and none that overlap. An overlap's error is at its index."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(fields.Nested(OpeningIntervalRequestSchema), **options)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **options: Any) -> Any:
+        hours = cast(list[OpeningInterval], super()._deserialize(value, attr, data, **options))
+        if not hours:
+            raise ValidationError("no_open_day")
+        if len(hours) > MAX_INTERVAL_COUNT:
+            raise ValidationError(f"too_many:{MAX_INTERVAL_COUNT}")
+        if (index := find_overlapping_interval(hours)) is not None:
+            raise ValidationError({index: ["overlapping_hours"]})
+        return hours
 
 
 class BusinessPointSchema(RequestSchema):
@@ -94,7 +102,7 @@ class ListingUpdateSchema(RequestSchema):
     address = fields.Nested(BusinessAddressSchema)
     time_zone = Text(64, validate=validate_time_zone)
     media_ids = fields.List(fields.UUID(), validate=validate_count(MAX_GALLERY_SIZE))
-    hours = fields.List(fields.Nested(OpeningIntervalRequestSchema), validate=validate_hours)
+    hours = WeeklyHours()
     slot_minutes = WholeNumber(5, 240)
     check_in_minute = WholeNumber(0, MINUTES_PER_DAY - 1)
     check_out_minute = WholeNumber(0, MINUTES_PER_DAY - 1)
@@ -130,9 +138,7 @@ class EarningQuoteQuerySchema(RequestSchema):
 class ResourceRequestSchema(RequestSchema):
     kind = Choice(ResourceKind, required=True)
     name = fields.Nested(BusinessNameSchema, required=True)
-    hours = fields.List(
-        fields.Nested(OpeningIntervalRequestSchema), load_default=None, validate=validate_hours
-    )
+    hours = WeeklyHours(load_default=None)
 
     @validates_schema
     def validate_room_has_no_shifts(self, data: dict[str, Any], **_: Any) -> None:

@@ -139,9 +139,9 @@ def delete_time_off(id: UUID) -> None:
     time_off.delete_time_off(get_current_user(), id)
 
 
-# The extra tags make the app refetch these views when a booking or an earning changes.
+# The extra tags make the app refetch these views when a booking, an order or an earning changes.
 @blueprint.get("/today")
-@blueprint.doc(tags=["business", "bookings", "wallet"])
+@blueprint.doc(tags=["business", "bookings", "orders", "wallet"])
 @authorize(Role.PROVIDER)
 @blueprint.response(200, schemas.TodaySchema)
 def get_today() -> today.Today:

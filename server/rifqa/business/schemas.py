@@ -96,6 +96,7 @@ class TimeOffSchema(ResponseSchema):
 
 class TodaySchema(ResponseSchema):
     booking_count = fields.Integer()
+    order_count = fields.Integer()
     recent_earning_minor = fields.Integer()
     request_count = fields.Integer()
     requests = fields.Nested(BookingSchema, many=True)

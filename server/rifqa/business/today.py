@@ -13,7 +13,8 @@ from rifqa.bookings.queries import select_bookings
 from rifqa.business.listing import get_local_date
 from rifqa.core.clock import get_now
 from rifqa.core.database import db
-from rifqa.providers.hours import convert_to_instant, get_day_period
+from rifqa.orders.models import Order, OrderStatus
+from rifqa.providers.hours import Period, convert_to_instant, get_day_period
 from rifqa.providers.models import Provider, ServiceKind
 from rifqa.providers.service import get_own_provider
 from rifqa.wallet.models import TransactionKind, WalletTransaction
@@ -28,6 +29,8 @@ EARNING_DAY_COUNT = 7
 class Today:
     # The confirmed and completed bookings that overlap today.
     booking_count: int
+    # The orders placed today, paid and not cancelled.
+    order_count: int
     # Earnings less reversals, over EARNING_DAY_COUNT days that end today.
     recent_earning_minor: int
     request_count: int
@@ -52,6 +55,7 @@ def get_today(user: User) -> Today:
     is_upcoming = is_confirmed & (Booking.end_at > now)
     return Today(
         booking_count=count_bookings(provider, is_served & is_on_day),
+        order_count=count_orders(provider, day),
         recent_earning_minor=sum_recent_earnings(provider),
         request_count=count_bookings(provider, is_pending),
         requests=list_bookings(provider, is_pending, Booking.response_deadline, MAX_REQUEST_COUNT),
@@ -70,6 +74,16 @@ def build_next_event_time(now: datetime) -> ColumnElement[datetime]:
 def count_bookings(provider: Provider, condition: ColumnElement[bool]) -> int:
     statement = select(func.count()).where(Booking.provider_id == provider.id, condition)
     return db.session.scalars(statement).one()
+
+
+def count_orders(provider: Provider, day: Period) -> int:
+    return db.session.scalars(
+        select(func.count()).where(
+            Order.provider_id == provider.id,
+            Order.created_at >= day.start,
+            Order.status.not_in([OrderStatus.AWAITING_PAYMENT, OrderStatus.CANCELLED]),
+        )
+    ).one()
 
 
 def list_bookings(

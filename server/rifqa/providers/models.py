@@ -84,8 +84,14 @@ class Provider(Record):
     open_week_minutes: Mapped[list[Range[int]]] = mapped_column(
         INT4MULTIRANGE, server_default="{}", deferred=True
     )
+    # cube() rejects a null coordinate, and a new listing has no location.
     position: Mapped[str | None] = mapped_column(
-        Cube, Computed(POSITION_SQL, persisted=True), deferred=True
+        Cube,
+        Computed(
+            f"CASE WHEN latitude IS NOT NULL AND longitude IS NOT NULL THEN {POSITION_SQL} END",
+            persisted=True,
+        ),
+        deferred=True,
     )
     # Derived by `refresh_next_available`.
     next_available_at: Mapped[datetime | None]

@@ -59,9 +59,5 @@ export function BookingsScreen() {
 }
 
 function renderActivity({ booking }: Activity) {
-  return (
-    <>
-      {booking && <BookingCard booking={booking} />}
-    </>
-  );
+  return <>{booking && <BookingCard booking={booking} />}</>;
 }

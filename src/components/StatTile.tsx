@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+/** One of a row of figures in the header band. It shows a dash until `value` loads. */
+export function StatTile({ label, value = '–' }: { label: string; value?: string }) {
+  return (
+    <View accessible className="shrink grow rounded-xl bg-header-tile px-3 py-2.5">
+      <Text variant="cardTitle" color="onHeader" maxFontSizeMultiplier={1.2}>
+        {value}
+      </Text>
+      <Text variant="caption" color="onHeader" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  useCreateService,
+  useDeleteService,
+  useOwnServices,
+  useUpdateService,
+} from '@/api/business';
+import { selectTranslation } from '@/components/BilingualField';
+import { Button } from '@/components/Button';
+import { askConfirmation } from '@/components/Dialog';
+import { PendingScreen } from '@/components/PendingScreen';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { BusinessGate } from './components/BusinessGate';
+import { MissingRecordScreen } from './components/MissingRecordScreen';
+import { getDefaultServiceKind, ServiceForm } from './forms/ServiceForm';
+import { useEditResult } from './useEditResult';
+
+export function AddServiceScreen() {
+  const title = t('business.service.add');
+  const createService = useCreateService();
+  const { finishEdit } = useEditResult();
+  return (
+    <BusinessGate title={title}>
+      {({ listing }) => (
+        <ServiceForm
+          defaultKind={getDefaultServiceKind(listing.category)}
+          frame={{ title }}
+          onSave={(body) => createService.mutateAsync({ body }).then(() => finishEdit())}
+        />
+      )}
+    </BusinessGate>
+  );
+}
+
+export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
+  const title = t('business.service.edit');
+  const path = { id: route.params.id };
+  const servicesQuery = useOwnServices();
+  const updateService = useUpdateService();
+  const deleteService = useDeleteService();
+  const { finishEdit } = useEditResult();
+  if (!servicesQuery.data) return <PendingScreen title={title} query={servicesQuery} />;
+  const service = servicesQuery.data.items.find(({ id }) => id === path.id);
+  if (!service) return <MissingRecordScreen title={title} />;
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('business.service.deleteTitle', { name: selectTranslation(service.title) }),
+      message: t('business.service.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteService.mutate({ path }, { onSuccess: () => finishEdit() });
+  };
+
+  return (
+    <ServiceForm
+      service={service}
+      frame={{ title }}
+      onSave={(body) => updateService.mutateAsync({ path, body }).then(() => finishEdit())}
+    >
+      <Button
+        variant="dangerText"
+        label={t('business.service.delete')}
+        isLoading={deleteService.isPending}
+        onPress={confirmDeletion}
+      />
+    </ServiceForm>
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { useOwnServices } from '@/api/business';
+import type { OwnService } from '@/api/generated';
+import { selectTranslation } from '@/components/BilingualField';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Illustration } from '@/components/Illustration';
+import { Pill } from '@/components/Pill';
+import { QueryView } from '@/components/QueryView';
+import { IconTile } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { ScreenScroll } from '@/components/ScreenScroll';
+import { ListSkeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { formatDuration } from '@/format/dates';
+import { formatPrice } from '@/format/money';
+import { joinFacts } from '@/format/text';
+import { t } from '@/i18n';
+import { SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
+
+const KIND_ICONS = { visit: 'paw', stay: 'moon', transport: 'car' } as const;
+
+export function ServicesScreen() {
+  const navigation = useNavigation();
+  const servicesQuery = useOwnServices();
+  return (
+    <Screen
+      title={t('business.service.title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('business.service.add')}
+          onPress={() => navigation.navigate('AddService')}
+        />
+      }
+    >
+      <QueryView query={servicesQuery} skeleton={<ListSkeleton pictureClassName="h-10 w-10" />}>
+        {({ items: services }) => (
+          <ScreenScroll className="gap-3 p-4" onRefresh={servicesQuery.refetch}>
+            {services.length === 0 && (
+              <EmptyState
+                illustration="clipboard"
+                accent="paws"
+                title={t('business.service.emptyTitle')}
+                message={t('business.service.emptyMessage')}
+              />
+            )}
+            {services.map((service) => (
+              <ServiceCard
+                key={service.id}
+                service={service}
+                onPress={() => navigation.navigate('EditService', { id: service.id })}
+              />
+            ))}
+          </ScreenScroll>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ServiceCard({ service, onPress }: { service: OwnService; onPress: () => void }) {
+  const { kind, isActive } = service;
+  return (
+    <Card className="flex-row gap-3 p-3" onPress={onPress}>
+      <IconTile icon={KIND_ICONS[kind]} tone={isActive ? 'success' : 'neutral'} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row gap-2">
+          <Text variant="cardTitle" className="flex-1">
+            {selectTranslation(service.title)}
+          </Text>
+          <Text variant="cardTitle" color={isActive ? 'link' : 'secondaryText'}>
+            {formatPrice(service.priceMinor)}
+          </Text>
+        </View>
+        <Text variant="caption" color="secondaryText">
+          {joinFacts([
+            t(`business.service.kinds.${kind}`),
+            kind === 'stay'
+              ? t('business.service.perNight')
+              : formatDuration(service.durationMinutes),
+          ])}
+        </Text>
+        <View className="min-h-6 flex-row flex-wrap items-center gap-1">
+          {service.species.map((species) => (
+            <Illustration key={species} name={SPECIES_ILLUSTRATIONS[species]} size={20} />
+          ))}
+          <View className="ms-auto flex-row gap-1">
+            {service.isPremiumEligible && (
+              <Pill tone="warning" label={t('business.service.premiumTag')} />
+            )}
+            {!isActive && <Pill tone="neutral" label={t('business.service.hiddenTag')} />}
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+
+import type { Booking } from '@/api/generated';
+import { PetPicture } from '@/components/PetPicture';
+import { Text } from '@/components/Text';
+import { formatBookingTime } from '@/format/bookings';
+import { formatDateTime } from '@/format/dates';
+import { formatPrice } from '@/format/money';
+import { listPetFacts } from '@/format/pets';
+import { getPersonName, joinFacts } from '@/format/text';
+import { t } from '@/i18n';
+
+/** What a provider decides on: the pet, the time, the earning, the note and the deadline. */
+export function BookingSummary({ booking }: { booking: Booking }) {
+  const { pet, note, responseDeadline } = booking;
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <PetPicture pet={pet} size={56} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-start gap-2">
+            <Text variant="cardTitle" className="flex-1">
+              {booking.title}
+            </Text>
+            <Text isStrong color="link" className="pt-0.5">
+              {formatPrice(booking.earningMinor)}
+            </Text>
+          </View>
+          <Text variant="caption" color="secondaryText">
+            {joinFacts([pet.name, ...listPetFacts(pet)])}
+          </Text>
+          <Text isStrong>{formatBookingTime(booking)}</Text>
+          <Text variant="caption" color="secondaryText">
+            {joinFacts([getPersonName(booking.owner), booking.resource.name])}
+          </Text>
+        </View>
+      </View>
+      {note ? (
+        <View className="rounded-xl bg-screen px-3 py-2">
+          <Text color="secondaryText" numberOfLines={4}>
+            {t('business.today.note', { note: joinFacts([note]) })}
+          </Text>
+        </View>
+      ) : null}
+      {booking.status === 'pending' && responseDeadline ? (
+        <Text variant="caption" color="warning" isStrong>
+          {t('business.today.answerBy', { time: formatDateTime(responseDeadline) })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

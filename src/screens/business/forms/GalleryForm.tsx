@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { useApiForm } from '@/forms/useApiForm';
+import { t } from '@/i18n';
+import { MediaGalleryField } from '@/screens/media/MediaGalleryField';
+
+import { EditorScreen, type ListingFormProps } from './EditorScreen';
+
+const MAX_PHOTO_COUNT = 10;
+
+export function GalleryForm({ business, frame, onSave }: ListingFormProps) {
+  const [isUploading, setIsUploading] = useState(false);
+  const { form, bindField, ...formState } = useApiForm({
+    defaultValues: { gallery: business.gallery },
+    onSubmit: ({ gallery }) => onSave({ mediaIds: gallery.map((media) => media.id) }),
+  });
+  return (
+    <EditorScreen
+      frame={frame}
+      {...formState}
+      hasUnsavedChanges={formState.hasUnsavedChanges || isUploading}
+      disabledReason={isUploading && t('media.waitForUploads')}
+    >
+      <form.Field name="gallery">
+        {(field) => (
+          <MediaGalleryField
+            label={t('business.gallery.title')}
+            hint={t('business.gallery.hint', { limit: MAX_PHOTO_COUNT })}
+            isOptional
+            kinds={['photo']}
+            maxCount={MAX_PHOTO_COUNT}
+            onBusyChange={setIsUploading}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <Notice tone="success" icon="bulb-outline" message={t('business.gallery.tip')} />
+    </EditorScreen>
+  );
+}

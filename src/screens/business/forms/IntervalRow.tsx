@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import type { OpeningInterval } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatMinuteOfDay, formatWeekday } from '@/format/dates';
+import { t } from '@/i18n';
+
+import { formatMinuteRange } from '../format';
+import { endsNextDay, isAllDay } from '../weeklyHours';
+
+type Bound = 'openMinute' | 'closeMinute';
+
+interface IntervalRowProps {
+  interval: OpeningInterval;
+  error?: string;
+  onChange: (interval: OpeningInterval) => void;
+  onRemove?: () => void;
+}
+
+function getNote(interval: OpeningInterval): string | undefined {
+  if (isAllDay(interval)) return t('business.hours.allDay');
+  return endsNextDay(interval) ? t('business.hours.endsNextDay') : undefined;
+}
+
+export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRowProps) {
+  const { TimePicker } = getAdapters();
+  const [editedBound, setEditedBound] = useState<Bound | null>(null);
+  const day = formatWeekday(interval.weekday);
+  const note = error ?? getNote(interval);
+
+  const renderTime = (bound: Bound) => (
+    <Touchable
+      label={`${t(`business.hours.${bound}`, { day })}: ${formatMinuteOfDay(interval[bound])}`}
+      onPress={() => setEditedBound(bound)}
+      className={`min-h-11 flex-1 justify-center rounded-xl border-[1.5px] bg-input ${error ? 'border-danger' : 'border-border'}`}
+    >
+      <Text variant="chat" align="center">
+        {formatMinuteOfDay(interval[bound])}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View className="gap-1 pb-2">
+      <View className="flex-row items-center gap-2">
+        {renderTime('openMinute')}
+        <Text aria-hidden color="secondaryText">
+          –
+        </Text>
+        {renderTime('closeMinute')}
+        {onRemove && (
+          <IconButton
+            icon="close"
+            className="-mx-1"
+            label={t('business.hours.removeInterval', {
+              day,
+              range: formatMinuteRange({
+                startMinute: interval.openMinute,
+                endMinute: interval.closeMinute,
+              }),
+            })}
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      {note ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'link'}
+        >
+          {note}
+        </Text>
+      ) : null}
+      {editedBound && (
+        <TimePicker
+          title={t(`business.hours.${editedBound}`, { day })}
+          value={interval[editedBound]}
+          onSelect={(minute) => onChange({ ...interval, [editedBound]: minute })}
+          onClose={() => setEditedBound(null)}
+        />
+      )}
+    </View>
+  );
+}

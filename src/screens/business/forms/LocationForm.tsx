@@ -1,0 +1,88 @@
+import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
+
+import { useNearestTimeZone } from '@/api/business';
+import { InputError } from '@/api/errors';
+import { BilingualField, convertToBilingualText } from '@/components/BilingualField';
+import { SelectField } from '@/components/SelectField';
+import { Sheet } from '@/components/Sheet';
+import { isolateLeftToRight } from '@/format/text';
+import { useApiForm } from '@/forms/useApiForm';
+import { t } from '@/i18n';
+import { CitySearch } from '@/screens/discover/components/CitySearch';
+import { PointField } from '@/screens/discover/components/PointField';
+
+import { EditorScreen, type ListingFormProps } from './EditorScreen';
+
+export function LocationForm({ business: { listing }, frame, onSave }: ListingFormProps) {
+  const { latitude, longitude } = listing;
+  const storedPoint = latitude === null || longitude === null ? null : { latitude, longitude };
+  const { form, bindField, ...formState } = useApiForm({
+    defaultValues: {
+      point: storedPoint,
+      address: convertToBilingualText(listing.address),
+      // Null leaves the choice to the server, which takes the nearest city's zone.
+      timeZone: storedPoint && listing.timeZone,
+    },
+    onSubmit: async ({ point, address, timeZone }) => {
+      if (!point) throw new InputError('point', 'no_point');
+      await onSave({ point, address, timeZone: timeZone ?? undefined });
+    },
+  });
+  const nearestTimeZone = useNearestTimeZone(useStore(form.store, (state) => state.values.point));
+
+  return (
+    <EditorScreen frame={frame} {...formState}>
+      <form.Field name="point" listeners={{ onChange: () => form.setFieldValue('timeZone', null) }}>
+        {(field) => <PointField {...bindField(field)} />}
+      </form.Field>
+      <form.Field name="address">
+        {(field) => (
+          <BilingualField
+            label={t('business.location.address')}
+            hint={t('business.location.addressHint')}
+            maxLength={200}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="timeZone">
+        {(field) => (
+          <TimeZoneField {...bindField(field)} value={field.state.value ?? nearestTimeZone} />
+        )}
+      </form.Field>
+    </EditorScreen>
+  );
+}
+
+interface TimeZoneFieldProps {
+  value?: string;
+  error?: string;
+  onChange: (timeZone: string) => void;
+}
+
+function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={t('business.location.timeZone')}
+        hint={t('business.location.timeZoneHint')}
+        placeholder={t('business.location.nearestCity')}
+        valueText={value ? isolateLeftToRight(value.replaceAll('_', ' ')) : null}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('business.location.chooseTimeZone')} onClose={() => setIsOpen(false)}>
+          <CitySearch
+            onSelect={(city) => {
+              setIsOpen(false);
+              onChange(city.timeZone);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useStore } from '@tanstack/react-form';
+import { View } from 'react-native';
+
+import type { OwnResource, TimeOffRequest } from '@/api/generated';
+import { selectTranslation } from '@/components/BilingualField';
+import { Card } from '@/components/Card';
+import { ChipField } from '@/components/ChipField';
+import { DateField } from '@/components/DateField';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TextField } from '@/components/TextField';
+import { TimeField } from '@/components/TimeField';
+import { useApiForm } from '@/forms/useApiForm';
+import { t } from '@/i18n';
+
+import { EditorScreen } from './EditorScreen';
+
+interface TimeOffFormProps {
+  resources: OwnResource[];
+  today: string;
+  initialDate: string;
+  onSave: (request: TimeOffRequest) => Promise<unknown>;
+}
+
+export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFormProps) {
+  const { form, bindField, ...formState } = useApiForm({
+    defaultValues: {
+      resourceId: null as string | null,
+      isWholeDays: true,
+      startDate: initialDate,
+      startMinute: 12 * 60,
+      endDate: initialDate,
+      endMinute: 13 * 60,
+      reason: '',
+    },
+    onSubmit: ({ isWholeDays, startMinute, endMinute, ...request }) =>
+      onSave(isWholeDays ? request : { ...request, startMinute, endMinute }),
+  });
+  const { isWholeDays, startDate, endDate } = useStore(form.store, (state) => state.values);
+  const resourceOptions = [
+    { value: null, label: t('business.timeOff.everyone') },
+    ...resources.map(({ id, name }) => ({ value: id, label: selectTranslation(name) })),
+  ];
+
+  function changeStartDate(date: string) {
+    form.setFieldValue('startDate', date);
+    if (endDate < date) form.setFieldValue('endDate', date);
+  }
+
+  return (
+    <EditorScreen frame={{ title: t('business.timeOff.add') }} {...formState}>
+      <form.Field name="resourceId">
+        {(field) => (
+          <ChipField
+            label={t('business.timeOff.scope')}
+            options={resourceOptions}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <Card className="gap-3 px-4 pb-4 pt-1">
+        <form.Field name="isWholeDays">
+          {(field) => <SwitchRow title={t('business.timeOff.wholeDays')} {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="startDate">
+          {(field) => (
+            <DateField
+              label={t('business.timeOff.firstDay')}
+              minimumDate={today}
+              {...bindField(field)}
+              onChange={(date) => date && changeStartDate(date)}
+            />
+          )}
+        </form.Field>
+        <form.Field name="endDate">
+          {(field) => (
+            <DateField
+              label={t('business.timeOff.lastDay')}
+              minimumDate={startDate}
+              {...bindField(field)}
+              onChange={(date) => date && bindField(field).onChange(date)}
+            />
+          )}
+        </form.Field>
+        {!isWholeDays && (
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <form.Field name="startMinute">
+                {(field) => <TimeField label={t('business.timeOff.from')} {...bindField(field)} />}
+              </form.Field>
+            </View>
+            <View className="flex-1">
+              <form.Field name="endMinute">
+                {(field) => <TimeField label={t('business.timeOff.until')} {...bindField(field)} />}
+              </form.Field>
+            </View>
+          </View>
+        )}
+      </Card>
+      <form.Field name="reason">
+        {(field) => (
+          <TextField
+            label={t('business.timeOff.reason')}
+            hint={t('business.timeOff.reasonHint')}
+            isOptional
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useDeleteTimeOff } from '@/api/business';
+import type { TimeOff } from '@/api/generated';
+import { askConfirmation } from '@/components/Dialog';
+import { t } from '@/i18n';
+
+import { formatTimeOff } from './format';
+
+/** Returns a function that asks for confirmation, then deletes the time off. */
+export function useTimeOffRemoval() {
+  const deleteTimeOff = useDeleteTimeOff();
+  return async (timeOff: TimeOff) => {
+    const isConfirmed = await askConfirmation({
+      title: t('business.timeOff.removeTitle'),
+      message: t('business.timeOff.removeMessage', {
+        name: timeOff.resource?.name ?? t('business.timeOff.everyone'),
+        range: formatTimeOff(timeOff),
+      }),
+      confirmLabel: t('business.timeOff.remove'),
+    });
+    if (isConfirmed) deleteTimeOff.mutate({ path: { id: timeOff.id } });
+  };
+}
