@@ -10,6 +10,7 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/forms/useDebouncedValue';
 import { t } from '@/i18n';
 import { NotificationBell } from '@/screens/notifications/components/NotificationBell';
+import { CartButton } from '@/screens/shop/CartButton';
 import { getPlaceName, type Place, useLocation } from '@/stores/location';
 
 import { CategoryRow } from './components/CategoryRow';
@@ -84,7 +85,12 @@ function NearbyProviders({ place }: { place: Place }) {
           placeName={getPlaceName(place)}
           searchText={searchText}
           activeFilterCount={countActiveFilters(filters)}
-          actions={<NotificationBell />}
+          actions={
+            <>
+              <CartButton />
+              <NotificationBell />
+            </>
+          }
           onChangePlace={changePlace}
           onSearchTextChange={setSearchText}
           onOpenFilters={openFilters}

@@ -15,6 +15,10 @@ import { callPhone, openDirections } from '@/navigation/externalLinks';
 import type { ScreenProps } from '@/navigation/routes';
 import { useOpenChat } from '@/screens/chat/useOpenChat';
 import { MediaViewer } from '@/screens/media/MediaViewer';
+import { ProviderReviews } from '@/screens/ratings/ProviderReviews';
+import { CartButton, ViewCartButton } from '@/screens/shop/CartButton';
+import { ProviderCatalog } from '@/screens/shop/ProviderCatalog';
+import { useCartItemCount } from '@/stores/cart';
 import { useLocation } from '@/stores/location';
 
 import { AddressCard } from './components/AddressCard';
@@ -32,6 +36,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
   const place = useLocation((state) => state.place);
   const { openChat, isOpening } = useOpenChat();
   const [photoIndex, setPhotoIndex] = useState<number | null>(null);
+  const hasCartItems = useCartItemCount(providerId) > 0;
   const detail = providerQuery.data;
   if (!detail) return <PendingScreen title="" query={providerQuery} />;
 
@@ -47,11 +52,14 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
       gallery={<ProviderGallery provider={provider} photos={gallery} onOpenPhoto={setPhotoIndex} />}
       actions={
         isOwner && (
-          <FavoriteButton
-            providerId={providerId}
-            isStoredFavorite={detail.isFavorite}
-            variant="surface"
-          />
+          <>
+            <CartButton variant="surface" />
+            <FavoriteButton
+              providerId={providerId}
+              isStoredFavorite={detail.isFavorite}
+              variant="surface"
+            />
+          </>
         )
       }
       footer={
@@ -65,7 +73,8 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
               onPress={() => openChat({ providerId })}
               className="flex-[2]"
             />
-            {services.length > 0 && (
+            {hasCartItems && <ViewCartButton providerId={providerId} className="flex-[3]" />}
+            {!hasCartItems && services.length > 0 && (
               <Button
                 label={t('common.book')}
                 onPress={() => openBookingForm()}
@@ -115,6 +124,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
           </RowCard>
         </Section>
       )}
+      {detail.hasProducts && <ProviderCatalog providerId={providerId} />}
       {provider.description && (
         <Section title={t('discover.about')}>
           <Text color="secondaryText" className="-mt-2">
@@ -122,6 +132,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
           </Text>
         </Section>
       )}
+      <ProviderReviews providerId={providerId} />
       <Section title={t('discover.hours')}>
         <OpeningHours hours={provider.hours} />
       </Section>
