@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from dev import factories
 from rifqa.accounts.models import Role, User
 from rifqa.addresses.models import Address, AddressLabel
-from rifqa.core.database import commit, insert_row
+from rifqa.core.database import commit, db, insert_row
 from rifqa.core.species import Species
 from rifqa.core.state_machine import Actor
 from rifqa.orders import checkout
@@ -20,7 +20,7 @@ from rifqa.payments.checkout import Checkout
 from rifqa.payments.models import PaymentMethod
 from rifqa.providers.models import Category, Product, ProductCategory, Provider
 from rifqa.providers.service import refresh_listing
-from rifqa.trips.lifecycle import apply_trip_action, lock_trip
+from rifqa.trips.lifecycle import apply_trip_action, get_provider_point, lock_trip
 from rifqa.trips.transitions import TripAction
 
 # The courier's actions that bring an accepted order's trip to each stage.
@@ -113,9 +113,14 @@ def create_order(
     stage: str = "placed",
     courier: User | None = None,
 ) -> Order:
-    """Create a paid order of two of `product`. `stage` is "placed" or a key of STAGE_ACTIONS."""
+    """Create a paid order of two of `product`. `stage` is "placed" or a key of STAGE_ACTIONS.
+
+    The address is a new one, 2.2 km north of the shop.
+    """
     owner, product = owner or factories.create_user(), product or create_product()
-    order = place_order(owner, product.provider_id, {product.id: 2}, create_address(owner))
+    latitude, longitude = get_provider_point(db.session.get_one(Provider, product.provider_id))
+    address = create_address(owner, latitude=latitude + 0.02, longitude=longitude)
+    order = place_order(owner, product.provider_id, {product.id: 2}, address)
     if stage != "placed":
         apply_shop_action(order, OrderAction.ACCEPT)
         for action in STAGE_ACTIONS[stage]:

@@ -31,7 +31,7 @@ def create_order(owner, courier_client):
 
 def create_trip_at(latitude):
     point = {"latitude": latitude, "longitude": factories.RIYADH["longitude"]}
-    shop = shop_factories.create_shop(delivery_radius_km=100, **point)
+    shop = shop_factories.create_shop(**point)
     order = shop_factories.create_order(None, shop_factories.create_product(shop), "unassigned")
     return str(order.trip_id)
 

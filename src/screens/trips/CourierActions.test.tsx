@@ -1,0 +1,63 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { mockApi } from '@/testing/api';
+import { renderScreen } from '@/testing/render';
+
+import { ActiveTripActions } from './CourierActions';
+
+const SHOP = { name: 'Shop', phone: '+966110000000', latitude: 24.1, longitude: 46.1 };
+const DROPOFF = { building: '12', phone: '+966500000099', latitude: 24.2, longitude: 46.2 };
+
+function renderActions(status, overrides = {}) {
+  const view = {
+    trip: { id: 'trip', status, feeMinor: 1500, pickupDistrict: null, provider: SHOP },
+    contacts: { dropoff: DROPOFF },
+    allowedActions: status === 'assigned' ? ['pick_up', 'release', 'fail'] : ['deliver', 'fail'],
+    ...overrides,
+  };
+  renderScreen(() => <ActiveTripActions {...view} />);
+}
+
+describe.each([
+  ['assigned', SHOP],
+  ['picked_up', DROPOFF],
+])('while the trip is %s', (status, nextStop) => {
+  test('Call dials the next stop', () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    renderActions(status);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Call' }));
+
+    expect(openURL).toHaveBeenLastCalledWith(`tel:${nextStop.phone}`);
+  });
+
+  test('Navigate leads to the next stop', () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    renderActions(status);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Navigate' }));
+
+    expect(openURL.mock.lastCall[0]).toContain(`${nextStop.latitude},${nextStop.longitude}`);
+  });
+});
+
+test('Delivered sends nothing before its confirmation', async () => {
+  const requests = mockApi({});
+  renderActions('picked_up');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delivered' }));
+
+  expect(await screen.findByText('Mark as delivered?')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test('a scheduled pickup is disabled until it opens, and says when', () => {
+  renderActions('assigned', {
+    allowedActions: ['release', 'fail'],
+    earliestPickupAt: '2030-01-13T15:30:00+03:00',
+  });
+
+  expect(screen.getByRole('button', { name: 'Picked up' })).toBeDisabled();
+  expect(screen.getByText('Pickup opens Sun 13 Jan, 3:30 PM')).toBeOnTheScreen();
+});
