@@ -21,9 +21,13 @@ def generate_photo(
     return buffer.getvalue()
 
 
-def generate_video(seconds: float = 2, size: str = "180x320", options: str = "") -> bytes:
+def generate_video(
+    seconds: float = 2, size: str = "180x320", options: str = "", has_audio: bool = False
+) -> bytes:
     """Return an H.264 MP4 test pattern. `options` are ffmpeg output options."""
     source = f"testsrc=size={size}:rate=5:duration={seconds}"
+    if has_audio:
+        source += f"[out0];sine=duration={seconds}[out1]"
     return render_source(source, f"-pix_fmt yuv420p -preset ultrafast -f mp4 {options}")
 
 

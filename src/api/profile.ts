@@ -1,11 +1,17 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { showToast } from '@/components/Toast';
+import { t } from '@/i18n';
+import { endSession } from '@/stores/session';
+
 import type { Market, Profile } from './generated';
 import {
   changeContactMutation,
+  deleteAccountMutation,
   getMarketOptions,
   getProfileOptions,
   getProfileQueryKey,
+  listObligationsOptions,
   updateProfileMutation,
 } from './generated/@tanstack/react-query.gen';
 
@@ -46,5 +52,21 @@ export function useChangeContact() {
     ...changeContactMutation(),
     meta: { handlesError: true },
     onSuccess: (profile) => queryClient.setQueryData(getProfileQueryKey(), profile),
+  });
+}
+
+export function useObligations() {
+  return useQuery({ ...listObligationsOptions(), staleTime: 0 });
+}
+
+export function useDeleteAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...deleteAccountMutation(),
+    onSuccess: () => {
+      showToast(t('profile.deletion.done'));
+      return endSession();
+    },
+    onError: () => void queryClient.invalidateQueries(listObligationsOptions()),
   });
 }

@@ -20,4 +20,6 @@ def archive_pet(owner: User, pet_id: UUID) -> None:
     ):
         raise ConflictError("pet_has_upcoming_booking", "The pet has an active booking.")
     pet.archived_at = get_now()
+    # Past bookings show only the cover, so the other files become unreferenced and are deleted.
+    pet.media_ids = []
     commit()

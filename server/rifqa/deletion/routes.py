@@ -3,8 +3,12 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from rifqa.accounts.authorization import authorize, get_current_user
-from rifqa.accounts.models import Role
+from rifqa.accounts.models import Role, User
+from rifqa.core.pagination import Page
+from rifqa.deletion import accounts, obligations
 from rifqa.deletion.pets import archive_pet
+from rifqa.deletion.schemas import ObligationPageSchema
+from rifqa.profiles.schemas import ProfileSchema
 
 blueprint = Blueprint("deletion", __name__)
 
@@ -14,3 +18,21 @@ blueprint = Blueprint("deletion", __name__)
 @blueprint.response(204)
 def delete_pet(id: UUID) -> None:
     archive_pet(get_current_user(), id)
+
+
+@blueprint.get(
+    "/me/obligations",
+    tags=["deletion", "bookings", "orders", "trips", "disputes", "premium", "wallet"],
+)
+@authorize()
+@blueprint.response(200, ObligationPageSchema)
+def list_obligations() -> Page[obligations.Obligation]:
+    """List what blocks DELETE /me, at most 20 of each kind."""
+    return Page(obligations.list_obligations(get_current_user()))
+
+
+@blueprint.delete("/me")
+@authorize()
+@blueprint.response(200, ProfileSchema)
+def delete_account() -> User:
+    return accounts.delete_account(get_current_user())

@@ -47,6 +47,7 @@ def send_vaccination_reminders() -> None:
             return
         vaccination, pet = row
         due_on = vaccination.due_on
+        assert due_on
         if claim_reminder(REMINDER_KIND, vaccination.id, datetime.combine(due_on, time(), UTC)):
             due_text = {str(code): format_date(due_on, "d MMMM", code) for code in Language}
             notify(pet.owner_id, TEMPLATE, pet=pet.name, vaccine=vaccination.name, date=due_text)

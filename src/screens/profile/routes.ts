@@ -1,5 +1,6 @@
 import { AboutScreen } from './AboutScreen';
 import { ChangeContactScreen } from './ChangeContactScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -17,5 +18,6 @@ export const stackScreens = {
   EditProfile: EditProfileScreen,
   ChangeContact: ChangeContactScreen,
   About: AboutScreen,
+  DeleteAccount: DeleteAccountScreen,
 };
 export const tabScreens = { Profile: ProfileScreen };

@@ -1,0 +1,31 @@
+import { RowCard } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { t } from '@/i18n';
+
+const CONSEQUENCES = [
+  { name: 'signedOut', icon: 'log-out-outline' },
+  { name: 'erased', icon: 'trash-outline' },
+  { name: 'kept', icon: 'receipt-outline' },
+  { name: 'premiumLost', icon: 'ribbon-outline' },
+] as const;
+
+export function DeletionConsequences({ isPremium }: { isPremium: boolean }) {
+  return (
+    <Section title={t('profile.deletion.consequencesTitle')}>
+      <RowCard>
+        {CONSEQUENCES.filter(({ name }) => isPremium || name !== 'premiumLost').map(
+          ({ name, icon }) => (
+            <Row
+              key={name}
+              icon={icon}
+              tone="neutral"
+              title={t(`profile.deletion.${name}.title`)}
+              subtitle={t(`profile.deletion.${name}.text`)}
+            />
+          ),
+        )}
+      </RowCard>
+    </Section>
+  );
+}
