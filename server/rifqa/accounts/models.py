@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -26,6 +26,7 @@ class User(Record):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("premium_discount_percent BETWEEN 0 AND 30", name="discount_range"),
+        Index(None, "created_at", "id", postgresql_where=text("role = 'courier'")),
     )
 
     # role and name are null until the user completes sign-up.

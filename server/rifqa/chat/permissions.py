@@ -11,6 +11,7 @@ from rifqa.blocks.service import is_blocked
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.chat.models import Conversation
 from rifqa.core.database import db
+from rifqa.orders.models import Order, OrderStatus
 
 
 class Restriction(StrEnum):
@@ -36,7 +37,12 @@ def has_blocked(user_id: UUID, peer_id: UUID) -> bool:
 
 def has_active_purchase(conversation: Conversation) -> bool:
     has_booking = exists().where(build_active_booking_filter(conversation))
-    return db.session.scalars(select(has_booking)).one()
+    has_order = exists().where(
+        Order.owner_id == conversation.owner_id,
+        Order.provider_id == conversation.provider_id,
+        Order.status.in_([OrderStatus.PLACED, OrderStatus.PREPARING, OrderStatus.OUT_FOR_DELIVERY]),
+    )
+    return db.session.scalars(select(has_booking | has_order)).one()
 
 
 def build_active_booking_filter(conversation: Conversation) -> ColumnElement[bool]:
@@ -54,4 +60,9 @@ def is_customer(owner_id: UUID, provider_id: UUID) -> bool:
         Booking.provider_id == provider_id,
         Booking.response_deadline.is_not(None),
     )
-    return db.session.scalars(select(has_booking)).one()
+    has_order = exists().where(
+        Order.owner_id == owner_id,
+        Order.provider_id == provider_id,
+        Order.response_deadline.is_not(None),
+    )
+    return db.session.scalars(select(has_booking | has_order)).one()

@@ -15,6 +15,7 @@ from marshmallow import Schema, fields
 from rifqa.core.api import get_api
 from rifqa.core.config import Config
 from rifqa.core.database import run_after_commit
+from rifqa.core.redis import SocketMessageQueue
 from rifqa.core.schemas import Choice, ResponseSchema
 
 MAX_PACKET_BYTES = 32 * 1024
@@ -41,8 +42,7 @@ def configure_socketio(app: Flask, config: Config) -> None:
         app,
         # gunicorn's gevent worker patches the standard library; Celery and the CLI do not.
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        message_queue=config.redis_url,
-        channel=f"{config.redis_key_prefix}:socket",
+        client_manager=SocketMessageQueue(config),
         # Polling needs sticky sessions, and concurrent handlers reorder a burst of messages.
         transports=["websocket"],
         async_handlers=False,

@@ -2,26 +2,40 @@ import { onlineManager, type QueryClient, useQueryClient } from '@tanstack/react
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { getAdapters } from '@/adapters/registry';
 import { invalidateTags } from '@/api/queryClient';
 import { type AppSocket, createSocket } from '@/api/socket';
+import { listenForNotifications } from '@/screens/notifications/notificationEvents';
+import { useOpenNotification } from '@/screens/notifications/useOpenNotification';
 import { useSession } from '@/stores/session';
 import { useUnreadCounts } from '@/stores/unreadCounts';
+
+import { startChat } from './chatEvents';
 
 /** Keeps the signed-in user's socket open, and applies its events. It renders nothing. */
 export function RealtimeConnection() {
   const queryClient = useQueryClient();
   const session = useSession((state) => state.session);
+  const openNotification = useOpenNotification();
 
   useEffect(() => {
     if (!session) return;
     const { socket, closeSocket } = createSocket(session.token);
     listenForChanges(socket, queryClient);
+    listenForNotifications(socket, queryClient);
+    const stopChat = startChat(socket, queryClient, session.userId);
     const stopFollowingNetwork = followNetwork(socket);
     return () => {
       stopFollowingNetwork();
+      stopChat();
       closeSocket();
     };
   }, [queryClient, session]);
+
+  useEffect(
+    () => getAdapters().localNotifications.listenForTaps(openNotification),
+    [openNotification],
+  );
 
   return null;
 }

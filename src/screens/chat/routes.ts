@@ -1,6 +1,9 @@
+import { ChatsScreen } from './ChatsScreen';
+import { ConversationScreen } from './ConversationScreen';
+
 export type Params = {
   Conversation: { id: string };
 };
 
-export const stackScreens = {};
-export const tabScreens = {};
+export const stackScreens = { Conversation: ConversationScreen };
+export const tabScreens = { Chats: ChatsScreen };

@@ -1,5 +1,7 @@
+import { NotificationsScreen } from './NotificationsScreen';
+
 export type Params = {
   Notifications: undefined;
 };
 
-export const stackScreens = {};
+export const stackScreens = { Notifications: NotificationsScreen };

@@ -1,0 +1,75 @@
+// The one voice player. It lives outside the rows, which are recycled while a message plays.
+import { type AudioMode, type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { create } from 'zustand';
+
+import { showToast } from '@/components/Toast';
+import { t } from '@/i18n';
+import { claimPlayback } from '@/screens/media/playback';
+
+/** On iOS, a mode that allows recording lowers the volume of everything played afterwards. */
+export const PLAYBACK_MODE: Partial<AudioMode> = {
+  allowsRecording: false,
+  playsInSilentMode: true,
+};
+
+const STATUS_INTERVAL_MS = 100;
+
+interface VoicePlayback {
+  messageId: string | null;
+  isPlaying: boolean;
+  positionSeconds: number;
+}
+
+const STOPPED: VoicePlayback = { messageId: null, isPlaying: false, positionSeconds: 0 };
+
+export const useVoicePlayback = create(() => STOPPED);
+
+/** The ids of the messages whose audio has started since the app was launched. */
+export const usePlayedMessages = create<Record<string, boolean>>(() => ({}));
+
+let player: AudioPlayer | undefined;
+let releasePlayback: (() => void) | undefined;
+
+export function playVoice(messageId: string, url: string): void {
+  if (useVoicePlayback.getState().messageId !== messageId) {
+    stopVoice();
+    player = createVoicePlayer(messageId, url);
+  }
+  releasePlayback = claimPlayback(pauseVoice);
+  useVoicePlayback.setState({ messageId, isPlaying: true });
+  void setAudioModeAsync(PLAYBACK_MODE);
+  player?.play();
+}
+
+export function pauseVoice(): void {
+  player?.pause();
+  releasePlayback?.();
+  releasePlayback = undefined;
+  useVoicePlayback.setState({ isPlaying: false });
+}
+
+export function seekVoice(positionSeconds: number): void {
+  void player?.seekTo(positionSeconds);
+  useVoicePlayback.setState({ positionSeconds });
+}
+
+export function stopVoice(): void {
+  pauseVoice();
+  player?.removeAllListeners('playbackStatusUpdate');
+  player?.remove();
+  player = undefined;
+  useVoicePlayback.setState(STOPPED);
+}
+
+function createVoicePlayer(messageId: string, url: string): AudioPlayer {
+  const newPlayer = createAudioPlayer(url, { updateInterval: STATUS_INTERVAL_MS });
+  newPlayer.addListener('playbackStatusUpdate', ({ currentTime, didJustFinish, error }) => {
+    if (currentTime > 0 && !usePlayedMessages.getState()[messageId]) {
+      usePlayedMessages.setState({ [messageId]: true });
+    }
+    if (error) showToast(t('chat.voice.playFailed'), 'error');
+    if (error || didJustFinish) stopVoice();
+    else useVoicePlayback.setState({ positionSeconds: currentTime });
+  });
+  return newPlayer;
+}
