@@ -1,5 +1,11 @@
 // A conversation's history is one cached page that grows at both ends, newest message first.
-import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  replaceEqualDeep,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { listMessages, type Message, type MessagePage, type Receipt } from './generated';
@@ -16,6 +22,8 @@ export function useMessageHistory(id: string) {
   return useQuery({
     queryKey: getHistoryKey(id),
     staleTime: 0,
+    structuralSharing: (cached, next) =>
+      keepNewerMessages(cached as MessagePage | undefined, next as MessagePage),
     queryFn: async ({ queryKey, signal }) => {
       const { data } = await listMessages({ path: { id }, signal, throwOnError: true });
       return mergeLatestPage(queryClient.getQueryData(queryKey), data);
@@ -86,16 +94,25 @@ function mergeLatestPage(history: MessagePage | undefined, page: MessagePage): M
     : { ...page, items: merged.filter(({ sequence }) => sequence >= oldestSequence) };
 }
 
+/** A socket event can reach the cache between the end of a fetch and the write of its result. */
+function keepNewerMessages(cached: MessagePage | undefined, next: MessagePage): MessagePage {
+  const newestSequence = next.items[0]?.sequence ?? 0;
+  const newerMessages = cached?.items.filter(({ sequence }) => sequence > newestSequence) ?? [];
+  return newerMessages.length > 0 ? { ...next, items: [...newerMessages, ...next.items] } : next;
+}
+
 /** Merges by sequence number. A response that predates a receipt does not undo it. */
 function mergeMessages(cachedMessages: Message[], newMessages: Message[]): Message[] {
   const bySequence = new Map(cachedMessages.map((message) => [message.sequence, message]));
   for (const message of newMessages) {
     const cached = bySequence.get(message.sequence);
-    bySequence.set(message.sequence, {
+    const merged = {
       ...message,
       deliveredAt: message.deliveredAt ?? cached?.deliveredAt ?? null,
       readAt: message.readAt ?? cached?.readAt ?? null,
-    });
+    };
+    // An unchanged message keeps its identity, so that its row does not render again.
+    bySequence.set(message.sequence, replaceEqualDeep(cached, merged));
   }
   return [...bySequence.values()].sort((first, second) => second.sequence - first.sequence);
 }

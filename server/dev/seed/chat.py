@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import time_machine
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dev.sample_media import generate_voice
 from dev.seed import logins
@@ -19,6 +19,7 @@ from rifqa.core.clock import get_now
 from rifqa.core.database import commit, db
 from rifqa.media.models import Media, MediaKind
 from rifqa.notifications.models import Notification
+from rifqa.providers.models import Category, Provider
 from rifqa.providers.service import get_own_provider
 
 DAY_MINUTES = 24 * 60
@@ -48,9 +49,9 @@ CLINIC_LINES = [
     Line(False, DAY_MINUTES + 184, voice_seconds=14),
     Line(True, DAY_MINUTES + 170, "Will do. Thank you, doctor."),
 ]
-SHOP_LINES = [
-    Line(True, 4 * DAY_MINUTES + 30, "Do you have a cat food without chicken?"),
-    Line(False, 4 * DAY_MINUTES + 12, "We do. The salmon one is a good fit.", "product-dry-food"),
+GROOMING_LINES = [
+    Line(True, 4 * DAY_MINUTES + 30, "Mishmish is nervous around clippers. Is that a problem?"),
+    Line(False, 4 * DAY_MINUTES + 12, "Not at all, we can use a comb.", "grooming-persian-cat"),
 ]
 VACCINE_LINES = [
     Line(True, 95, "السلام عليكم، هل يتوفر لديكم تطعيم السعار هذا الأسبوع؟"),
@@ -73,10 +74,15 @@ def seed_chat() -> None:
 
     seed_conversation(owner, boarding_house, BOARDING_LINES)
     seed_conversation(owner, clinic, CLINIC_LINES)
-    seed_conversation(owner, get_seeded_user(logins.SHOP_PHONE), SHOP_LINES)
+    seed_conversation(owner, get_groomer(), GROOMING_LINES)
     seed_conversation(second_customer, clinic, VACCINE_LINES)
     seed_conversation(first_customer, boarding_house, STAY_LINES)
     settle_notifications()
+
+
+def get_groomer() -> User:
+    statement = select(User).join(Provider).where(Provider.category == Category.GROOMING)
+    return db.session.scalars(statement.order_by(Provider.created_at).limit(1)).one()
 
 
 def seed_conversation(owner: User, provider_user: User, lines: list[Line]) -> None:

@@ -100,6 +100,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(
+        op.f("ix_users_created_at_id"),
+        "users",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("role = 'courier'"),
+    )
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1625,6 +1632,11 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_addresses_owner_id"), table_name="addresses")
     op.drop_table("addresses")
+    op.drop_index(
+        op.f("ix_users_created_at_id"),
+        table_name="users",
+        postgresql_where=sa.text("role = 'courier'"),
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_status_changes_subject_id"), table_name="status_changes")
     op.drop_table("status_changes")

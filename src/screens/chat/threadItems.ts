@@ -3,8 +3,8 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { Message } from '@/api/generated';
 import type { OutgoingMessage } from '@/stores/outgoingMessages';
 
-type ThreadEntry = { key: string; time: string } & (
-  { type: Message['type']; message: Message } | { type: 'outgoing'; message: OutgoingMessage }
+type ThreadEntry = { key: string; time: string; type: Message['type'] } & (
+  { isOutgoing: false; message: Message } | { isOutgoing: true; message: OutgoingMessage }
 );
 
 /** `dayStart` is the time of an item that is the first of its day. */
@@ -20,12 +20,14 @@ export function buildThreadItems(
     key: `${message.senderId}:${message.clientId}`,
     time: message.sentAt,
     type: message.type,
+    isOutgoing: false,
     message,
   }));
   const outgoingEntries: ThreadEntry[] = outgoingMessages.map((message) => ({
     key: `${userId}:${message.clientId}`,
     time: message.createdAt,
-    type: 'outgoing',
+    type: message.file?.kind ?? 'text',
+    isOutgoing: true,
     message,
   }));
   // A message whose acknowledgement was lost is both stored and still queued.

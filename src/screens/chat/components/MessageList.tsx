@@ -60,7 +60,7 @@ export function MessageList({
   const renderItem = ({ item }: { item: ThreadItem }) => (
     <View className="px-4 pb-2">
       {item.dayStart && <DaySeparator time={item.dayStart} />}
-      {item.type === 'outgoing' ? (
+      {item.isOutgoing ? (
         <OutgoingRow message={item.message} />
       ) : (
         <MessageRow

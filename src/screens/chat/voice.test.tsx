@@ -1,0 +1,158 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { uploadMedia } from '@/screens/media/uploadMedia';
+import { advanceTime, renderConversation, resetConversation } from '@/testing/conversation';
+import { fakeServer } from '@/testing/fakeSocket';
+import { buildVoiceMessage, CONVERSATION_ID } from '@/testing/messages';
+
+jest.mock('socket.io-client', () => jest.requireActual('@/testing/fakeSocket'));
+jest.mock('@/screens/media/uploadMedia');
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  useAudioRecorder: jest.fn(),
+  ...jest.requireActual('expo-audio/src/utils/useAudioRecorderState'),
+}));
+
+function createRecorder() {
+  let startTime = null;
+  return {
+    uri: 'file:///recording.m4a',
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(() => (startTime = Date.now())),
+    stop: jest.fn(() => (startTime = null)),
+    getStatus: () => ({
+      isRecording: startTime !== null,
+      durationMillis: startTime === null ? 0 : Date.now() - startTime,
+    }),
+  };
+}
+
+function createPlayer() {
+  const methods = ['play', 'pause', 'remove', 'addListener', 'removeAllListeners'];
+  return Object.fromEntries(methods.map((name) => [name, jest.fn()]));
+}
+
+let recorder;
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  recorder = createRecorder();
+  useAudioRecorder.mockReturnValue(recorder);
+  createAudioPlayer.mockImplementation(createPlayer);
+  uploadMedia.mockResolvedValue({ id: 'voice' });
+  await resetConversation();
+});
+
+async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await advanceTime();
+}
+
+async function holdRecordButton({ milliseconds, translationX = 0 }) {
+  const getHandlers = () => getByGestureTestId('record').handlers;
+  await act(async () => void getHandlers().onStart());
+  await advanceTime(milliseconds);
+  await act(async () => void getHandlers().onUpdate({ translationX }));
+  await act(async () => void getHandlers().onEnd({}, true));
+  await advanceTime();
+}
+
+const listSentMediaIds = () => fakeServer.listReceived('message.send').map((item) => item.mediaId);
+
+test('releasing the held button sends the recording', async () => {
+  await renderConversation();
+
+  await holdRecordButton({ milliseconds: 2000 });
+
+  expect(listSentMediaIds()).toEqual(['voice']);
+});
+
+test('sliding away discards the recording', async () => {
+  await renderConversation();
+
+  await holdRecordButton({ milliseconds: 2000, translationX: -120 });
+
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+  expect(listSentMediaIds()).toEqual([]);
+});
+
+test('a recording of a fraction of a second is not sent', async () => {
+  await renderConversation();
+
+  await holdRecordButton({ milliseconds: 300 });
+
+  expect(listSentMediaIds()).toEqual([]);
+});
+
+test('a tap records hands-free until Send', async () => {
+  await renderConversation();
+
+  await pressButton('Record a voice message');
+  await advanceTime(2000);
+  await pressButton('Send');
+
+  expect(listSentMediaIds()).toEqual(['voice']);
+});
+
+test('a recording is sent when it reaches two minutes', async () => {
+  await renderConversation();
+  await pressButton('Record a voice message');
+
+  await advanceTime(119_000);
+  expect(recorder.stop).not.toHaveBeenCalled();
+  await advanceTime(1000);
+
+  expect(listSentMediaIds()).toEqual(['voice']);
+});
+
+test.each([
+  ['sent', () => pressButton('Send')],
+  ['deleted', () => pressButton('Delete recording')],
+  ['left for another screen', () => act(async () => screen.unmount())],
+])('the audio mode returns to playback when a recording is %s', async (_name, endRecording) => {
+  await renderConversation();
+  await pressButton('Record a voice message');
+  expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(true);
+
+  await endRecording();
+
+  expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
+});
+
+test('a refused microphone offers the settings and records nothing', async () => {
+  await renderConversation({ adapters: { capturePermissions: { request: async () => false } } });
+
+  await pressButton('Record a voice message');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(recorder.record).not.toHaveBeenCalled();
+});
+
+test('playing a second message releases the first player', async () => {
+  fakeServer.messages = [buildVoiceMessage(1), buildVoiceMessage(2)];
+  await renderConversation();
+
+  await pressButton('Play voice message');
+  await pressButton('Play voice message');
+
+  const [firstPlayer, secondPlayer] = createAudioPlayer.mock.results.map(({ value }) => value);
+  expect(firstPlayer.remove).toHaveBeenCalled();
+  expect(secondPlayer.play).toHaveBeenCalled();
+});
+
+test('a voice message is reported as played once its audio advances', async () => {
+  fakeServer.messages = [buildVoiceMessage(1)];
+  await renderConversation();
+  const playedReceipt = { conversationId: CONVERSATION_ID, sequence: 1, isPlayed: true };
+  await pressButton('Play voice message');
+  expect(fakeServer.listReceived('message.read')).not.toContainEqual(playedReceipt);
+
+  const [, reportStatus] = createAudioPlayer.mock.results[0].value.addListener.mock.lastCall;
+  act(() => reportStatus({ currentTime: 0.1 }));
+
+  expect(fakeServer.listReceived('message.read')).toContainEqual(playedReceipt);
+});
