@@ -107,7 +107,9 @@ test.describe('before payment', () => {
 
     const page = await openCart(openApp, owner, shop);
 
-    await expect(findText(page, '20.0 km from the shop, which delivers within 15 km')).toBeVisible();
+    await expect(
+      findText(page, '20.0 km from the shop, which delivers within 15 km'),
+    ).toBeVisible();
     await expect(findButton(page, 'Pay SAR 55.00')).toBeDisabled();
   });
 

@@ -58,7 +58,12 @@ test('cart with obstacles', async ({ openApp, capture }) => {
 });
 
 test('addresses', async ({ captureStates, openApp, capture }) => {
-  const page = await captureStates(await getSeededUser('owner'), '/addresses', 'addresses', '/addresses');
+  const page = await captureStates(
+    await getSeededUser('owner'),
+    '/addresses',
+    'addresses',
+    '/addresses',
+  );
   await findText(page, t('shop.addresses.labels.home')).click();
   await capture(page, 'address-form');
 

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { type PropsWithChildren, useEffect, useState } from 'react';
@@ -9,12 +9,16 @@ import { AppState } from 'react-native';
 import { getLanguage } from '@/i18n';
 import { createUserStorage } from '@/stores/userStorage';
 
+import { serializeCache, shouldSaveQuery } from './persistence';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
 
 export function QueryProvider({ userId, children }: PropsWithChildren<{ userId?: string }>) {
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() =>
-    createAsyncStoragePersister({ storage: userId ? createUserStorage(userId) : undefined }),
+    createAsyncStoragePersister({
+      storage: userId ? createUserStorage(userId) : undefined,
+      serialize: serializeCache,
+    }),
   );
 
   useEffect(
@@ -37,10 +41,7 @@ export function QueryProvider({ userId, children }: PropsWithChildren<{ userId?:
         maxAge: CACHE_MAX_AGE_MS,
         // Responses hold texts in one language, and their shape may change with the version.
         buster: `${Constants.expoConfig?.version}:${getLanguage()}`,
-        // The default drops a query whose last refetch failed, which is when its data is needed.
-        dehydrateOptions: {
-          shouldDehydrateQuery: (query: Query) => query.state.data !== undefined,
-        },
+        dehydrateOptions: { shouldDehydrateQuery: shouldSaveQuery },
       }}
     >
       {children}

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/components/Toast';
 
@@ -49,11 +49,13 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Returns the OpenAPI tags that a generated query key carries. */
+export function getQueryTags([key]: QueryKey): string[] {
+  return (key as { tags?: string[] }).tags ?? [];
+}
+
 export function invalidateTags(queryClient: QueryClient, tags: string[]): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
-      const [key] = queryKey as [{ tags?: string[] }];
-      return key.tags?.some((tag) => tags.includes(tag)) ?? false;
-    },
+    predicate: ({ queryKey }) => getQueryTags(queryKey).some((tag) => tags.includes(tag)),
   });
 }

@@ -1,5 +1,6 @@
 from dev.seed.accounts import seed_accounts
 from dev.seed.bookings import seed_bookings
+from dev.seed.business import seed_business
 from dev.seed.chat import seed_chat
 from dev.seed.moderation import seed_moderation
 from dev.seed.money import seed_money
@@ -17,6 +18,7 @@ def seed_database() -> None:
     seed_pets()
     seed_products()
     seed_bookings()
+    seed_business()
     seed_orders()
     seed_money()
     seed_chat()
