@@ -17,6 +17,7 @@ export function installTestAdapters(overrides = {}) {
       getPermission: async () => 'granted',
       requestPermission: jest.fn(),
       show: jest.fn(),
+      clear: jest.fn(),
       listenForTaps: () => () => {},
     },
     map: { isAvailable: false, View: () => null },

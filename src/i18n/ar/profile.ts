@@ -17,7 +17,6 @@ export const profile: Arabic<typeof english> = {
   premiumInactive: 'غير مفعّل. اكتشف كم ستوفّر.',
   favorites: 'المفضلة',
   addresses: 'العناوين المحفوظة',
-  blockedUsers: 'الحسابات المحظورة',
   language: 'اللغة',
   theme: 'المظهر',
   themes: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },

@@ -14,7 +14,6 @@ export const profile = {
   premiumInactive: 'Not active. See what you’d save.',
   favorites: 'Favourites',
   addresses: 'Saved addresses',
-  blockedUsers: 'Blocked accounts',
   language: 'Language',
   theme: 'Appearance',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },

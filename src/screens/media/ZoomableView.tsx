@@ -74,7 +74,9 @@ export function ZoomableView({ onSwipe, onDismiss, children }: ZoomableViewProps
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }}>
-        <Animated.View style={[{ flex: 1 }, style]}>{children}</Animated.View>
+        <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, style]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

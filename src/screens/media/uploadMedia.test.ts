@@ -2,7 +2,7 @@ import { getErrorMessage } from '@/api/errors';
 import { installTestAdapters } from '@/testing/adapters';
 import { mockApi } from '@/testing/api';
 
-import { CHUNK_BYTES, uploadMedia } from './uploadMedia';
+import { CHUNK_BYTES, isFileRejected, uploadMedia } from './uploadMedia';
 
 const SIZE_BYTES = 2.5 * CHUNK_BYTES;
 const MEDIA = { id: 'media-1', kind: 'photo' };
@@ -81,6 +81,15 @@ test('a failed conversion names its cause', async () => {
   mockUploadServer({ outcome: { failure: 'video_too_long' } });
 
   expect(getErrorMessage(await runUpload())).toMatch('over 60 seconds');
+});
+
+test.each([
+  ['corrupt_file', true],
+  ['conversion_failed', false],
+])('after %s, isFileRejected is %s', async (failure, expected) => {
+  mockUploadServer({ outcome: { failure } });
+
+  expect(isFileRejected(await runUpload())).toBe(expected);
 });
 
 test('a conversion that never ends times out', async () => {

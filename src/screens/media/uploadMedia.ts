@@ -1,5 +1,5 @@
 import { getAdapters } from '@/adapters/registry';
-import { InputError, isTransientError } from '@/api/errors';
+import { getErrorBody, InputError, isTransientError } from '@/api/errors';
 import { getUpload, type Media, startUpload, type Upload, uploadChunk } from '@/api/generated';
 
 export const CHUNK_BYTES = 512 * 1024;
@@ -47,6 +47,13 @@ export async function uploadMedia(
     if (!isTransientError(error)) unfinishedUploadsByUri.delete(file.uri);
     throw error;
   }
+}
+
+/** Returns true when the file itself is at fault, so that a retry would fail again. */
+export function isFileRejected(error: unknown): boolean {
+  const { code, fields } = getErrorBody(error);
+  if (code === 'invalid_input') return fields?.file?.code !== 'conversion_failed';
+  return code === 'file_too_large';
 }
 
 async function createUpload(file: LocalFile, signal?: AbortSignal): Promise<Upload> {

@@ -19,10 +19,13 @@ import type { LocalFile } from './uploadMedia';
 
 export type VisualKind = 'photo' | 'video';
 
+const MAX_VIDEO_SECONDS = 60;
+// The server's tolerance.
+const MAX_VIDEO_MS = (MAX_VIDEO_SECONDS + 1) * 1000;
 const MEDIA_TYPES = { photo: 'images', video: 'videos' } as const;
 const PICKER_OPTIONS: ImagePickerOptions = {
   quality: 0.85,
-  videoMaxDuration: 60,
+  videoMaxDuration: MAX_VIDEO_SECONDS,
   // iOS compresses to 720p on the phone, which keeps a minute of 4K within the size limit.
   videoExportPreset: VideoExportPreset.H264_1280x720,
   videoQuality: UIImagePickerControllerQualityType.High,
@@ -48,7 +51,12 @@ export function useMediaPicker({
 
   async function handleResult(pendingResult: Promise<ImagePickerResult>) {
     const result = await pendingResult.catch(() => showToast(t('media.pickerFailed'), 'error'));
-    const [file, ...otherFiles] = (result?.assets ?? []).slice(0, maxCount).map(convertAsset);
+    const assets = result?.assets ?? [];
+    // The server would reject a long video too, but only after its whole upload.
+    const validAssets = assets.filter(({ duration }) => (duration ?? 0) <= MAX_VIDEO_MS);
+    if (validAssets.length < assets.length)
+      showToast(t('media.fieldErrors.video_too_long'), 'error');
+    const [file, ...otherFiles] = validAssets.slice(0, maxCount).map(convertAsset);
     if (file) onPick([file, ...otherFiles]);
   }
 

@@ -18,6 +18,7 @@ import { MediaGrid, MediaGridCell, MediaTile } from '../media/MediaTile';
 import { MediaViewer } from '../media/MediaViewer';
 import { PetBanner } from './components/PetBanner';
 import { PetFacts } from './components/PetFacts';
+import { PetSkeleton } from './components/PetSkeleton';
 import { VaccinationSection } from './components/VaccinationSection';
 import { VisitSection } from './components/VisitSection';
 
@@ -28,7 +29,7 @@ export function PetScreen({ route, navigation }: ScreenProps<'Pet'>) {
   const deletePet = useDeletePet();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const pet = petQuery.data;
-  if (!pet) return <PendingScreen title="" query={petQuery} />;
+  if (!pet) return <PendingScreen title="" query={petQuery} skeleton={<PetSkeleton />} />;
 
   const editPet = () => navigation.navigate('EditPet', { id });
   const confirmDeletion = async () => {
@@ -46,7 +47,12 @@ export function PetScreen({ route, navigation }: ScreenProps<'Pet'>) {
       title={pet.name}
       gallery={<PetBanner pet={pet} onView={() => setViewerIndex(0)} onAddPhoto={editPet} />}
       actions={
-        <IconButton icon="pencil" variant="surface" label={t('pets.edit')} onPress={editPet} />
+        <IconButton
+          icon="create-outline"
+          variant="surface"
+          label={t('pets.edit')}
+          onPress={editPet}
+        />
       }
     >
       <PetFacts pet={pet} />

@@ -87,7 +87,7 @@ export function SettingsMenu() {
           <Row
             icon="ban-outline"
             tone="neutral"
-            title={t('profile.blockedUsers')}
+            title={t('reports.blockedUsers')}
             onPress={() => navigate('BlockedUsers')}
           />
         )}

@@ -52,7 +52,11 @@ export function AvatarField({ person, value, onChange, onBusyChange }: AvatarFie
   }
   return (
     <View className="items-center gap-1 pt-4">
-      <Touchable label={t('profile.choosePhoto')} onPress={pickMedia}>
+      <Touchable
+        label={t('profile.choosePhoto')}
+        onPress={pickMedia}
+        className="rounded-full border border-border bg-surface p-1"
+      >
         <Avatar person={{ ...person, avatar: value }} size={AVATAR_SIZE} />
         <View className="absolute bottom-0 end-0 h-10 w-10 items-center justify-center rounded-full border-[3px] border-screen bg-button">
           <Icon name="camera" size={18} color="onButton" />

@@ -27,7 +27,12 @@ export function ProfileHeader({ profile, onEdit }: { profile: Profile; onEdit: (
           {formatIdentifier(profile.phone ?? profile.email ?? '')}
         </Text>
       </View>
-      <IconButton icon="pencil" variant="header" label={t('profile.edit')} onPress={onEdit} />
+      <IconButton
+        icon="create-outline"
+        variant="header"
+        label={t('profile.edit')}
+        onPress={onEdit}
+      />
     </View>
   );
 }
