@@ -55,3 +55,8 @@ input:placeholder-shown,
 textarea:placeholder-shown {
   direction: inherit;
 }
+
+/* A native multiline input starts at one line and grows. */
+textarea {
+  field-sizing: content;
+}

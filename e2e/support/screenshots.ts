@@ -8,18 +8,29 @@ import { expect, findText, setOffline, test as base } from './test';
 const PHONE_INSETS = { top: 44, bottom: 20 };
 
 export const test = base.extend({
+  openApp: async ({ openApp }, use) => {
+    await use((user, path, { beforeLoad, ...options } = {}) =>
+      openApp(user, path, {
+        ...options,
+        beforeLoad: async (page) => {
+          const session = await page.context().newCDPSession(page);
+          await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+          await beforeLoad?.(page);
+        },
+      }),
+    );
+  },
+
   /** `capture(page, name)` saves screenshots/<variant>/<area>-<name>.png and runs axe on it. */
   capture: async ({}, use, { project, file }) => {
     const variant = project.name.replace('screenshots-', '');
     const area = /([\w-]+)\.screens\.ts$/.exec(file)[1];
     await use(async (page, name, { isLoading = false } = {}) => {
-      const session = await page.context().newCDPSession(page);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
       if (!isLoading)
         await expect(
           page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
         ).toHaveCount(0);
-      // Images fade in, and the insets reach the layout after a CSS transition.
+      // Images fade in.
       await page.waitForTimeout(400);
       await page.screenshot({ path: `screenshots/${variant}/${area}-${name}.png` });
       const { violations } = await new AxeBuilder({ page })

@@ -28,6 +28,8 @@ export function SegmentedControl<Value extends string>({
             className={`min-h-10 flex-1 justify-center rounded-xl px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
           >
             <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
               align="center"
               color={isSelected ? 'link' : 'secondaryText'}
               isStrong={isSelected}
