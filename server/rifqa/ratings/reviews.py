@@ -35,7 +35,7 @@ def summarize_ratings(condition: ColumnElement[bool]) -> RatingSummary:
         .where(condition, Rating.hidden_at.is_(None))
         .group_by(Rating.stars)
     )
-    counts = dict(rows.tuples().all())
+    counts = dict(rows.all())
     count = sum(counts.values())
     star_total = sum(stars * star_count for stars, star_count in counts.items())
     return RatingSummary(
