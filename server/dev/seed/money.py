@@ -12,7 +12,6 @@ from dev.seed.accounts import get_seeded_user, list_customers
 from dev.seed.reviews import seed_reviews
 from dev.stand_ins.charges import ChargeStore
 from rifqa.accounts.models import User
-from rifqa.adapters.payment_processor import Charge, ChargeStatus
 from rifqa.bookings.lifecycle import apply_booking_action, lock_booking
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.transitions import BookingAction
@@ -22,8 +21,8 @@ from rifqa.core.database import commit, db
 from rifqa.core.state_machine import Actor
 from rifqa.disputes.models import DisputeCategory
 from rifqa.disputes.service import open_dispute
-from rifqa.payments.checkout import Checkout, create_payment
-from rifqa.payments.models import PaymentMethod, PaymentPurpose, RefundStatus
+from rifqa.payments.checkout import Checkout
+from rifqa.payments.models import PaymentMethod, RefundStatus
 from rifqa.payments.settlement import sync_payment
 from rifqa.premium.service import buy_premium
 from rifqa.providers.service import get_own_provider

@@ -1,5 +1,6 @@
 """Ratings of the seeded completed bookings and delivered trips."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from random import Random
 
@@ -24,34 +25,76 @@ STAR_WEIGHTS = {5: 68, 4: 25, 3: 7}
 # Each text is (English, Arabic). The author's name selects the language.
 FIVE_STAR_TEXTS = {
     Category.CLINIC: [
-        ("The vet took time to explain everything, and {pet} stayed calm.", "شرح الطبيب كل شيء بهدوء، ولم نشعر بأي استعجال."),
-        ("Seen on time, with a clear plan and no surprise costs.", "دخلنا في الموعد تمامًا، والعلاج واضح بلا تكاليف مفاجئة."),
-        ("They called the next day to ask how {pet} was doing.", "اتصلوا في اليوم التالي للاطمئنان على {pet}. اهتمام يستحق الشكر."),
-        ("Spotless clinic and very gentle hands.", "عيادة نظيفة جدًا وتعامل لطيف من الاستقبال حتى الطبيب."),
+        (
+            "The vet took time to explain everything, and {pet} stayed calm.",
+            "شرح الطبيب كل شيء بهدوء، ولم نشعر بأي استعجال.",
+        ),
+        (
+            "Seen on time, with a clear plan and no surprise costs.",
+            "دخلنا في الموعد تمامًا، والعلاج واضح بلا تكاليف مفاجئة.",
+        ),
+        (
+            "They called the next day to ask how {pet} was doing.",
+            "اتصلوا في اليوم التالي للاطمئنان على {pet}. اهتمام يستحق الشكر.",
+        ),
+        (
+            "Spotless clinic and very gentle hands.",
+            "عيادة نظيفة جدًا وتعامل لطيف من الاستقبال حتى الطبيب.",
+        ),
     ],
     Category.GROOMING: [
-        ("{pet} came home soft, tidy and not stressed at all.", "نتيجة رائعة وتعامل حنون مع {pet}."),
-        ("Exactly the trim I asked for, and finished on time.", "القصّة كما طلبت تمامًا، وانتهوا في الوقت المحدد."),
-        ("The first place that managed the nails without a fight.", "أول مكان ينجح في قص الأظافر بلا معركة!"),
+        (
+            "{pet} came home soft, tidy and not stressed at all.",
+            "نتيجة رائعة وتعامل حنون مع {pet}.",
+        ),
+        (
+            "Exactly the trim I asked for, and finished on time.",
+            "القصّة كما طلبت تمامًا، وانتهوا في الوقت المحدد.",
+        ),
+        (
+            "The first place that managed the nails without a fight.",
+            "أول مكان ينجح في قص الأظافر بلا معركة!",
+        ),
     ],
     Category.BOARDING: [
-        ("Photos of {pet} every morning. I could actually enjoy my trip.", "تصلني صور {pet} كل صباح، فسافرت وأنا مرتاح البال."),
-        ("Clean, quiet rooms, and they followed our feeding notes exactly.", "غرف نظيفة وهادئة، والتزموا بمواعيد الأكل بدقة."),
-        ("{pet} didn’t want to leave. We’ll be back for Eid.", "عناية ممتازة بـ{pet}. سنعود في إجازة العيد بإذن الله."),
+        (
+            "Photos of {pet} every morning. I could actually enjoy my trip.",
+            "تصلني صور {pet} كل صباح، فسافرت وأنا مرتاح البال.",
+        ),
+        (
+            "Clean, quiet rooms, and they followed our feeding notes exactly.",
+            "غرف نظيفة وهادئة، والتزموا بمواعيد الأكل بدقة.",
+        ),
+        (
+            "{pet} didn’t want to leave. We’ll be back for Eid.",
+            "عناية ممتازة بـ{pet}. سنعود في إجازة العيد بإذن الله.",
+        ),
     ],
     Category.TRAINING: [
-        ("One session, and walks with {pet} are already easier.", "لاحظنا الفرق على {pet} من أول جلسة."),
-        ("Kind methods, and homework that we could really follow.", "أسلوب لطيف وتمارين سهلة نطبقها في البيت."),
+        (
+            "One session, and walks with {pet} are already easier.",
+            "لاحظنا الفرق على {pet} من أول جلسة.",
+        ),
+        (
+            "Kind methods, and homework that we could really follow.",
+            "أسلوب لطيف وتمارين سهلة نطبقها في البيت.",
+        ),
     ],
 }
-GENERAL_TEXTS = {
+GENERAL_TEXTS: dict[int, Sequence[tuple[str, str] | None]] = {
     5: [
         ("Quick, friendly and exactly as described.", "سرعة وتعامل راقٍ، وكل شيء مطابق للوصف."),
         ("No complaints at all. I’ll use them again.", "تجربة ممتازة وسأكررها بالتأكيد."),
     ],
     4: [
-        ("Very good overall, just a little later than promised.", "تجربة جيدة جدًا، مع تأخير بسيط عن الموعد."),
-        ("Friendly people and good quality, though not the cheapest.", "تعامل طيب وجودة عالية، لكن السعر مرتفع قليلًا."),
+        (
+            "Very good overall, just a little later than promised.",
+            "تجربة جيدة جدًا، مع تأخير بسيط عن الموعد.",
+        ),
+        (
+            "Friendly people and good quality, though not the cheapest.",
+            "تعامل طيب وجودة عالية، لكن السعر مرتفع قليلًا.",
+        ),
         None,
     ],
     3: [("Fine in the end, but we waited half an hour.", "مقبول، لكننا انتظرنا نصف ساعة.")],

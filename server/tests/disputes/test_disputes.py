@@ -167,7 +167,10 @@ def test_refund_reverses_the_earning(create_dispute, provider_client, charges, c
     run_and_commit(refund_dispute, dispute_id, "The clinic agrees.")
     run_job(process_refunds)
 
-    assert (get_balance(provider_client), list_charge_statuses(charges)) == ((0, 0, 0), ["refunded"])
+    assert (get_balance(provider_client), list_charge_statuses(charges)) == (
+        (0, 0, 0),
+        ["refunded"],
+    )
 
 
 def test_refund_cancels_a_booking_in_progress(create_dispute, charges):

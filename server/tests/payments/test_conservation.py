@@ -55,7 +55,12 @@ class MoneyMachine(RuleBasedStateMachine):
         delete_all_rows()
         charges.clear()
         processor.clear_faults()
-        self.charges, self.processor, self.clock, self.observed = charges, processor, clock, observed
+        self.charges, self.processor, self.clock, self.observed = (
+            charges,
+            processor,
+            clock,
+            observed,
+        )
         self.market = Marketplace()
         self.all_purchases = []
         self.dispute_ids, self.withdrawal_ids = [], []
@@ -174,7 +179,11 @@ class MoneyMachine(RuleBasedStateMachine):
         for payment_id in db.session.scalars(select(Payment.id).where(IS_REFUND_STALLED)).all():
             attempt_as_moderator(intervene, payment_id)
 
-    @rule(operation=st.sampled_from(OPERATIONS), fault=st.sampled_from(FAULTS), call_count=st.integers(1, 3))
+    @rule(
+        operation=st.sampled_from(OPERATIONS),
+        fault=st.sampled_from(FAULTS),
+        call_count=st.integers(1, 3),
+    )
     def inject_fault(self, operation, fault, call_count):
         self.processor.fail_next(operation, fault, call_count)
 

@@ -130,5 +130,8 @@ def test_failed_refund_is_retried(owner_client, service, charges, processor, clo
     clock.shift(timedelta(minutes=1))
     run_job(process_refunds)
 
-    assert (status_after_failure, reload_payment(booking).refund_status) == ("processing", "refunded")
+    assert (status_after_failure, reload_payment(booking).refund_status) == (
+        "processing",
+        "refunded",
+    )
     assert (list_charge_statuses(charges), get_balance(owner_client)[0]) == (["refunded"], 0)

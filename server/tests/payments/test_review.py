@@ -98,7 +98,9 @@ def test_review_holds_the_slot(booking, service):
     assert response.json["code"] == "slot_taken"
 
 
-def test_capture_after_the_slot_is_resold_is_refunded(booking, owner_client, service, charges, clock):
+def test_capture_after_the_slot_is_resold_is_refunded(
+    booking, owner_client, service, charges, clock
+):
     clock.shift(timedelta(minutes=60))
     run_job(review_payments)
     resold_booking = create_paid_booking(ApiClient(factories.create_user()), service, charges)

@@ -49,7 +49,9 @@ def test_card_buys_premium_only_when_captured(
 @pytest.mark.parametrize(
     ("elapsed_days", "expected_end"), [(10, "2027-03-11T09:00:00Z"), (40, "2027-03-21T09:00:00Z")]
 )
-def test_purchase_adds_to_the_remaining_time(owner, owner_client, clock, elapsed_days, expected_end):
+def test_purchase_adds_to_the_remaining_time(
+    owner, owner_client, clock, elapsed_days, expected_end
+):
     factories.credit_wallet(factories.grant_premium(owner), 2900)
     clock.shift(timedelta(days=elapsed_days))
 

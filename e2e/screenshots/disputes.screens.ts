@@ -1,0 +1,25 @@
+import { t } from '@/i18n';
+
+import { createCompletedVisit, submitProblemReport } from '../support/money';
+import { test } from '../support/screenshots';
+import { expect, findText, tapButton } from '../support/test';
+
+test('problem report', async ({ openApp, capture }) => {
+  const { owner, provider, booking } = await createCompletedVisit();
+  const page = await openApp(owner, `/booking?id=${booking.id}`);
+  await findText(page, t('disputes.report')).scrollIntoViewIfNeeded();
+  await capture(page, 'entry');
+
+  await findText(page, t('disputes.report')).click();
+  await tapButton(page, t('disputes.send'));
+  await expect(findText(page, t('disputes.fieldErrors.problem_required'))).toBeVisible();
+  await capture(page, 'form-invalid');
+
+  await submitProblemReport(page);
+  await findText(page, t('disputes.outcomes.owner.open')).scrollIntoViewIfNeeded();
+  await capture(page, 'open');
+
+  const providerPage = await openApp(provider, `/booking?id=${booking.id}`);
+  await findText(providerPage, t('disputes.outcomes.provider.open')).scrollIntoViewIfNeeded();
+  await capture(providerPage, 'provider');
+});

@@ -1,0 +1,28 @@
+import { t } from '@/i18n';
+
+import { createUser } from '../support/api';
+import { payByCard } from '../support/money';
+import { test } from '../support/screenshots';
+import { expect, findText } from '../support/test';
+
+test('card payment', async ({ captureStates, capture }) => {
+  const page = await captureStates(await createUser(), '/premium', 'offer', '/premium');
+
+  await payByCard(page, 'declined');
+  await expect(findText(page, t('payments.failures.payment_declined'))).toBeVisible();
+  await capture(page, 'declined');
+
+  await payByCard(page, 'pending');
+  await expect(findText(page, t('payments.statuses.under_review'))).toBeVisible();
+  await capture(page, 'under-review');
+});
+
+test('extension', async ({ openApp, capture }) => {
+  const page = await openApp(await createUser({ isPremium: true, walletMinor: 24_000 }), '/premium');
+  await expect(findText(page, t('payments.methods.wallet'))).toBeVisible();
+  await capture(page, 'member');
+
+  await page.getByRole('button', { name: /29\.00/ }).click();
+  await expect(findText(page, t('premium.paidTitle'))).toBeVisible();
+  await capture(page, 'paid');
+});
