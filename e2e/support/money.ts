@@ -27,7 +27,7 @@ export async function createDeliveredOrder() {
 }
 
 export async function getSeededProviderId(providerUser) {
-  const listing = await callApi(providerUser, 'GET', '/business/listing');
+  const listing = await callApi(providerUser, 'GET', '/business');
   return listing.id;
 }
 

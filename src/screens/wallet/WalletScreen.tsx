@@ -42,7 +42,7 @@ export function WalletScreen() {
         query={{ ...transactionsQuery, refetch }}
         hasGaps={false}
         header={
-          <>
+          (overview.canWithdraw || transactionCount > 0) && <>
             <WalletSummary overview={overview} />
             {transactionCount > 0 && <Section title={t('wallet.activity')} />}
           </>
@@ -66,7 +66,7 @@ export function WalletScreen() {
           ) : (
             <EmptyState
               illustration="purse"
-              accent="paws"
+              accent="sparkles"
               title={t('wallet.noCreditTitle')}
               message={t('wallet.noCreditMessage')}
               action={{

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { formatMoney } from '@/format/money';
 import { t } from '@/i18n';
+import { useScheme } from '@/theme/useColors';
 
 interface BalanceHeaderProps {
   overview: WalletOverview;
@@ -13,6 +14,8 @@ interface BalanceHeaderProps {
 
 export function BalanceHeader({ overview, onWithdraw }: BalanceHeaderProps) {
   const { balance, canWithdraw } = overview;
+  // The dark surface colour is too close to the band's for the screen's main action.
+  const buttonVariant = useScheme() === 'dark' ? 'primary' : 'onHeader';
   return (
     <>
       <View accessible>
@@ -30,7 +33,7 @@ export function BalanceHeader({ overview, onWithdraw }: BalanceHeaderProps) {
         </Text>
       </View>
       {canWithdraw ? (
-        <Button variant="onHeader" label={t('wallet.withdraw')} onPress={onWithdraw} />
+        <Button variant={buttonVariant} label={t('wallet.withdraw')} onPress={onWithdraw} />
       ) : (
         <Text color="onHeader" align="center" className="px-6 pb-2">
           {t('wallet.spendingHint')}
