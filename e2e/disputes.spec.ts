@@ -1,5 +1,5 @@
 import { createCompletedVisit, submitProblemReport } from './support/money';
-import { expect, findText, test } from './support/test';
+import { expect, fillField, findText, test } from './support/test';
 
 test('a reported problem holds the provider’s earning', async ({ openApp }) => {
   const { owner, provider, booking } = await createCompletedVisit();
@@ -12,4 +12,19 @@ test('a reported problem holds the provider’s earning', async ({ openApp }) =>
 
   await expect(findText(page, 'Being reviewed')).toBeVisible();
   await expect(findText(providerPage, 'On hold: problem reported')).toBeVisible();
+});
+
+test('closing the report keeps its text', async ({ openApp }) => {
+  const { owner, booking } = await createCompletedVisit();
+  const page = await openApp(owner, `/booking?id=${booking.id}`);
+  await findText(page, 'Report a problem').click();
+  await fillField(page, 'Tell us what happened', 'We waited an hour.');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await findText(page, 'Report a problem').click();
+
+  await expect(page.getByRole('textbox', { name: 'Tell us what happened' })).toHaveValue(
+    'We waited an hour.',
+  );
 });

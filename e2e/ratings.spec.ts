@@ -28,7 +28,10 @@ test('AC-10 an edited rating updates the average and is marked', async ({ openAp
 
 test('a reader reports a review', async ({ openApp }) => {
   const { owner, provider, booking } = await createCompletedVisit();
-  await callApi(owner, 'PUT', `/bookings/${booking.id}/rating`, { stars: 1, text: 'Buy followers' });
+  await callApi(owner, 'PUT', `/bookings/${booking.id}/rating`, {
+    stars: 1,
+    text: 'Buy followers',
+  });
   const page = await openApp(await createUser(), `/reviews?providerId=${provider.providerId}`);
 
   await tapButton(page, 'Report the review by Reem');

@@ -7,7 +7,7 @@ import { expect, findText, tapButton } from '../support/test';
 test('problem report', async ({ openApp, capture }) => {
   const { owner, provider, booking } = await createCompletedVisit();
   const page = await openApp(owner, `/booking?id=${booking.id}`);
-  await findText(page, t('disputes.report')).scrollIntoViewIfNeeded();
+  await findText(page, t('disputes.report')).evaluate((element) => element.scrollIntoView());
   await capture(page, 'entry');
 
   await findText(page, t('disputes.report')).click();

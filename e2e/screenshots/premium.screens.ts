@@ -18,7 +18,10 @@ test('card payment', async ({ captureStates, capture }) => {
 });
 
 test('extension', async ({ openApp, capture }) => {
-  const page = await openApp(await createUser({ isPremium: true, walletMinor: 24_000 }), '/premium');
+  const page = await openApp(
+    await createUser({ isPremium: true, walletMinor: 24_000 }),
+    '/premium',
+  );
   await expect(findText(page, t('payments.methods.wallet'))).toBeVisible();
   await capture(page, 'member');
 

@@ -13,7 +13,14 @@ import { expect, findText, tapButton } from '../support/test';
 test('reviews', async ({ captureStates, openApp, capture }) => {
   const owner = await getSeededUser('owner');
   const id = await getSeededProviderId(await getSeededUser('clinic'));
-  await captureStates(owner, `/reviews?providerId=${id}`, 'reviews', `/providers/${id}/reviews`);
+  const path = `/reviews?providerId=${id}`;
+  const listPage = await captureStates(owner, path, 'reviews', `/providers/${id}/reviews`);
+  await listPage.getByRole('radio', { name: t('common.stars', { count: 4 }) }).click();
+  await capture(listPage, 'reviews-filtered');
+
+  await listPage.goto(`/provider?id=${id}`);
+  await findText(listPage, t('ratings.reviews')).evaluate((element) => element.scrollIntoView());
+  await capture(listPage, 'provider');
 
   const page = await openApp(owner, `/reviews?providerId=${(await createProvider()).providerId}`);
   await expect(findText(page, t('ratings.emptyTitle'))).toBeVisible();

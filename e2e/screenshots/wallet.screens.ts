@@ -26,7 +26,10 @@ test('other wallets', async ({ openApp, capture }) => {
 });
 
 test('withdrawal', async ({ openApp, capture }) => {
-  const page = await openApp(await createUser({ role: 'courier', walletMinor: 314_000 }), '/wallet');
+  const page = await openApp(
+    await createUser({ role: 'courier', walletMinor: 314_000 }),
+    '/wallet',
+  );
   await tapButton(page, t('wallet.withdraw'));
   await capture(page, 'withdraw');
 

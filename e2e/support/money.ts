@@ -27,8 +27,8 @@ export async function createDeliveredOrder() {
 }
 
 export async function getSeededProviderId(providerUser) {
-  const listing = await callApi(providerUser, 'GET', '/business');
-  return listing.id;
+  const { business } = await callApi(providerUser, 'GET', '/business');
+  return business.listing.id;
 }
 
 export function pickStars(page, question, count) {

@@ -65,4 +65,6 @@ def fail_payment(payment: Payment, reason: FailureReason) -> None:
 
 
 def publish_payment_change(payment: Payment) -> None:
-    publish_change(payment.user_id, "activity", "bookings", "disputes", "orders", "premium", "trips")
+    publish_change(
+        payment.user_id, "activity", "bookings", "disputes", "orders", "premium", "trips"
+    )

@@ -8,6 +8,7 @@ export const payments: Arabic<typeof english> = {
   continuePayment: 'متابعة الدفع',
   method: 'طريقة الدفع',
   methods: { card: 'البطاقة', wallet: 'المحفظة' },
+  securePage: 'تُدخل بياناتها في صفحة آمنة، ولا تطّلع عليها رفقة.',
   walletWithBalance: 'المحفظة · %{amount}',
   walletTooLow: 'في محفظتك %{amount}، وهذا لا يغطي الإجمالي.',
   offline: 'اتصل بالإنترنت لإتمام الدفع.',

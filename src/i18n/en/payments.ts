@@ -5,6 +5,7 @@ export const payments = {
   continuePayment: 'Continue payment',
   method: 'Payment method',
   methods: { card: 'Card', wallet: 'Wallet' },
+  securePage: 'You enter it on a secure page. Rifqa never sees it.',
   walletWithBalance: 'Wallet · %{amount}',
   walletTooLow: 'Your wallet has %{amount}, which doesn’t cover this total.',
   offline: 'Connect to the internet to pay.',

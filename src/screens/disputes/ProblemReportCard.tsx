@@ -13,7 +13,7 @@ import { formatDateTime, formatRelativeDateTime } from '@/format/dates';
 import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 
-import { ProblemReportSheet } from './ProblemReportSheet';
+import { type ProblemDraft, ProblemReportSheet } from './ProblemReportSheet';
 
 const STATUS_TONES: Record<Dispute['status'], Tone> = {
   open: 'warning',
@@ -25,6 +25,7 @@ const STATUS_TONES: Record<Dispute['status'], Tone> = {
 export function ProblemReportCard({ paymentId }: { paymentId: string }) {
   const { data } = useDisputeState(paymentId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [draft, setDraft] = useState<ProblemDraft>({ category: null, text: '' });
   if (data?.dispute) return <DisputeCard dispute={data.dispute} />;
   if (!data?.canOpen) return null;
   return (
@@ -41,7 +42,12 @@ export function ProblemReportCard({ paymentId }: { paymentId: string }) {
         />
       </RowCard>
       {isSheetOpen && (
-        <ProblemReportSheet paymentId={paymentId} onClose={() => setIsSheetOpen(false)} />
+        <ProblemReportSheet
+          paymentId={paymentId}
+          draft={draft}
+          onSaveDraft={setDraft}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

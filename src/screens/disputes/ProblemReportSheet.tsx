@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { useOpenDispute } from '@/api/disputes';
 import { InputError } from '@/api/errors';
 import type { Dispute } from '@/api/generated';
@@ -15,8 +17,16 @@ type Category = Dispute['category'];
 
 const CATEGORIES: Category[] = ['not_provided', 'not_as_described', 'pet_safety', 'other'];
 
+export interface ProblemDraft {
+  category: Category | null;
+  text: string;
+}
+
 interface ProblemReportSheetProps {
   paymentId: string;
+  draft: ProblemDraft;
+  /** Receives the values when the sheet closes, so that a stray swipe loses no text. */
+  onSaveDraft: (draft: ProblemDraft) => void;
   onClose: () => void;
 }
 
@@ -28,10 +38,10 @@ export function ProblemReportSheet(props: ProblemReportSheetProps) {
   );
 }
 
-function ProblemReportForm({ paymentId, onClose }: ProblemReportSheetProps) {
+function ProblemReportForm({ paymentId, draft, onSaveDraft, onClose }: ProblemReportSheetProps) {
   const { mutateAsync: openDispute } = useOpenDispute();
   const { form, bindField, submit, isSubmitting } = useApiForm({
-    defaultValues: { category: null as Category | null, text: '' },
+    defaultValues: draft,
     onSubmit: async ({ category, text }) => {
       if (!category) throw new InputError('category', 'problem_required');
       await openDispute({ path: { id: paymentId }, body: { category, text } });
@@ -39,6 +49,7 @@ function ProblemReportForm({ paymentId, onClose }: ProblemReportSheetProps) {
       onClose();
     },
   });
+  useEffect(() => () => onSaveDraft(form.state.values), [form, onSaveDraft]);
   return (
     <>
       <Text color="secondaryText">{t('disputes.explanation')}</Text>

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
+import { RowCard } from '@/components/Card';
 import { getSelectionClasses } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatPrice } from '@/format/money';
@@ -17,24 +19,28 @@ export function PaymentMethodPicker({ checkout }: { checkout: CheckoutState }) {
   return (
     <View className="gap-2">
       {failureReason && <Notice tone="danger" message={t(`payments.failures.${failureReason}`)} />}
-      {(isCardAvailable || isWalletSufficient) && (
+      {isWalletSufficient && (
         <View role="radiogroup" aria-label={t('payments.method')} className="flex-row gap-2">
           {isCardAvailable && (
             <MethodOption checkout={checkout} method="card" label={t('payments.methods.card')} />
           )}
-          {isWalletSufficient && (
-            <MethodOption
-              checkout={checkout}
-              method="wallet"
-              label={t('payments.walletWithBalance', { amount })}
-            />
-          )}
+          <MethodOption
+            checkout={checkout}
+            method="wallet"
+            label={t('payments.walletWithBalance', { amount })}
+          />
         </View>
       )}
-      {walletMinor > 0 && !isWalletSufficient && (
-        <Text variant="caption" color="secondaryText">
-          {t('payments.walletTooLow', { amount })}
-        </Text>
+      {!isWalletSufficient && isCardAvailable && (
+        <RowCard>
+          <Row
+            icon="card-outline"
+            title={t('payments.sources.card')}
+            subtitle={
+              walletMinor > 0 ? t('payments.walletTooLow', { amount }) : t('payments.securePage')
+            }
+          />
+        </RowCard>
       )}
     </View>
   );

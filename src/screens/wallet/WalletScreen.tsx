@@ -42,10 +42,12 @@ export function WalletScreen() {
         query={{ ...transactionsQuery, refetch }}
         hasGaps={false}
         header={
-          (overview.canWithdraw || transactionCount > 0) && <>
-            <WalletSummary overview={overview} />
-            {transactionCount > 0 && <Section title={t('wallet.activity')} />}
-          </>
+          (overview.canWithdraw || transactionCount > 0) && (
+            <>
+              <WalletSummary overview={overview} />
+              {transactionCount > 0 && <Section title={t('wallet.activity')} />}
+            </>
+          )
         }
         renderItem={(transaction, index) => (
           <TransactionRow
