@@ -35,7 +35,8 @@ def record_moderator_action(
 def list_audit_entries(user_id: UUID | None, cursor: str | None, limit: int) -> Page[AuditEntry]:
     """Return the entries that affect `user_id`, or all of them, newest first."""
     statement = select(AuditEntry).options(
-        joinedload(AuditEntry.moderator, innerjoin=True), joinedload(AuditEntry.user).joinedload(User.avatar)
+        joinedload(AuditEntry.moderator, innerjoin=True),
+        joinedload(AuditEntry.user).joinedload(User.avatar),
     )
     if user_id:
         statement = statement.where(AuditEntry.user_id == user_id)

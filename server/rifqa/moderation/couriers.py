@@ -49,10 +49,12 @@ def list_couriers(
     page = paginate(statement, [User.created_at, User.id], cursor=cursor, limit=limit)
     rows = db.session.execute(
         select(Trip.courier_id, func.count())
-        .where(Trip.courier_id.in_(user.id for user in page.items), Trip.status.in_(ACTIVE_STATUSES))
+        .where(
+            Trip.courier_id.in_(user.id for user in page.items), Trip.status.in_(ACTIVE_STATUSES)
+        )
         .group_by(Trip.courier_id)
     )
-    trip_counts = {courier_id: count for courier_id, count in rows}  # noqa: C416
+    trip_counts = dict(rows.all())
     couriers = [Courier(user, trip_counts.get(user.id, 0)) for user in page.items]
     return Page(couriers, page.next_cursor)
 

@@ -58,7 +58,9 @@ def perform_listing_action(
     user = lock_row(User, get_or_404(select(Provider).where(Provider.id == provider_id)).user_id)
     provider = lock_row(Provider, provider_id)
     if action not in list_listing_actions(provider, user):
-        raise ConflictError("action_not_allowed", f"Action {action} is not allowed for the listing.")
+        raise ConflictError(
+            "action_not_allowed", f"Action {action} is not allowed for the listing."
+        )
     apply_listing_action(moderator, provider, action, reason)
     commit()
 

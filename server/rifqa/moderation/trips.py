@@ -35,7 +35,9 @@ def cancel_trip(moderator: User, trip_id: UUID, reason: str) -> None:
 
 def return_trips_to_queue(courier_id: UUID) -> None:
     """Release the courier's uncollected trips and fail the collected ones. The caller commits."""
-    trip_ids = select(Trip.id).where(Trip.courier_id == courier_id, Trip.status.in_(ACTIVE_STATUSES))
+    trip_ids = select(Trip.id).where(
+        Trip.courier_id == courier_id, Trip.status.in_(ACTIVE_STATUSES)
+    )
     for trip in map(lifecycle.lock_trip, db.session.scalars(trip_ids).all()):
         if trip.courier_id == courier_id and trip.status in ACTIVE_STATUSES:
             action = TripAction.RELEASE if trip.status == TripStatus.ASSIGNED else TripAction.FAIL
