@@ -1,6 +1,4 @@
 from collections.abc import Callable
-from rifqa.bookings.models import Booking
-from rifqa.disputes.models import Dispute
 from typing import Any
 
 from flask import Blueprint, request
@@ -8,7 +6,9 @@ from flask import Blueprint, request
 from dev import factories, moderation_factories, settings
 from dev.stand_ins.charges import ChargeStore
 from rifqa.accounts.models import User
+from rifqa.bookings.models import Booking
 from rifqa.core.database import db
+from rifqa.disputes.models import Dispute
 from rifqa.providers.service import get_bookable_service
 
 blueprint = Blueprint("moderation", __name__)

@@ -1,0 +1,116 @@
+import { t } from '@/i18n';
+
+import { API_URL } from '../support/addresses';
+import { callApi, getSeededUser, LOGINS } from '../support/api';
+import { selectQueue } from '../support/moderation';
+import { test } from '../support/screenshots';
+import { expect, fillField, findText, tapButton } from '../support/test';
+
+function tapFirstButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+async function closeSheet(page) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('payments tab', async ({ captureStates, capture }) => {
+  const moderator = await getSeededUser('moderator');
+  const page = await captureStates(moderator, '/payments', 'review', '/moderation/payments');
+
+  await selectQueue(page, 'refunds');
+  await capture(page, 'refunds');
+  await selectQueue(page, 'withdrawals');
+  await capture(page, 'withdrawals');
+  await tapFirstButton(page, t('moderation.buttons.markPaid'));
+  await tapButton(page, t('moderation.withdrawal.submit'));
+  await expect(findText(page, t('common.fieldErrors.required'))).toBeVisible();
+  await capture(page, 'withdrawals-pay');
+  await closeSheet(page);
+  await selectQueue(page, 'disputes');
+  await capture(page, 'disputes');
+  await tapFirstButton(page, t('moderation.buttons.refund'));
+  await capture(page, 'disputes-refund');
+});
+
+test('empty queue', async ({ openApp, capture }) => {
+  const page = await openApp(await getSeededUser('moderator'), '/payments', {
+    beforeLoad: (newPage) =>
+      newPage.route(`${API_URL}/moderation/payments`, (route) =>
+        route.fulfill({
+          json: { items: [], nextCursor: null },
+          headers: { 'Access-Control-Allow-Origin': '*' },
+        }),
+      ),
+  });
+  await expect(findText(page, t('moderation.queues.payments.emptyTitle'))).toBeVisible();
+  await capture(page, 'review-empty');
+});
+
+test('operations tab', async ({ captureStates, capture }) => {
+  const moderator = await getSeededUser('moderator');
+  const page = await captureStates(moderator, '/operations', 'trips', '/moderation/trips/failed');
+
+  await selectQueue(page, 'unassignedTrips');
+  await capture(page, 'trips-unassigned');
+  await selectQueue(page, 'listings');
+  await capture(page, 'listings');
+  await fillField(page, t('moderation.lookup.label'), '999');
+  await expect(findText(page, t('moderation.lookup.emptyTitle'))).toBeVisible();
+  await capture(page, 'lookup-empty');
+  await fillField(page, t('moderation.lookup.label'), 'Pet');
+  await expect(findText(page, t('moderation.lookup.emptyTitle'))).toBeHidden();
+  await capture(page, 'lookup');
+});
+
+test('purchase', async ({ captureStates }) => {
+  const moderator = await getSeededUser('moderator');
+  const { id } = (await callApi(moderator, 'GET', '/moderation/disputes')).items[0].purchase;
+  await captureStates(
+    moderator,
+    `/moderation-purchase?id=${id}`,
+    'purchase',
+    `/moderation/payments/${id}`,
+  );
+});
+
+test('accounts', async ({ captureStates, openApp, capture }) => {
+  const moderator = await getSeededUser('moderator');
+  const findAccountId = async (phone) =>
+    (await callApi(moderator, 'GET', `/moderation/lookup?query=${encodeURIComponent(phone)}`))
+      .accounts[0].id;
+
+  const ownerId = await findAccountId(LOGINS.premiumOwner);
+  const ownerPage = await captureStates(
+    moderator,
+    `/moderation-account?id=${ownerId}`,
+    'account',
+    `/moderation/accounts/${ownerId}`,
+  );
+  await findText(ownerPage, t('moderation.premium.title')).click();
+  await capture(ownerPage, 'account-premium');
+
+  const page = await openApp(
+    moderator,
+    `/moderation-account?id=${await findAccountId(LOGINS.clinic)}`,
+  );
+  await expect(findText(page, t('moderation.listing.bookings'))).toBeVisible();
+  await capture(page, 'account-provider');
+  await tapButton(page, t('moderation.decisions.suspend_listing.submit'));
+  await capture(page, 'account-provider-suspend');
+});
+
+test('couriers', async ({ captureStates, capture }) => {
+  const moderator = await getSeededUser('moderator');
+  const page = await captureStates(moderator, '/couriers', 'couriers', '/moderation/couriers');
+  await tapButton(page, t('moderation.couriers.invite'));
+  await capture(page, 'couriers-invite');
+});
+
+test('audit log', async ({ captureStates }) => {
+  await captureStates(await getSeededUser('moderator'), '/audit-log', 'audit', '/moderation/audit');
+});

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+
+import { type DecisionRequest, DecisionSheet } from './components/DecisionSheet';
+
+export type OpenDecision = (request: DecisionRequest) => void;
+
+/** Keeps the sheet in the screen, so that it outlives a row that a refetch removes. */
+export function useDecisionSheet(onDecided?: () => void) {
+  const [request, setRequest] = useState<DecisionRequest | null>(null);
+  const openDecision: OpenDecision = setRequest;
+  return {
+    openDecision,
+    decisionSheet: request && (
+      <DecisionSheet request={request} onDecided={onDecided} onClose={() => setRequest(null)} />
+    ),
+  };
+}
