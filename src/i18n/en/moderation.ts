@@ -5,7 +5,10 @@ export const moderation = {
   reason: 'Reason',
   offline: 'You’re offline, so this may be out of date. Connect to decide.',
   failsAt: 'Fails at %{time} unless the bank confirms',
-  refundFailed: { one: 'The card refund failed once', other: 'The card refund failed %{count} times' },
+  refundFailed: {
+    one: 'The card refund failed once',
+    other: 'The card refund failed %{count} times',
+  },
   queues: {
     payments: {
       label: 'In review',

@@ -45,7 +45,8 @@ export const decisions = {
   },
   reject_dispute: {
     title: 'Reject this dispute?',
-    message: '%{name} gets no refund, and the provider keeps the earning. Both will read your reason.',
+    message:
+      '%{name} gets no refund, and the provider keeps the earning. Both will read your reason.',
     submit: 'Reject dispute',
     firstReason: 'Provided as described',
     secondReason: 'Settled with the provider',

@@ -58,7 +58,11 @@ export function PurchaseScreen({ route }: ScreenProps<'ModerationPurchase'>) {
             {dispute && (
               <Section title={t('moderation.purchase.dispute')}>
                 <Card>
-                  <DisputeActions purchase={purchase} dispute={dispute} openDecision={openDecision} />
+                  <DisputeActions
+                    purchase={purchase}
+                    dispute={dispute}
+                    openDecision={openDecision}
+                  />
                 </Card>
               </Section>
             )}

@@ -65,7 +65,9 @@ export function CourierDirectory({
             <Row
               leading={<Avatar person={account} />}
               title={getAccountName(account)}
-              subtitle={account.name ? formatContact(account) : t('moderation.couriers.notSignedIn')}
+              subtitle={
+                account.name ? formatContact(account) : t('moderation.couriers.notSignedIn')
+              }
               trailing={<AvailabilityPill account={account} activeTripCount={activeTripCount} />}
               onPress={() => onSelect(account)}
             />
@@ -77,7 +79,13 @@ export function CourierDirectory({
   );
 }
 
-function AvailabilityPill({ account, activeTripCount }: { account: Account; activeTripCount: number }) {
+function AvailabilityPill({
+  account,
+  activeTripCount,
+}: {
+  account: Account;
+  activeTripCount: number;
+}) {
   if (account.suspendedAt || !account.name) return <AccountStatePill account={account} />;
   return activeTripCount === 0 ? (
     <Pill label={t('moderation.couriers.free')} />

@@ -42,7 +42,10 @@ export function DecisionSheet({ request, onDecided, onClose }: DecisionSheetProp
     } catch (error) {
       const { code, details } = getErrorBody(error);
       if (code !== 'charge_not_captured') throw error;
-      showToast(t(`moderation.chargeStatuses.${details?.chargeStatus as UncapturedStatus}`), 'error');
+      showToast(
+        t(`moderation.chargeStatuses.${details?.chargeStatus as UncapturedStatus}`),
+        'error',
+      );
     }
   }
 

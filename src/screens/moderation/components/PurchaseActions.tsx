@@ -24,7 +24,9 @@ export function ReviewActions({ purchase, openDecision }: ActionsProps) {
   const { expiresAt } = purchase.payment;
   return (
     <>
-      {expiresAt && <CaseAlert message={t('moderation.failsAt', { time: formatTime(expiresAt) })} />}
+      {expiresAt && (
+        <CaseAlert message={t('moderation.failsAt', { time: formatTime(expiresAt) })} />
+      )}
       <CaseButtons
         secondary={{
           label: t('moderation.buttons.fail'),
