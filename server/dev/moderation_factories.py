@@ -18,8 +18,8 @@ from rifqa.core.database import commit, db
 from rifqa.core.state_machine import Actor
 from rifqa.disputes.models import Dispute, DisputeCategory
 from rifqa.disputes.service import open_dispute
-from rifqa.payments.checkout import Checkout
-from rifqa.payments.models import PaymentMethod, RefundStatus
+from rifqa.bookings.schemas import BookingRequestSchema
+from rifqa.payments.models import RefundStatus
 from rifqa.payments.settlement import sync_payment
 from rifqa.pets.models import Pet
 from rifqa.providers.models import Service
@@ -36,19 +36,9 @@ def create_booking_in_review(charges: ChargeStore, pet: Pet, service: Service) -
     start_at = find_first_free_start(build_criteria(service.provider, service, None))
     assert start_at
     total_minor = compute_quote(owner, service, start_at, None).price.total_minor
-    request = BookingRequest(
-        service_id=service.id,
-        pet_id=pet.id,
-        start_at=start_at,
-        checkout=Checkout(PaymentMethod.CARD, uuid4(), total_minor),
-        resource_id=None,
-        note=None,
-        night_count=None,
-        feeding_notes=None,
-        medication_notes=None,
-        emergency_contact_name=None,
-        emergency_contact_phone=None,
-    )
+    checkout = {"method": "card", "idempotencyKey": uuid4(), "expectedTotalMinor": total_minor}
+    body = {"serviceId": service.id, "petId": pet.id, "startAt": start_at, "checkout": checkout}
+    request = BookingRequest(**BookingRequestSchema().load(body))
     booking = db.session.get_one(Booking, create_booking(owner, request))
     charges.settle(booking.payment_id, "pending")
     sync_payment(booking.payment_id)
