@@ -11,6 +11,7 @@ from rifqa.bookings.checkout import BookingRequest, create_booking
 from rifqa.bookings.lifecycle import apply_booking_action, lock_booking
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.quotes import compute_quote
+from rifqa.bookings.schemas import BookingRequestSchema
 from rifqa.bookings.transitions import BookingAction
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
@@ -18,7 +19,6 @@ from rifqa.core.database import commit, db
 from rifqa.core.state_machine import Actor
 from rifqa.disputes.models import Dispute, DisputeCategory
 from rifqa.disputes.service import open_dispute
-from rifqa.bookings.schemas import BookingRequestSchema
 from rifqa.payments.models import RefundStatus
 from rifqa.payments.settlement import sync_payment
 from rifqa.pets.models import Pet
