@@ -1,6 +1,7 @@
 """Base schemas and fields. A validation message is an error code, optionally `code:limit`."""
 
 import re
+from collections.abc import Mapping
 from datetime import UTC, date, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -36,6 +37,12 @@ class ResponseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = convert_to_camel_case(field_name)
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Skip marshmallow's `obj[attr]` attempt, which raises for every field of an SQL row."""
+        if "." in attr or isinstance(obj, Mapping):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
 
 
 def validate_range(minimum: float, maximum: float) -> list[validate.Range]:
