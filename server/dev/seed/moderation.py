@@ -36,7 +36,7 @@ def seed_moderation() -> None:
         moderator, groomers[0].id, ListingAction.VERIFY, "Commercial registration checked"
     )
     money.grant_premium(moderator, list_customers()[-1].id, 15, 30, "Apology for a late order")
-    couriers.invite_courier(moderator, "+966500000090", "Licence and ID checked")
+    couriers.invite_courier(moderator, "+966500000070", "Licence and ID checked")
 
 
 def seed_money_queues(groomers: list[Provider]) -> None:
@@ -65,5 +65,5 @@ def seed_failed_trip() -> None:
     product = db.session.scalar(
         select(Product).where(Product.provider_id == shop.id).order_by(Product.stock.desc())
     )
-    courier = shop_factories.create_courier(name="ماجد الحربي", phone="+966500000091", email=None)
+    courier = shop_factories.create_courier(name="ماجد الحربي", phone="+966500000071", email=None)
     shop_factories.create_order(list_customers()[4], product, "failed", courier)
