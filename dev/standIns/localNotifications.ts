@@ -2,6 +2,7 @@
 import type { LocalNotifications } from '@/adapters/localNotifications';
 import type { NotificationEvent } from '@/api/generated';
 
+const shownNotifications: Notification[] = [];
 let tapListener: ((notification: NotificationEvent) => void) | undefined;
 
 const readPermission = (permission: string) => (permission === 'granted' ? 'granted' : 'denied');
@@ -11,9 +12,11 @@ export const localNotifications: LocalNotifications = {
   requestPermission: async () => readPermission(await Notification.requestPermission()),
   show: async (notification) => {
     const { id, title, body, targetId } = notification;
-    new Notification(title, { body, tag: targetId ?? id }).onclick = () =>
-      tapListener?.(notification);
+    const shown = new Notification(title, { body, tag: targetId ?? id });
+    shown.onclick = () => tapListener?.(notification);
+    shownNotifications.push(shown);
   },
+  clear: async () => shownNotifications.splice(0).forEach((shown) => shown.close()),
   listenForTaps: (listener) => {
     tapListener = listener;
     return () => (tapListener = undefined);

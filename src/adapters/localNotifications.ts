@@ -20,6 +20,8 @@ export interface LocalNotifications {
   requestPermission: () => Promise<NotificationPermission>;
   /** Replaces an earlier notification about the same record. */
   show: (notification: NotificationEvent) => Promise<void>;
+  /** Removes the app's notifications from the system tray. */
+  clear: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that stops listening. */
   listenForTaps: (listener: TapListener) => () => void;
 }
@@ -75,6 +77,8 @@ export const localNotifications: LocalNotifications = {
       ios: { sound: 'default' },
     });
   },
+
+  clear: () => notifee.cancelDisplayedNotifications(),
 
   listenForTaps: (listener) => {
     tapListener = listener;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { listMessagesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
-import { useSession } from '@/stores/session';
+import { endSession, useSession } from '@/stores/session';
 import { useUnreadCounts } from '@/stores/unreadCounts';
 import {
   advanceTime,
@@ -24,6 +24,7 @@ function createLocalNotifications(permission = 'granted') {
     getPermission: async () => permission,
     requestPermission: jest.fn(async () => permission),
     show: jest.fn(),
+    clear: jest.fn(),
     listenForTaps: () => () => {},
   };
 }
@@ -83,7 +84,7 @@ test('unread.changed updates its badge', async () => {
 });
 
 test('a socket closed for a revoked session signs the user out', async () => {
-  await renderConversation();
+  await renderConversation({ adapters: { localNotifications: createLocalNotifications() } });
   fakeServer.refusal = { code: 'invalid_token' };
 
   act(() => fakeServer.socket.disconnect('io server disconnect'));
@@ -122,4 +123,13 @@ test('a refused notification permission is not requested again', async () => {
 
   expect(localNotifications.requestPermission).toHaveBeenCalledTimes(1);
   expect(localNotifications.show).not.toHaveBeenCalled();
+});
+
+test('sign-out clears the notification tray', async () => {
+  const localNotifications = createLocalNotifications();
+  await renderConversation({ adapters: { localNotifications } });
+
+  await act(endSession);
+
+  expect(localNotifications.clear).toHaveBeenCalled();
 });

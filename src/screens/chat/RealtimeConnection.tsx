@@ -29,6 +29,8 @@ export function RealtimeConnection() {
       stopFollowingNetwork();
       stopChat();
       closeSocket();
+      // The tray must not show this user's messages after sign-out.
+      if (!useSession.getState().session) void getAdapters().localNotifications.clear();
     };
   }, [queryClient, session]);
 

@@ -9,6 +9,7 @@ import type { LocalFile } from '@/screens/media/uploadMedia';
 import { useMediaPicker } from '@/screens/media/useMediaPicker';
 import { TYPING_INTERVAL_MS, useDrafts } from '@/stores/chatActivity';
 import { queueMessage } from '@/stores/outgoingMessages';
+import { useColors } from '@/theme/useColors';
 
 import { useVoiceRecorder } from '../useVoiceRecorder';
 import { RecordButton } from './RecordButton';
@@ -20,6 +21,7 @@ const MAX_PHOTO_COUNT = 10;
 /** The draft is read only here, so a keystroke re-renders nothing else. */
 export function Composer({ conversationId }: { conversationId: string }) {
   const draft = useDrafts((drafts) => drafts[conversationId] ?? '');
+  const colors = useColors();
   const [slideDistance, setSlideDistance] = useState(0);
   const lastTypingTime = useRef(0);
   const voice = useVoiceRecorder((uri) => queueMessage(conversationId, '', { uri, kind: 'voice' }));
@@ -68,6 +70,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
               multiline
               label={t('chat.message')}
               placeholder={t('chat.message')}
+              placeholderTextColor={colors.secondaryText}
               value={draft}
               maxLength={MAX_BODY_LENGTH}
               tabIndex={voice.mode ? -1 : 0}

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 export const MEDIA_WIDTH = 232;
-const MIN_ASPECT_RATIO = 3 / 4;
+const MIN_ASPECT_RATIO = 7 / 8;
 const MAX_ASPECT_RATIO = 16 / 9;
 
 interface MediaFrameProps extends PropsWithChildren {

@@ -99,7 +99,9 @@ function FilePreview({ file, percent, onCancel }: FilePreviewProps) {
   }
   return (
     <MediaFrame size={file}>
-      {file.kind === 'photo' && <Image alt="" source={file.uri} style={StyleSheet.absoluteFill} />}
+      {file.kind === 'photo' && (
+        <Image accessibilityLabel="" source={file.uri} style={StyleSheet.absoluteFill} />
+      )}
       <View className="absolute inset-0 bg-scrim" />
       {cancelButton ?? (file.kind === 'video' && <Icon name="videocam" size={32} color="white" />)}
       <View className="absolute bottom-0 start-0 h-1 bg-accent" style={{ width: `${percent}%` }} />

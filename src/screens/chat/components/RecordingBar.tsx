@@ -42,7 +42,7 @@ export function RecordingBar({
   }, [seconds, onLimit]);
 
   return (
-    <View className="absolute inset-y-0 -start-2 end-0 flex-row items-center gap-1 bg-surface">
+    <View className="absolute inset-y-0 -start-2 end-0 flex-row items-end gap-1 bg-surface">
       {mode === 'handsFree' && (
         <IconButton
           icon="trash-outline"
