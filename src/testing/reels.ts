@@ -1,8 +1,11 @@
+const CREATOR_ID = '00000000-0000-4000-8000-000000000002';
+const COMMENTER_ID = '00000000-0000-4000-8000-000000000003';
+
 export function buildReel(id, attributes = {}) {
   return {
     id,
     createdAt: '2027-01-10T09:00:00Z',
-    author: { id: 'creator', name: 'Faisal', avatar: null },
+    author: { id: CREATOR_ID, name: 'Faisal', avatar: null },
     provider: null,
     media: { id, kind: 'video', url: `https://media.test/${id}`, width: 540, height: 960 },
     caption: `Caption ${id}`,
@@ -17,7 +20,7 @@ export function buildComment(id, attributes = {}) {
     id,
     createdAt: '2027-01-10T09:00:00Z',
     parentId: null,
-    author: { id: 'commenter', name: 'Lina', avatar: null },
+    author: { id: COMMENTER_ID, name: 'Lina', avatar: null },
     provider: null,
     body: `Comment ${id}`,
     likeCount: 0,

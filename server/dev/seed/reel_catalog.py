@@ -39,7 +39,7 @@ KHALID, SARA, HIND, ABDULLAH = "خالد العتيبي", "سارة الدوسر
 REELS = [
     SeedReel(
         SPA,
-        "First bath, no complaints. أول حمّام وبدون أي اعتراض!",
+        "First bath, no complaints.",
         Scene("poodle", "bubbles", ("#7C5CE0", "#FFC2DE"), ("#E79AD2", "#C873C4", "#9450AE")),
         [
             SeedComment(

@@ -18,9 +18,9 @@ WIDTH, HEIGHT = 540, 960
 FRAME_RATE = 24
 FRAME_COUNT = 4 * FRAME_RATE
 STEP_COUNT = 8
-GROUND_Y = 650
+GROUND_Y = 580
 # The top y, amplitude and number of crests of each range of hills, from far to near.
-HILL_SHAPES = [(470, 34, 1), (540, 22, 2), (610, 6, 1)]
+HILL_SHAPES = [(410, 34, 1), (480, 22, 2), (545, 6, 1)]
 # The x, size and starting height, from 0 to 1, of each floating particle.
 PARTICLE_TRACKS = [(70, 84, 0.1), (200, 52, 0.55), (330, 68, 0.8), (430, 96, 0.35)]
 
@@ -86,8 +86,8 @@ def render_frames(scene: Scene) -> Iterator[Image.Image]:
 def draw_sky(scene: Scene) -> Image.Image:
     gradient = Image.linear_gradient("L").resize((WIDTH, HEIGHT))
     sky = ImageOps.colorize(gradient, *scene.sky_colors, whitepoint=150)
-    paste_centered(sky, draw_blurred_ellipse((240, 240), (255, 250, 220, 120), 40), 370, 330)
-    paste_centered(sky, draw_blurred_ellipse((130, 130), (255, 252, 235, 255), 1), 370, 330)
+    paste_centered(sky, draw_blurred_ellipse((240, 240), (255, 250, 220, 120), 40), 380, 270)
+    paste_centered(sky, draw_blurred_ellipse((130, 130), (255, 252, 235, 255), 1), 380, 270)
     return sky
 
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
-import { AppState, FlatList } from 'react-native';
+import { AppState } from 'react-native';
 
 import { mockApi } from '@/testing/api';
 import { buildReel } from '@/testing/reels';
@@ -63,7 +63,9 @@ async function openFeed() {
 }
 
 async function scrollToReel(index) {
-  fireEvent.scroll(screen.UNSAFE_getByType(FlatList).findByType('RCTScrollView'), {
+  const list = screen.getByLabelText('Reels');
+  fireEvent(list, 'contentSizeChange', 390, 5 * PAGE_HEIGHT);
+  fireEvent.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y: index * PAGE_HEIGHT },
       contentSize: { width: 390, height: 5 * PAGE_HEIGHT },

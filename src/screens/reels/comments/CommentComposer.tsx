@@ -64,7 +64,7 @@ export function CommentComposer({ reelId, inputRef, onThreadCreated }: CommentCo
         </View>
       )}
       <View className="flex-row items-end gap-2 pt-2.5">
-        <View className="min-h-11 flex-1 flex-row items-center rounded-3xl bg-screen px-4">
+        <View className="min-h-11 flex-1 flex-row items-center rounded-3xl border border-border bg-input px-4">
           <Input
             ref={inputRef}
             label={label}

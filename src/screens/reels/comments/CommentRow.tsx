@@ -66,7 +66,7 @@ export const CommentRow = memo(function CommentRow({
               </Text>
             </View>
           )}
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" className="shrink-0">
             {formatElapsedTime(comment.createdAt)}
           </Text>
         </View>

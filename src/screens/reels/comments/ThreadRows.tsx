@@ -41,7 +41,7 @@ export function RepliesToggleRow({ row, onExpand, onCollapse }: RepliesToggleRow
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-5 pe-4 ps-16">
       {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />}
       {!isLoading && remainingCount > 0 && (
-        <Touchable onPress={() => onExpand(row)} className="min-h-11 justify-center">
+        <Touchable onPress={() => onExpand(row)} className="min-h-11 pt-2">
           <Text variant="caption" isStrong color="link">
             {isPageMissing
               ? t('reels.repliesFailed')
@@ -50,7 +50,7 @@ export function RepliesToggleRow({ row, onExpand, onCollapse }: RepliesToggleRow
         </Touchable>
       )}
       {lastPage?.data && (
-        <Touchable onPress={() => onCollapse(row)} className="min-h-11 justify-center">
+        <Touchable onPress={() => onCollapse(row)} className="min-h-11 pt-2">
           <Text variant="caption" isStrong color="secondaryText">
             {t('reels.hideReplies')}
           </Text>

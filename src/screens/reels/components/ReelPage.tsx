@@ -5,6 +5,7 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 import type { Reel } from '@/api/generated';
@@ -15,6 +16,7 @@ import { t } from '@/i18n';
 import { applyOpacity, useColors } from '@/theme/useColors';
 
 import { getAuthorName } from './Author';
+import { ProgressLine } from './ProgressLine';
 import { ReelCaption } from './ReelCaption';
 import { ReelControls } from './ReelControls';
 import { ReelPlayer } from './ReelPlayer';
@@ -54,6 +56,7 @@ export const ReelPage = memo(function ReelPage({
   const [retryCount, setRetryCount] = useState(0);
   if (isPaused && !isActive) setIsPaused(false);
 
+  const progress = useSharedValue(0);
   const lift = useDerivedValue(() =>
     Math.min(Math.max(height - bottomInset - sheetTop.get(), 0), height * MAX_LIFT_RATIO),
   );
@@ -87,6 +90,7 @@ export const ReelPage = memo(function ReelPage({
             contentFit={contentFit}
             isActive={isActive}
             shouldPlay={isActive && isInForeground && !isPaused}
+            progress={progress}
             onRetry={() => {
               setRetryCount(retryCount + 1);
               // The signed URL may have expired.
@@ -98,7 +102,7 @@ export const ReelPage = memo(function ReelPage({
       </Animated.View>
       <LinearGradient
         pointerEvents="none"
-        colors={[applyOpacity(black, 0.55), applyOpacity(black, 0)]}
+        colors={[applyOpacity(black, 0.5), applyOpacity(black, 0)]}
         style={styles.topShade}
       />
       <Animated.View pointerEvents="box-none" style={[styles.bottom, captionStyle]}>
@@ -116,6 +120,7 @@ export const ReelPage = memo(function ReelPage({
           <ReelCaption reel={reel} />
         </View>
       </Animated.View>
+      {isActive && <ProgressLine progress={progress} bottom={bottomInset} />}
     </View>
   );
 });
@@ -131,8 +136,8 @@ function PausedMark() {
 }
 
 const styles = StyleSheet.create({
-  topShade: { position: 'absolute', top: 0, width: '100%', height: 170 },
+  topShade: { position: 'absolute', top: 0, width: '100%', height: 150 },
   bottom: { position: 'absolute', bottom: 0, width: '100%' },
   // It extends below the caption, behind the rounded corners of the comments sheet.
-  bottomShade: { position: 'absolute', top: -64, bottom: -24, width: '100%' },
+  bottomShade: { position: 'absolute', top: -48, bottom: -24, width: '100%' },
 });

@@ -2,12 +2,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Easing, type SharedValue, withTiming } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -16,7 +11,6 @@ import { useColors } from '@/theme/useColors';
 
 import { claimPlayback } from '../../media/playback';
 import { useIsMuted } from '../playbackState';
-import { useFeedBottomInset } from './useFeedBottomInset';
 
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -25,11 +19,13 @@ interface ReelPlayerProps {
   contentFit: 'cover' | 'contain';
   isActive: boolean;
   shouldPlay: boolean;
+  /** Receives the played fraction, from 0 to 1. */
+  progress: SharedValue<number>;
   onRetry: () => void;
 }
 
 /** A looping video that starts to buffer when it mounts. It is transparent until its first frame. */
-export function ReelPlayer({ url, contentFit, isActive, shouldPlay, onRetry }: ReelPlayerProps) {
+export function ReelPlayer({ url, contentFit, isActive, shouldPlay, progress, onRetry }: ReelPlayerProps) {
   const colors = useColors();
   const isMuted = useIsMuted();
   const player = useVideoPlayer({ uri: url, useCaching: true }, (newPlayer) => {
@@ -47,6 +43,11 @@ export function ReelPlayer({ url, contentFit, isActive, shouldPlay, onRetry }: R
   useEffect(() => {
     if (hasLoaded && !isActive) rewindPlayer(player);
   }, [player, hasLoaded, isActive]);
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    const fraction = currentTime / player.duration || 0;
+    const timing = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
+    progress.set(fraction < progress.get() ? fraction : withTiming(fraction, timing));
+  });
 
   return (
     <>
@@ -65,14 +66,13 @@ export function ReelPlayer({ url, contentFit, isActive, shouldPlay, onRetry }: R
           <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.white} />
         )}
       </View>
-      {isActive && <ProgressLine player={player} />}
       {status === 'error' && (
         <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
-          <View className="mx-12 gap-3 rounded-2xl bg-scrim p-4">
-            <Text color="white" align="center">
+          <View className="mx-12 gap-3 rounded-2xl bg-surface p-4">
+            <Text align="center">
               {t('media.playbackFailed')}
             </Text>
-            <Button variant="accent" size="small" label={t('common.retry')} onPress={onRetry} />
+            <Button size="small" label={t('common.retry')} onPress={onRetry} />
           </View>
         </View>
       )}
@@ -100,23 +100,6 @@ function startPlayback(player: VideoPlayer): () => void {
   };
 }
 
-function ProgressLine({ player }: { player: VideoPlayer }) {
-  const colors = useColors();
-  const bottom = useFeedBottomInset();
-  const progress = useSharedValue(0);
-  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    const fraction = currentTime / player.duration || 0;
-    const timing = { duration: PROGRESS_INTERVAL_MS, easing: Easing.linear };
-    progress.set(fraction < progress.get() ? fraction : withTiming(fraction, timing));
-  });
-  // Media controls do not mirror in Arabic.
-  const style = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return (
-    <Animated.View style={[styles.progress, { bottom, backgroundColor: colors.white }, style]} />
-  );
-}
-
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
-  progress: { position: 'absolute', width: '100%', height: 3, transformOrigin: 'left' },
 });
