@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 
 import { getAuthorName } from '../components/Author';
-import { EMPTY_DRAFT, updateDraft, useDraft } from './drafts';
+import { removeSentText, updateDraft, useDraft } from './drafts';
 
 const MAX_BODY_LENGTH = 1000;
 
@@ -34,7 +34,7 @@ export function CommentComposer({ reelId, inputRef, onThreadCreated }: CommentCo
   const sendComment = () =>
     createComment.mutateAsync({ path: { id: reelId }, body: { body, parentId: parent?.id } }).then(
       () => {
-        updateDraft(reelId, EMPTY_DRAFT);
+        removeSentText(reelId, body);
         if (!parent) onThreadCreated();
       },
       () => undefined,

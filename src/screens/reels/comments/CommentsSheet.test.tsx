@@ -11,6 +11,9 @@ import { CommentsSheet } from './CommentsSheet';
 import { EMPTY_DRAFT, updateDraft } from './drafts';
 
 jest.mock('expo-haptics');
+// The package's "react-native" entry, which Metro uses. In its CommonJS build, worklets capture
+// the whole react-native module, whose getters load native modules that Jest lacks.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 const COMMENT = buildComment('1');
 

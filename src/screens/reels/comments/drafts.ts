@@ -23,3 +23,9 @@ export function useDraft(reelId: string): Draft {
 export function updateDraft(reelId: string, changes: Partial<Draft>): void {
   useDrafts.setState((drafts) => ({ [reelId]: { ...EMPTY_DRAFT, ...drafts[reelId], ...changes } }));
 }
+
+/** Removes `sentBody` from the draft, and keeps what was typed after it during the request. */
+export function removeSentText(reelId: string, sentBody: string): void {
+  const { body } = useDrafts.getState()[reelId] ?? EMPTY_DRAFT;
+  updateDraft(reelId, { body: body.replace(sentBody, ''), parent: null });
+}

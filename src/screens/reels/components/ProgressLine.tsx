@@ -4,10 +4,18 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useColors } from '@/theme/useColors';
 
 /** The played fraction of a reel. Like other media controls, it does not mirror in Arabic. */
-export function ProgressLine({ progress, bottom }: { progress: SharedValue<number>; bottom: number }) {
+export function ProgressLine({
+  progress,
+  bottom,
+}: {
+  progress: SharedValue<number>;
+  bottom: number;
+}) {
   const { accent } = useColors();
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return <Animated.View style={[styles.line, { bottom, backgroundColor: accent }, animatedStyle]} />;
+  return (
+    <Animated.View style={[styles.line, { bottom, backgroundColor: accent }, animatedStyle]} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -54,11 +54,14 @@ export function ReelFeed({
     if (!isSheetOpen) sheetTop.set(withTiming(windowHeight));
   }, [isSheetOpen, sheetTop, windowHeight]);
 
+  const requestMoreReels = (index: number) => {
+    if (index >= reels.length - NEXT_PAGE_DISTANCE) onEndApproached?.();
+  };
   const updateIndex = (offset: number) => {
     const index = Math.max(0, Math.round(offset / pageHeight));
     if (index === scrolledIndex) return;
     setScrolledIndex(index);
-    if (index >= reels.length - NEXT_PAGE_DISTANCE) onEndApproached?.();
+    requestMoreReels(index);
   };
 
   return (
@@ -96,6 +99,8 @@ export function ReelFeed({
           showsVerticalScrollIndicator={false}
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => updateIndex(nativeEvent.contentOffset.y)}
+          // A swipe on the last reel retries a page that failed to load.
+          onScrollEndDrag={() => requestMoreReels(activeIndex)}
           {...refreshProps}
         />
       )}

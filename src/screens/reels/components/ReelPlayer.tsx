@@ -25,7 +25,14 @@ interface ReelPlayerProps {
 }
 
 /** A looping video that starts to buffer when it mounts. It is transparent until its first frame. */
-export function ReelPlayer({ url, contentFit, isActive, shouldPlay, progress, onRetry }: ReelPlayerProps) {
+export function ReelPlayer({
+  url,
+  contentFit,
+  isActive,
+  shouldPlay,
+  progress,
+  onRetry,
+}: ReelPlayerProps) {
   const colors = useColors();
   const isMuted = useIsMuted();
   const player = useVideoPlayer({ uri: url, useCaching: true }, (newPlayer) => {
@@ -69,9 +76,7 @@ export function ReelPlayer({ url, contentFit, isActive, shouldPlay, progress, on
       {status === 'error' && (
         <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
           <View className="mx-12 gap-3 rounded-2xl bg-surface p-4">
-            <Text align="center">
-              {t('media.playbackFailed')}
-            </Text>
+            <Text align="center">{t('media.playbackFailed')}</Text>
             <Button size="small" label={t('common.retry')} onPress={onRetry} />
           </View>
         </View>

@@ -17,7 +17,8 @@ import { formatClockDuration } from '../../media/duration';
 import { MediaViewer } from '../../media/MediaViewer';
 import type { QueuedUpload } from '../../media/useUploadQueue';
 
-const PREVIEW_CLASSES = 'h-52 w-[117px] items-center justify-center overflow-hidden rounded-xl bg-black';
+const PREVIEW_CLASSES =
+  'h-52 w-[117px] items-center justify-center overflow-hidden rounded-xl bg-black';
 
 export function VideoPrompt({ onPress }: { onPress: () => void }) {
   return (
