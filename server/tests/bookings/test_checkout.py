@@ -5,11 +5,14 @@ import pytest
 
 from dev import factories
 from rifqa.bookings.models import Booking
+from rifqa.core.database import commit
+from rifqa.scheduling.availability import list_active_resources
 from tests.support.api import ApiClient, get_error, run_concurrently
 from tests.support.bookings import (
     build_booking_request,
     build_checkout,
     create_paid_booking,
+    get_booking,
     request_booking,
 )
 from tests.support.database import count_rows
@@ -110,3 +113,46 @@ def test_wallet_pays_at_once(owner, owner_client):
     ]
 
     assert (booking["status"], owner_client.get("/wallet").json["totalMinor"]) == ("pending", 4500)
+
+
+def test_booking_keeps_its_snapshot_after_a_service_edit(owner_client, service, pending_booking):
+    service.price_minor, service.title = 30_000, {"en": "Renamed"}
+    commit()
+
+    booking = get_booking(owner_client, pending_booking)
+
+    assert (booking["title"], booking["totalMinor"]) == ("General check-up", 20_500)
+
+
+def test_chosen_staff_member_is_booked(owner_client):
+    provider = factories.create_provider(staff_count=2)
+    resource_id = str(list_active_resources(provider.id)[1].id)
+
+    response = request_booking(
+        owner_client, factories.create_service(provider), resourceId=resource_id
+    )
+
+    assert response.json["booking"]["resource"]["id"] == resource_id
+
+
+def test_busy_staff_member_is_not_replaced_by_a_free_one(owner_client):
+    service = factories.create_service(factories.create_provider(staff_count=2))
+    resource_id = request_booking(owner_client, service).json["booking"]["resource"]["id"]
+
+    response = request_booking(owner_client, service, resourceId=resource_id)
+
+    assert get_error(response) == (409, "slot_taken")
+
+
+def test_pet_of_another_owner_is_not_found(owner_client, service):
+    pet = factories.create_pet(factories.create_user())
+
+    assert request_booking(owner_client, service, petId=str(pet.id)).status_code == 404
+
+
+def test_declined_card_releases_the_slot_for_a_new_attempt(owner_client, service, charges):
+    booking = request_booking(owner_client, service).json["booking"]
+    charges.settle(booking["payment"]["id"], "declined")
+
+    assert get_booking(owner_client, booking)["status"] == "cancelled"
+    assert request_booking(owner_client, service).status_code == 201

@@ -2,7 +2,6 @@ from datetime import datetime
 
 import pytest
 
-from dev import factories
 from rifqa.bookings.tasks import decline_unanswered_bookings
 from rifqa.payments.refunds import process_refunds
 from tests.support.api import get_error, run_job
@@ -13,11 +12,6 @@ from tests.support.bookings import (
     perform_action,
     request_booking,
 )
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()
 
 
 def test_provider_does_not_see_an_unpaid_booking(owner_client, service):
@@ -80,3 +74,11 @@ def test_unanswered_request_is_declined_at_its_deadline(
     run_job(decline_unanswered_bookings)
 
     assert get_booking(owner_client, booking)["status"] == expected_status
+
+
+def test_request_cannot_be_accepted_at_its_deadline(provider_client, pending_booking, clock):
+    clock.move_to(datetime.fromisoformat(pending_booking["responseDeadline"]))
+
+    response = perform_action(provider_client, pending_booking, "accept")
+
+    assert get_error(response) == (409, "action_not_allowed")

@@ -1,9 +1,10 @@
+from datetime import datetime
 from uuid import uuid4
 
-from dev import factories
+from dev import factories, shop_factories
 from rifqa.accounts.models import User
 from rifqa.core.database import db
-from rifqa.providers.models import Provider
+from rifqa.providers.models import Provider, ServiceKind
 from tests.support.api import ApiClient
 
 # 53.5 hours after the frozen clock.
@@ -16,7 +17,8 @@ def build_checkout(total_minor, method="card"):
 
 def build_booking_request(client, service, start_at=START_AT, method="card", **overrides):
     """Return a request for a new pet of the client's user, at the quoted total."""
-    quote = client.get(f"/services/{service.id}/quote").json
+    query = {"nightCount": overrides.get("nightCount")}
+    quote = client.get(f"/services/{service.id}/quote", query=query).json
     return {
         "serviceId": str(service.id),
         "petId": str(factories.create_pet(client.user).id),
@@ -41,7 +43,7 @@ def create_confirmed_booking(client, service, charges, start_at=START_AT, **opti
 
 
 def get_booking(client, booking):
-    return client.get(f"/bookings/{booking['id']}").json["booking"]
+    return get_booking_detail(client, booking)["booking"]
 
 
 def perform_action(client, booking, action, **body):
@@ -50,3 +52,38 @@ def perform_action(client, booking, action, **body):
 
 def create_provider_client(service):
     return ApiClient(db.session.get(User, db.session.get(Provider, service.provider_id).user_id))
+
+
+def create_stay_service(room_count=1):
+    """Create an 80.00-a-night stay. Check-in is at 14:00 and check-out at 12:00."""
+    provider = factories.create_provider(room_count=room_count)
+    return factories.create_service(provider, kind=ServiceKind.STAY, price_minor=8000)
+
+
+def build_stay_options(check_in_day, night_count):
+    """Return the booking options of a stay that starts on `check_in_day` of January."""
+    return {"start_at": f"2027-01-{check_in_day}T14:00:00+03:00", "nightCount": night_count}
+
+
+def create_transport_service(**attributes):
+    return factories.create_service(kind=ServiceKind.TRANSPORT, price_minor=6000, **attributes)
+
+
+def build_transport_options(owner):
+    return {
+        "pickupAddressId": str(shop_factories.create_address(owner).id),
+        "dropoffAddressId": str(shop_factories.create_address(owner, district="Al Olaya").id),
+    }
+
+
+def get_booking_detail(client, booking):
+    return client.get(f"/bookings/{booking['id']}").json
+
+
+def reschedule_booking(client, booking, start_at, **body):
+    return client.post(f"/bookings/{booking['id']}/reschedule", {"startAt": start_at, **body})
+
+
+def parse_riyadh_time(text):
+    """Parse a January day and time such as "12T17:30"."""
+    return datetime.fromisoformat(f"2027-01-{text}+03:00")
