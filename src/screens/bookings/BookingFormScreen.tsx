@@ -15,7 +15,7 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PaymentMethodPicker } from '../payments/PaymentMethodPicker';
-import { NoteField, StayFields } from './components/BookingFormFields';
+import { NoteField, RouteFields, StayFields } from './components/BookingFormFields';
 import { CancellationTerms } from './components/CancellationTerms';
 import { PetChooser } from './components/PetChooser';
 import { PriceRows } from './components/PriceRows';
@@ -107,6 +107,7 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
           />
         )}
         {service.kind === 'stay' && <StayFields {...state.apiForm} />}
+        {service.kind === 'transport' && <RouteFields {...state.apiForm} />}
         <NoteField {...state.apiForm} />
         {quote ? (
           <Card className="gap-2 p-4">

@@ -18,6 +18,7 @@ import { ContinuePaymentButton } from '../payments/ContinuePaymentButton';
 import { SuccessMark } from '../payments/SuccessMark';
 import { TripRatingCard } from '../ratings/TripRatingCard';
 import { VisitRatingCard } from '../ratings/VisitRatingCard';
+import { TripCard } from '../trips/TripCard';
 import { isActive, isCancelled } from './bookingStatus';
 import {
   BookingActionButtons,
@@ -78,6 +79,7 @@ function OwnerCards({ detail }: { detail: BookingDetail }) {
   const isCompleted = booking.status === 'completed';
   return (
     <>
+      {tripId && <TripCard tripId={tripId} />}
       {isCompleted &&
         (tripId ? <TripRatingCard tripId={tripId} /> : <VisitRatingCard bookingId={booking.id} />)}
       <Timeline steps={buildTimelineSteps(detail, true)} />
@@ -89,9 +91,10 @@ function OwnerCards({ detail }: { detail: BookingDetail }) {
 }
 
 function ProviderCards({ detail }: { detail: BookingDetail }) {
-  const { booking, petHealth } = detail;
+  const { booking, petHealth, tripId } = detail;
   return (
     <>
+      {tripId && <TripCard tripId={tripId} />}
       <PetHealthCard pet={booking.pet} health={petHealth} />
       <BookingFactsCard detail={detail} />
       <Timeline steps={buildTimelineSteps(detail, false)} />

@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { t } from '@/i18n';
 
+import { OrderCard } from '../orders/components/OrderCard';
 import { BookingCard } from './components/BookingCard';
 
 const TABS: ActivityTab[] = ['upcoming', 'past', 'cancelled'];
@@ -58,6 +59,11 @@ export function BookingsScreen() {
   );
 }
 
-function renderActivity({ booking }: Activity) {
-  return <>{booking && <BookingCard booking={booking} />}</>;
+function renderActivity({ booking, order }: Activity) {
+  return (
+    <>
+      {booking && <BookingCard booking={booking} />}
+      {order && <OrderCard order={order} />}
+    </>
+  );
 }

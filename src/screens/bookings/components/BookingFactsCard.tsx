@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { AddressSnapshot, BookingDetail } from '@/api/generated';
+import type { BookingDetail } from '@/api/generated';
 import { useProfile } from '@/api/profile';
 import { RowCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
@@ -9,6 +9,8 @@ import { Text } from '@/components/Text';
 import { formatIdentifier, joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 import { callPhone } from '@/navigation/externalLinks';
+
+import { formatAddress } from '../../shop/addressFormat';
 
 interface Fact {
   icon: IconName;
@@ -70,12 +72,12 @@ function listFacts({ booking, care }: BookingDetail, isOwner: boolean): Fact[] {
     {
       icon: 'radio-button-on',
       label: t('bookings.route.pickup'),
-      value: formatAddress(care?.pickupAddress),
+      value: care?.pickupAddress && formatAddress(care.pickupAddress),
     },
     {
       icon: 'location-outline',
       label: t('bookings.route.dropoff'),
-      value: formatAddress(care?.dropoffAddress),
+      value: care?.dropoffAddress && formatAddress(care.dropoffAddress),
     },
     { icon: 'restaurant-outline', label: t('bookings.stay.feeding'), value: care?.feedingNotes },
     { icon: 'medkit-outline', label: t('bookings.stay.medication'), value: care?.medicationNotes },
@@ -91,8 +93,4 @@ function listFacts({ booking, care }: BookingDetail, isOwner: boolean): Fact[] {
 
 function joinContact(firstLine?: string | null, phone?: string | null): string {
   return [firstLine, phone && joinFacts([formatIdentifier(phone)])].filter(Boolean).join('\n');
-}
-
-function formatAddress(address?: AddressSnapshot | null): string | null {
-  return address ? joinFacts([address.district, address.building, address.note]) : null;
 }

@@ -5,6 +5,7 @@ import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 import { t } from '@/i18n';
 
+import { AddressPicker } from '../../shop/AddressPicker';
 import type { BookingApiForm } from '../useBookingForm';
 
 /** A link that turns into the note field. */
@@ -72,4 +73,12 @@ export function StayFields({ form, bindField }: BookingApiForm) {
       </form.Field>
     </Section>
   );
+}
+
+export function RouteFields({ form, bindField }: BookingApiForm) {
+  return (['pickup', 'dropoff'] as const).map((stop) => (
+    <form.Field key={stop} name={`${stop}AddressId`}>
+      {(field) => <AddressPicker label={t(`bookings.route.${stop}`)} {...bindField(field)} />}
+    </form.Field>
+  ));
 }
