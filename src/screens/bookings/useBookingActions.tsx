@@ -47,6 +47,8 @@ export function useBookingActions() {
     if (!needsReason(action)) {
       return (
         <RefundChoiceSheet
+          title={t('bookings.confirm.cancelTitle')}
+          confirmLabel={t('bookings.confirm.cancelButton')}
           amountMinor={booking.totalMinor}
           onSubmit={(refundToWallet) => sendAction(booking, action, { refundToWallet })}
           onClose={closeSheet}

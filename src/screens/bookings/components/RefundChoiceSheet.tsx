@@ -9,19 +9,27 @@ import { useApiForm } from '@/forms/useApiForm';
 import { t } from '@/i18n';
 
 interface RefundChoiceSheetProps {
+  title: string;
+  confirmLabel: string;
   amountMinor: number;
   onSubmit: (refundToWallet: boolean) => Promise<unknown>;
   onClose: () => void;
 }
 
-/** Confirms the cancellation of a card-paid booking, with a choice of where the refund goes. */
-export function RefundChoiceSheet({ amountMinor, onSubmit, onClose }: RefundChoiceSheetProps) {
+/** Confirms the cancellation of a card-paid purchase, with a choice of where the refund goes. */
+export function RefundChoiceSheet({
+  title,
+  confirmLabel,
+  amountMinor,
+  onSubmit,
+  onClose,
+}: RefundChoiceSheetProps) {
   const { form, submit, isSubmitting } = useApiForm({
     defaultValues: { refundToWallet: false },
     onSubmit: ({ refundToWallet }) => onSubmit(refundToWallet).then(onClose),
   });
   return (
-    <Sheet title={t('bookings.confirm.cancelTitle')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Text color="secondaryText">
         {t('bookings.confirm.chooseRefund', { amount: formatMoney(amountMinor) })}
       </Text>
@@ -45,12 +53,7 @@ export function RefundChoiceSheet({ amountMinor, onSubmit, onClose }: RefundChoi
           </View>
         )}
       </form.Field>
-      <Button
-        label={t('bookings.confirm.cancelButton')}
-        variant="danger"
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
+      <Button label={confirmLabel} variant="danger" isLoading={isSubmitting} onPress={submit} />
     </Sheet>
   );
 }
