@@ -106,26 +106,27 @@ def seed_bookings() -> None:
 def seed_owners(
     seeder: BookingSeeder, clinic: Provider, boarding_house: Provider, groomer: Provider
 ) -> None:
-    now = get_now()
+    midnight = get_local_midnight(clinic)
     cat, dog = list_pets([get_seeded_user(logins.OWNER_PHONE)])[:2]
-    seeder.add_booking(clinic, now + 2 * DAY, pet=cat, note="Due for her yearly check.")
-    seeder.add_booking(groomer, now + 4 * DAY, Status.PENDING, dog)
-    seeder.add_booking(boarding_house, now + 14 * DAY, pet=cat, night_count=5)
-    seeder.add_booking(clinic, now - 2 * DAY, pet=dog)
-    seeder.add_booking(groomer, now - 12 * DAY, pet=cat)
-    seeder.add_booking(boarding_house, now - 40 * DAY, pet=dog, night_count=3)
-    seeder.add_booking(clinic, now - 55 * DAY, pet=cat)
-    seeder.add_booking(groomer, now - 6 * DAY, Status.CANCELLED, dog)
-    seeder.add_booking(clinic, now - 20 * DAY, Status.DECLINED, cat)
+    seeder.add_booking(
+        clinic, midnight + 3 * DAY + 17.5 * HOUR, pet=cat, note="Due for her yearly check."
+    )
+    seeder.add_booking(groomer, midnight + 5 * DAY + 19 * HOUR, Status.PENDING, dog)
+    seeder.add_booking(boarding_house, midnight + 14 * DAY, pet=cat, night_count=5)
+    seeder.add_booking(clinic, midnight - 2 * DAY + 10 * HOUR, pet=dog)
+    seeder.add_booking(groomer, midnight - 12 * DAY + 16.5 * HOUR, pet=cat)
+    seeder.add_booking(boarding_house, midnight - 40 * DAY, pet=dog, night_count=3)
+    seeder.add_booking(clinic, midnight - 55 * DAY + 20 * HOUR, pet=cat)
+    seeder.add_booking(groomer, midnight - 6 * DAY + 18 * HOUR, Status.CANCELLED, dog)
+    seeder.add_booking(clinic, midnight - 20 * DAY + 9 * HOUR, Status.DECLINED, cat)
 
     premium_pet = list_pets([get_seeded_user(logins.PREMIUM_OWNER_PHONE)])[0]
-    seeder.add_booking(clinic, now + 3 * DAY, pet=premium_pet)
-    seeder.add_booking(groomer, now - 8 * DAY, pet=premium_pet)
+    seeder.add_booking(clinic, midnight + 4 * DAY + 11 * HOUR, pet=premium_pet)
+    seeder.add_booking(groomer, midnight - 8 * DAY + 17 * HOUR, pet=premium_pet)
 
 
 def seed_clinic(seeder: BookingSeeder, clinic: Provider) -> None:
-    now = get_now()
-    midnight = convert_to_instant(now.astimezone(clinic.zone).date(), 0, clinic.zone)
+    now, midnight = get_now(), get_local_midnight(clinic)
     for hours_ahead, note in zip((5, 30, 52), REQUEST_NOTES, strict=True):
         seeder.add_booking(clinic, now + hours_ahead * HOUR, Status.PENDING, note=note)
     for hour in CLINIC_HOURS_TODAY:
@@ -142,6 +143,10 @@ def seed_boarding_house(seeder: BookingSeeder, house: Provider) -> None:
         seeder.add_booking(house, get_now() + day_offset * DAY, night_count=night_count)
     for day_offset in (3, 17):
         seeder.add_booking(house, get_now() + day_offset * DAY, Status.PENDING, night_count=3)
+
+
+def get_local_midnight(provider: Provider) -> datetime:
+    return convert_to_instant(get_now().astimezone(provider.zone).date(), 0, provider.zone)
 
 
 def list_pets(owners: Sequence[User]) -> Sequence[Pet]:

@@ -1,3 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import type { PetSummary, ProviderDetail, Service } from '@/api/generated';
 import { getErrorMessage } from '@/api/errors';
 import { usePets } from '@/api/pets';
@@ -67,6 +69,8 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
   const state = useBookingForm({ services: listing.services, ...options });
   const { service, values, quoteQuery, checkout } = state;
   const quote = quoteQuery.data;
+  // The footer rides on the keyboard, where a taller one would cover the focused input.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const source = { type: 'service', id: service.id, resourceId: values.resourceId } as const;
 
   return (
@@ -76,8 +80,9 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
       footer={
         <>
           {state.refusal ? <Notice tone="danger" message={getErrorMessage(state.refusal)} /> : null}
-          {quote && !quote.isRefundable && <CancellationTerms terms={quote} />}
-          <Button {...state.payButtonProps} />
+          {quote && <CancellationTerms terms={quote} />}
+          {state.isComplete && !isKeyboardVisible && <PaymentMethodPicker checkout={checkout} />}
+          <Button icon={`${checkout.method}-outline`} {...state.payButtonProps} />
         </>
       }
     >
@@ -110,12 +115,11 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
         {service.kind === 'transport' && <RouteFields {...state.apiForm} />}
         <NoteField {...state.apiForm} />
         {quote ? (
-          <Card className="gap-2 p-4">
+          <Card className="gap-1.5 px-4 py-3">
             <PriceRows
               price={{ ...quote, ...quote.price }}
               totalLabel={t('bookings.price.total')}
             />
-            {quote.isRefundable && <CancellationTerms terms={quote} />}
           </Card>
         ) : (
           <QueryFallback
@@ -127,7 +131,6 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
             }
           />
         )}
-        <PaymentMethodPicker checkout={checkout} />
       </ScreenScroll>
     </Screen>
   );

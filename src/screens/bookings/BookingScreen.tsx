@@ -82,9 +82,11 @@ function OwnerCards({ detail }: { detail: BookingDetail }) {
       {tripId && <TripCard tripId={tripId} />}
       {isCompleted &&
         (tripId ? <TripRatingCard tripId={tripId} /> : <VisitRatingCard bookingId={booking.id} />)}
+      {/* After a cancellation, the refund is what the owner looks for first. */}
+      {isCancelled(booking) && <PaidPriceCard booking={booking} />}
       <Timeline steps={buildTimelineSteps(detail, true)} />
+      {!isCancelled(booking) && <PaidPriceCard booking={booking} />}
       <BookingFactsCard detail={detail} />
-      <PaidPriceCard booking={booking} />
       <ProblemReportCard paymentId={booking.payment.id} />
     </>
   );

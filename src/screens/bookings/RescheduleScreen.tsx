@@ -93,6 +93,11 @@ function RescheduleForm({ booking, listing }: { booking: Booking; listing: Provi
             subtitle={t('bookings.reschedule.current', { time: formatBookingTime(booking) })}
           />
         </RowCard>
+        <Notice
+          tone="info"
+          icon="information-circle-outline"
+          message={t('bookings.reschedule.explanation', { provider: booking.provider.name })}
+        />
         <StaffChooser
           listing={listing}
           kind={booking.kind}
@@ -113,11 +118,6 @@ function RescheduleForm({ booking, listing }: { booking: Booking; listing: Provi
         ) : (
           <SlotPicker key={resourceId} source={source} value={startAt} onChange={setStartAt} />
         )}
-        <Notice
-          tone="info"
-          icon="information-circle-outline"
-          message={t('bookings.reschedule.explanation', { provider: booking.provider.name })}
-        />
       </ScreenScroll>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { BookingDetail, BookingEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
-import { formatRelativeDateTime } from '@/format/dates';
+import { formatDateTime, formatRelativeDateTime } from '@/format/dates';
 import { t } from '@/i18n';
 
 import { isActive } from './bookingStatus';
@@ -50,7 +50,7 @@ function buildFutureSteps(detail: BookingDetail, isOwner: boolean): TimelineStep
   if (booking.status !== 'confirmed') {
     steps.push({
       title: t(isOwner ? 'bookings.timeline.providerConfirms' : 'bookings.timeline.youConfirm'),
-      detail: t('bookings.timeline.by', { time: formatRelativeDateTime(expectedResponseDeadline) }),
+      detail: t('bookings.timeline.by', { time: formatDateTime(expectedResponseDeadline) }),
       state: booking.status === 'pending' ? 'current' : 'upcoming',
     });
   }

@@ -13,13 +13,13 @@ import { useCheckout } from '../payments/useCheckout';
 import { isSlotError, type TimeSelection } from './schedule';
 import { usePetSelection } from './usePetSelection';
 
-const EMPTY_TEXTS = {
-  note: '',
+const EMPTY_STAY_TEXTS = {
   feedingNotes: '',
   medicationNotes: '',
   emergencyContactName: '',
   emergencyContactPhone: '',
 };
+const EMPTY_TEXTS = { note: '', ...EMPTY_STAY_TEXTS };
 const EMPTY_CHOICES: TimeSelection &
   Record<'resourceId' | 'pickupAddressId' | 'dropoffAddressId', string | null> = {
   startAt: null,
@@ -70,10 +70,12 @@ export function useBookingForm({
   async function submitBooking({ startAt, ...details }: BookingValues): Promise<void> {
     const petId = petSelection.selectedPet?.id;
     if (!startAt || !petId) return;
+    // A field that the chosen service does not show must not fail validation.
+    const hiddenValues = service.kind === 'stay' ? {} : EMPTY_STAY_TEXTS;
     setRefusal(null);
     try {
       const booking = await checkout.pay(
-        { ...details, serviceId: service.id, petId, startAt },
+        { ...details, ...hiddenValues, serviceId: service.id, petId, startAt },
         async (body) => (await createBooking.mutateAsync({ body })).booking,
       );
       if (booking) showNewBooking(booking.id);
@@ -132,6 +134,7 @@ export function useBookingForm({
     quoteQuery,
     checkout,
     refusal,
+    isComplete: missingChoice === null,
     selectService,
     selectResource,
     selectTime,

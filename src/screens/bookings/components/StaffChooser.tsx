@@ -1,5 +1,5 @@
 import type { ProviderDetail, Resource, Service } from '@/api/generated';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { t } from '@/i18n';
 
@@ -28,7 +28,7 @@ export function StaffChooser({ listing, kind, value, onChange }: StaffChooserPro
   if (staffIds.length === 0) return null;
   return (
     <Field label={t('bookings.form.staff')}>
-      <ChipGroup>
+      <ChipRow>
         {[null, ...staffIds].map((id) => (
           <Chip
             key={id ?? 'any'}
@@ -38,7 +38,7 @@ export function StaffChooser({ listing, kind, value, onChange }: StaffChooserPro
             onPress={() => id !== value && onChange(id)}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
     </Field>
   );
 }
