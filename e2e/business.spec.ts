@@ -1,9 +1,13 @@
 import { callApi, createProvider, createUser } from './support/api';
 import { createBooking } from './support/bookings';
-import { buildHours, chooseTime, getBusiness, updateListing } from './support/business';
+import {
+  buildHours,
+  chooseTime,
+  createResource,
+  getBusiness,
+  updateListing,
+} from './support/business';
 import { expect, fillField, findText, tapButton, test } from './support/test';
-
-const ALL_DAY_HOURS = buildHours(0, 0);
 
 test('declining from Today refunds the owner in full', async ({ openApp }) => {
   const [owner, provider] = await Promise.all([createUser(), createProvider()]);
@@ -104,9 +108,7 @@ test('each new room is named by its number', async ({ openApp }) => {
 });
 
 test('a staff member is added with their own shifts', async ({ openApp }) => {
-  const provider = await createProvider();
-  await updateListing(provider, { hours: ALL_DAY_HOURS });
-  const page = await openApp(provider, '/team');
+  const page = await openApp(await createProvider(), '/team');
 
   await tapButton(page, 'Add a staff member');
   await fillField(page, 'Name in English', 'Dr. Omar');
@@ -115,6 +117,42 @@ test('a staff member is added with their own shifts', async ({ openApp }) => {
   await tapButton(page, 'Save');
 
   await expect(findText(page, 'Own shifts, 6 days a week')).toBeVisible();
+});
+
+test('removing a staff member lists their bookings', async ({ openApp }) => {
+  const provider = await createProvider();
+  await createBooking(await createUser(), provider);
+  await createResource(provider, { kind: 'staff', name: { en: 'Dr. Omar' } });
+  const page = await openApp(provider, '/team');
+
+  await page.getByRole('button', { name: /Staff 1/ }).click();
+  await tapButton(page, 'Remove from the team');
+  await tapButton(page, 'Remove');
+
+  await expect(findText(page, '1 booking clashes with this change')).toBeVisible();
+});
+
+test('a free room is blocked for two nights', async ({ openApp }) => {
+  const provider = await createProvider({
+    provider: { category: 'boarding', room_count: 1 },
+    service: { kind: 'stay' },
+  });
+  const page = await openApp(provider, '/calendar');
+
+  await tapButton(page, 'Block Room 1');
+  await page.getByRole('radio', { name: '2 nights' }).click();
+  await page.getByRole('radio', { name: 'Repairs' }).click();
+  await tapButton(page, 'Block');
+
+  await expect(page.getByRole('button', { name: /Repairs.*2:00 PM.*12:00 PM/ })).toBeVisible();
+});
+
+test('a provider previews a paused listing', async ({ openApp }) => {
+  const page = await openApp(await createProvider({ provider: { is_active: false } }), '/business');
+
+  await tapButton(page, 'Preview');
+
+  await expect(findText(page, 'General check-up')).toBeVisible();
 });
 
 test('pausing takes the listing out of search', async ({ openApp }) => {

@@ -52,6 +52,7 @@ test('calendar with shifts', async ({ openApp, capture }) => {
   await createResource(provider, { kind: 'staff', name, hours: buildHours(11, 18) });
   const page = await openApp(provider, '/calendar');
   await tapButton(page, t('business.calendar.nextWeek'));
+  await capture(page, 'calendar-shifts');
   await page.getByRole('button', { name: /10:00/ }).first().click();
   await capture(page, 'calendar-block');
   await tapButton(page, t('business.block.confirm'));
@@ -141,6 +142,7 @@ test('time off over a booking', async ({ openApp, capture }) => {
   const provider = await createProvider({ provider: { room_count: 2 }, service: { kind: 'stay' } });
   await createBooking(await createUser(), provider, { startInHours: -24, nightCount: 5 });
   const page = await openApp(provider, '/add-time-off');
+  await expect(findText(page, t('business.timeOff.wholeDays'))).toBeVisible();
   await capture(page, 'time-off-form');
   await tapButton(page, t('common.save'));
   await expect(findText(page, t('business.affected.title'))).toBeVisible();

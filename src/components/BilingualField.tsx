@@ -31,7 +31,6 @@ interface BilingualFieldProps extends FieldProps {
   onChange: (value: BilingualText) => void;
   maxLength: number;
   multiline?: boolean;
-  placeholders?: BilingualText;
 }
 
 /** One text in Arabic and English, the app's language first. Each input has its own direction. */
@@ -40,7 +39,6 @@ export function BilingualField({
   onChange,
   maxLength,
   multiline = false,
-  placeholders,
   ...fieldProps
 }: BilingualFieldProps) {
   const [focusedLanguage, setFocusedLanguage] = useState<Language | null>(null);
@@ -63,7 +61,6 @@ export function BilingualField({
           <Input
             label={t(`business.inLanguage.${language}`, { label: fieldProps.label })}
             value={value[language]}
-            placeholder={placeholders?.[language]}
             maxLength={maxLength}
             multiline={multiline}
             textAlignVertical={multiline ? 'top' : 'center'}

@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, case, func, select
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.queries import select_bookings
+from rifqa.business.calendar import build_overlap_filter
 from rifqa.business.listing import get_local_date
 from rifqa.core.clock import get_now
 from rifqa.core.database import db
@@ -48,13 +49,12 @@ def get_today(user: User) -> Today:
     day = get_day_period(get_local_date(provider), provider.zone)
     is_pending = Booking.status == BookingStatus.PENDING
     is_confirmed = Booking.status == BookingStatus.CONFIRMED
-    is_on_day = (Booking.start_at < day.end) & (Booking.end_at > day.start)
     is_served = Booking.status.in_([BookingStatus.CONFIRMED, BookingStatus.COMPLETED])
     # Only delivery completes a transport booking.
     is_overdue = is_confirmed & (Booking.end_at <= now) & (Booking.kind != ServiceKind.TRANSPORT)
     is_upcoming = is_confirmed & (Booking.end_at > now)
     return Today(
-        booking_count=count_bookings(provider, is_served & is_on_day),
+        booking_count=count_bookings(provider, is_served & build_overlap_filter(provider, day)),
         order_count=count_orders(provider, day),
         recent_earning_minor=sum_recent_earnings(provider),
         request_count=count_bookings(provider, is_pending),

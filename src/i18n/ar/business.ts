@@ -297,6 +297,7 @@ export const business: Arabic<typeof english> = {
     moreRequests: 'تظهر بقية الطلبات بعد ردّك على هذه.',
     noRequestsTitle: 'لا طلبات بانتظارك',
     noRequestsMessage: 'تظهر الطلبات الجديدة هنا.',
+    noOrdersMessage: 'تظهر طلبات الشراء الجديدة هنا.',
     upcoming: 'المواعيد التالية',
     noUpcomingTitle: 'لا مواعيد قادمة',
     noUpcomingMessage: 'تظهر هنا الحجوزات التي تقبلها.',

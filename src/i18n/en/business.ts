@@ -231,6 +231,7 @@ export const business = {
     moreRequests: 'More requests appear as you answer these.',
     noRequestsTitle: 'You’re all caught up',
     noRequestsMessage: 'New requests appear here.',
+    noOrdersMessage: 'New orders appear here.',
     upcoming: 'Up next',
     noUpcomingTitle: 'Nothing booked yet',
     noUpcomingMessage: 'The bookings that you accept appear here.',

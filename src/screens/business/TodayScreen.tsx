@@ -4,9 +4,11 @@ import { useEffect } from 'react';
 
 import { useBusiness, useToday } from '@/api/business';
 import type { Business, Today } from '@/api/generated';
+import { useOrderQueue } from '@/api/orders';
 import { invalidateTags } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
@@ -84,6 +86,7 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
         </Section>
       )}
       <OrderQueue />
+      {!takesBookings && business.productCount > 0 && <NoOrders />}
       {(takesBookings || upcoming.length > 0) && (
         <Section
           title={t('business.today.upcoming')}
@@ -120,5 +123,17 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
       )}
       {actions.sheet}
     </>
+  );
+}
+
+function NoOrders() {
+  if (useOrderQueue().data?.items.length !== 0) return null;
+  return (
+    <EmptyState
+      illustration="package"
+      accent="check"
+      title={t('business.today.noRequestsTitle')}
+      message={t('business.today.noOrdersMessage')}
+    />
   );
 }

@@ -14,11 +14,14 @@ import { Touchable } from '@/components/Touchable';
 import { formatMinuteOfDay } from '@/format/dates';
 import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
-import { useColors } from '@/theme/useColors';
+import { applyOpacity, useColors, useScheme } from '@/theme/useColors';
 
 import { formatMinuteRange } from '../format';
-import { getFrame, getOffset, type Grid, listFreeCells, listRows, ROW_HEIGHT } from './grid';
+import { getFrame, type Rows, listFreeCells, ROW_HEIGHT } from './grid';
 import { getStatusStyle } from './statusStyles';
+
+// Time outside the shifts is darker than the screen in both schemes.
+const OFF_DUTY_OPACITY = { light: 0.07, dark: 0.35 };
 
 export interface ColumnHandlers {
   onBookingPress: (bookingId: string) => void;
@@ -27,33 +30,33 @@ export interface ColumnHandlers {
 }
 
 interface StaffColumnProps extends ColumnHandlers {
-  grid: Grid;
+  rows: Rows;
   column: CalendarColumn;
   elapsedMinutes: number;
 }
 
 /** Layers, from the back: working time, row lines, free cells, time off and bookings. */
-export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: StaffColumnProps) {
+export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: StaffColumnProps) {
   return (
     <View
-      className="flex-1 overflow-hidden rounded-xl bg-track"
-      style={{ height: getOffset(grid, grid.endMinute) }}
+      className="flex-1 overflow-hidden rounded-xl"
+      style={{ backgroundColor: applyOpacity(useColors().black, OFF_DUTY_OPACITY[useScheme()]) }}
     >
       {column.workingMinutes.map((range) => (
         <View
           key={range.startMinute}
           className="absolute w-full bg-surface"
-          style={getFrame(grid, range)}
+          style={getFrame(rows, range)}
         />
       ))}
-      {listRows(grid).map((row) => (
+      {rows.map((row) => (
         <View
           key={row.startMinute}
           className="border-b border-border"
           style={{ height: ROW_HEIGHT }}
         />
       ))}
-      {listFreeCells(grid, column, elapsedMinutes).map((cell) => (
+      {listFreeCells(rows, column, elapsedMinutes).map((cell) => (
         <Touchable
           key={cell.startMinute}
           label={t('business.block.cell', {
@@ -62,7 +65,7 @@ export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: Staff
           })}
           onPress={() => handlers.onCellPress(column, cell)}
           className="absolute w-full items-center justify-center active:bg-selected"
-          style={getFrame(grid, cell)}
+          style={getFrame(rows, cell)}
         >
           <View className="opacity-40">
             <Icon name="add" size={16} color="placeholder" />
@@ -70,11 +73,11 @@ export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: Staff
         </Touchable>
       ))}
       {column.timeOff
-        .filter((entry) => getFrame(grid, entry.minutes).height > 0)
+        .filter((entry) => getFrame(rows, entry.minutes).height > 0)
         .map((entry) => (
           <TimeOffBlock
             key={entry.timeOff.id}
-            grid={grid}
+            rows={rows}
             entry={entry}
             onPress={() => handlers.onTimeOffPress(entry.timeOff)}
           />
@@ -82,7 +85,7 @@ export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: Staff
       {column.bookings.map((entry) => (
         <BookingBlock
           key={entry.booking.id}
-          grid={grid}
+          rows={rows}
           entry={entry}
           onPress={() => handlers.onBookingPress(entry.booking.id)}
         />
@@ -92,19 +95,19 @@ export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: Staff
 }
 
 interface BlockProps<Entry> {
-  grid: Grid;
+  rows: Rows;
   entry: Entry;
   onPress: () => void;
 }
 
-function TimeOffBlock({ grid, entry, onPress }: BlockProps<CalendarTimeOff>) {
+function TimeOffBlock({ rows, entry, onPress }: BlockProps<CalendarTimeOff>) {
   const title = entry.timeOff.reason ?? t('business.calendar.blocked');
   return (
     <Touchable
       label={`${title}: ${formatMinuteRange(entry.minutes)}`}
       onPress={onPress}
       className="absolute w-full p-0.5"
-      style={getFrame(grid, entry.minutes)}
+      style={getFrame(rows, entry.minutes)}
     >
       <View className="flex-1 overflow-hidden rounded-lg border border-dashed border-placeholder bg-neutral-fill">
         <View className="flex-row items-center gap-1 p-1.5">
@@ -118,10 +121,10 @@ function TimeOffBlock({ grid, entry, onPress }: BlockProps<CalendarTimeOff>) {
   );
 }
 
-function BookingBlock({ grid, entry: { booking, minutes }, onPress }: BlockProps<CalendarBooking>) {
+function BookingBlock({ rows, entry: { booking, minutes }, onPress }: BlockProps<CalendarBooking>) {
   const { tone, icon, label } = getStatusStyle(booking.status);
   const { fillClass, color } = TONES[tone];
-  const frame = getFrame(grid, minutes);
+  const frame = getFrame(rows, minutes);
   const lineProps = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
   return (
     <Touchable

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatMinuteOfDay } from '@/format/dates';
 import { t } from '@/i18n';
 
-import { computeGrid, getOffset, type Grid, listRows, ROW_HEIGHT } from './grid';
+import { computeRows, getOffset, type Rows, ROW_HEIGHT } from './grid';
 import { type ColumnHandlers, StaffColumn } from './StaffColumn';
 
 // More columns than this would be too narrow to read on a phone.
@@ -32,9 +32,9 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
   const firstIndex = (pageIndex % pageCount) * COLUMNS_PER_PAGE;
   const pageColumns = columns.slice(firstIndex, firstIndex + COLUMNS_PER_PAGE);
   const focusedColumn = pageColumns.find((column) => column.resource.id === focusedId);
-  const grid = computeGrid(columns);
+  const rows = computeRows(columns);
 
-  if (!grid) {
+  if (rows.length === 0) {
     return (
       <ScreenScroll onRefresh={onRefresh}>
         <EmptyState
@@ -76,7 +76,7 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
       </View>
       <Timeline
         key={day.date}
-        grid={grid}
+        rows={rows}
         columns={focusedColumn ? [focusedColumn] : pageColumns}
         elapsedMinutes={day.elapsedMinutes}
         onRefresh={onRefresh}
@@ -124,16 +124,18 @@ function ColumnHeading({ column, isFocused, onPress }: ColumnHeadingProps) {
 }
 
 interface TimelineProps extends ColumnHandlers {
-  grid: Grid;
+  rows: Rows;
   columns: CalendarColumn[];
   elapsedMinutes: number;
   onRefresh: () => Promise<unknown>;
 }
 
-function Timeline({ grid, columns, elapsedMinutes, onRefresh, ...handlers }: TimelineProps) {
+function Timeline({ rows, columns, elapsedMinutes, onRefresh, ...handlers }: TimelineProps) {
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
-  const isInProgress = grid.startMinute < elapsedMinutes && elapsedMinutes < grid.endMinute;
+  const isInProgress =
+    rows.some((row) => row.startMinute <= elapsedMinutes && elapsedMinutes < row.endMinute) &&
+    elapsedMinutes > 0;
   const bookingStarts = columns.flatMap(({ bookings }) =>
     bookings.map((entry) => entry.minutes.startMinute),
   );
@@ -143,7 +145,7 @@ function Timeline({ grid, columns, elapsedMinutes, onRefresh, ...handlers }: Tim
   function scrollToInitialRow() {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const offset = getOffset(grid, isInProgress ? elapsedMinutes : firstBookingMinute);
+    const offset = getOffset(rows, isInProgress ? elapsedMinutes : firstBookingMinute);
     scrollRef.current?.scrollTo({ y: Math.max(0, offset - 2 * ROW_HEIGHT), animated: false });
   }
 
@@ -156,26 +158,24 @@ function Timeline({ grid, columns, elapsedMinutes, onRefresh, ...handlers }: Tim
     >
       <View className="mx-2 my-4 flex-row gap-1">
         <View aria-hidden className="w-[60px]">
-          {listRows(grid).map(({ startMinute }) => (
+          {rows.map(({ startMinute }) => (
             <View key={startMinute} className="pe-1" style={{ height: ROW_HEIGHT }}>
-              {startMinute % 30 === 0 && (
-                <Text
-                  variant="caption"
-                  align="end"
-                  color={startMinute % 60 === 0 ? 'primaryText' : 'secondaryText'}
-                  maxFontSizeMultiplier={1}
-                  className="-mt-2"
-                >
-                  {formatMinuteOfDay(startMinute)}
-                </Text>
-              )}
+              <Text
+                variant="caption"
+                align="end"
+                color={startMinute % 60 === 0 ? 'primaryText' : 'secondaryText'}
+                maxFontSizeMultiplier={1}
+                className="-mt-2"
+              >
+                {formatMinuteOfDay(startMinute)}
+              </Text>
             </View>
           ))}
         </View>
         {columns.map((column) => (
           <StaffColumn
             key={column.resource.id}
-            grid={grid}
+            rows={rows}
             column={column}
             elapsedMinutes={elapsedMinutes}
             {...handlers}
@@ -185,7 +185,7 @@ function Timeline({ grid, columns, elapsedMinutes, onRefresh, ...handlers }: Tim
           <View
             pointerEvents="none"
             className="absolute end-0 start-[60px] h-2 flex-row items-center"
-            style={{ top: getOffset(grid, elapsedMinutes) - 4 }}
+            style={{ top: getOffset(rows, elapsedMinutes) - 4 }}
           >
             <View className="h-2 w-2 rounded-full bg-danger" />
             <View className="h-px flex-1 bg-danger" />

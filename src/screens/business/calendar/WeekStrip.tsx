@@ -96,16 +96,16 @@ interface DayTileProps {
 /** Has a dot for each booking, up to MAX_DOT_COUNT. A request's dot is amber. */
 function DayTile({ date, summary, isSelected, isToday, onPress }: DayTileProps) {
   const { bookingCount = 0, requestCount = 0 } = summary ?? {};
-  const color = isSelected ? 'link' : 'onHeader';
+  const color = isSelected ? 'onAccent' : 'onHeader';
   const restingFill = isToday ? 'bg-header-tile' : 'bg-transparent';
-  const bookingDotFill = isSelected ? 'bg-link' : 'bg-on-header';
+  const bookingDotFill = isSelected ? 'bg-on-accent' : 'bg-on-header';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       label={`${formatDate(date)}: ${t('business.calendar.bookingCount', { count: bookingCount })}`}
       onPress={onPress}
-      className={`flex-1 items-center rounded-2xl py-2 ${isSelected ? 'bg-surface' : restingFill}`}
+      className={`flex-1 items-center rounded-2xl py-2 ${isSelected ? 'bg-white' : restingFill}`}
     >
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {formatShortWeekday(date)}

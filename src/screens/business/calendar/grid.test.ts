@@ -1,4 +1,4 @@
-import { computeGrid, listFreeCells } from './grid';
+import { computeRows, getFrame, listFreeCells, ROW_HEIGHT } from './grid';
 
 const buildRange = ([startMinute, endMinute]) => ({ startMinute, endMinute });
 
@@ -11,22 +11,30 @@ function buildColumn({ working = [], bookings = [], timeOff = [] }) {
 }
 
 function listCellStarts(column, elapsedMinutes = 0) {
-  const cells = listFreeCells(computeGrid([column]), column, elapsedMinutes);
+  const cells = listFreeCells(computeRows([column]), column, elapsedMinutes);
   return cells.map((cell) => cell.startMinute);
 }
 
-test('a day without shifts or bookings has no grid', () => {
-  expect(computeGrid([buildColumn({ timeOff: [[0, 1440]] })])).toBeNull();
+test('a day without shifts or bookings has no rows', () => {
+  expect(computeRows([buildColumn({ timeOff: [[0, 1440]] })])).toEqual([]);
 });
 
-test('the grid covers a booking outside the shifts', () => {
-  const column = buildColumn({ working: [[570, 720]], bookings: [[1200, 1230]] });
+test('the rows cover whole hours, and a booking outside the shifts', () => {
+  const rows = computeRows([buildColumn({ working: [[570, 720]], bookings: [[1200, 1230]] })]);
 
-  expect(computeGrid([column])).toEqual({ startMinute: 540, endMinute: 1260, rowMinutes: 30 });
+  expect([rows[0].startMinute, rows.at(-1).endMinute]).toEqual([540, 1260]);
 });
 
-test('a short booking halves the rows', () => {
-  expect(computeGrid([buildColumn({ bookings: [[600, 615]] })]).rowMinutes).toBe(15);
+test('a short booking splits only its own half hour', () => {
+  const rows = computeRows([buildColumn({ bookings: [[630, 645]] })]);
+
+  expect(rows.map((row) => row.startMinute)).toEqual([600, 630, 645]);
+});
+
+test('a short booking is a full row tall', () => {
+  const rows = computeRows([buildColumn({ bookings: [[630, 645]] })]);
+
+  expect(getFrame(rows, buildRange([630, 645]))).toEqual({ top: ROW_HEIGHT, height: ROW_HEIGHT });
 });
 
 test('free cells exclude bookings and time off', () => {

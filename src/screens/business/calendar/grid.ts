@@ -3,50 +3,20 @@ import type { CalendarColumn, MinuteRange } from '@/api/generated';
 
 export const ROW_HEIGHT = 48;
 const MINUTES_PER_HOUR = 60;
-const LONG_ROW_MINUTES = 30;
+const ROW_MINUTES = 30;
 const SHORT_ROW_MINUTES = 15;
 
-export interface Grid extends MinuteRange {
-  rowMinutes: number;
-}
-
-/**
- * Returns the whole hours that cover every shift and booking, or null when there is none.
- * Rows are halved when a booking would otherwise be shorter than a row.
- */
-export function computeGrid(columns: CalendarColumn[]): Grid | null {
-  const bookingRanges = columns.flatMap((column) => column.bookings.map((entry) => entry.minutes));
-  const ranges = [...bookingRanges, ...columns.flatMap((column) => column.workingMinutes)];
-  if (ranges.length === 0) return null;
-  const firstMinute = Math.min(...ranges.map((range) => range.startMinute));
-  const lastMinute = Math.max(...ranges.map((range) => range.endMinute));
-  const hasShortBooking = bookingRanges.some((range) => getLength(range) < LONG_ROW_MINUTES);
-  return {
-    startMinute: Math.floor(firstMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
-    endMinute: Math.ceil(lastMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
-    rowMinutes: hasShortBooking ? SHORT_ROW_MINUTES : LONG_ROW_MINUTES,
-  };
-}
+/** Consecutive ranges of time. Each is drawn ROW_HEIGHT tall, whatever its length. */
+export type Rows = MinuteRange[];
 
 function getLength({ startMinute, endMinute }: MinuteRange): number {
   return endMinute - startMinute;
 }
 
-export function getOffset(grid: Grid, minute: number): number {
-  const clampedMinute = Math.min(Math.max(minute, grid.startMinute), grid.endMinute);
-  return ((clampedMinute - grid.startMinute) / grid.rowMinutes) * ROW_HEIGHT;
-}
-
-/** Returns the position of `range`, cut to the grid. */
-export function getFrame(grid: Grid, range: MinuteRange): { top: number; height: number } {
-  const top = getOffset(grid, range.startMinute);
-  return { top, height: getOffset(grid, range.endMinute) - top };
-}
-
-export function listRows({ startMinute, endMinute, rowMinutes }: Grid): MinuteRange[] {
-  return Array.from({ length: (endMinute - startMinute) / rowMinutes }, (_, index) => ({
-    startMinute: startMinute + index * rowMinutes,
-    endMinute: startMinute + (index + 1) * rowMinutes,
+function splitRange(range: MinuteRange, partMinutes: number): MinuteRange[] {
+  return Array.from({ length: getLength(range) / partMinutes }, (_, index) => ({
+    startMinute: range.startMinute + index * partMinutes,
+    endMinute: range.startMinute + (index + 1) * partMinutes,
   }));
 }
 
@@ -64,9 +34,44 @@ function subtractRange(range: MinuteRange, removed: MinuteRange): MinuteRange[] 
   ].filter((part) => getLength(part) > 0);
 }
 
-/** Returns the part of each row that is working time, free and not over. Slivers are left out. */
+/**
+ * Returns half-hour rows over the whole hours that cover every shift and booking. A half hour
+ * with a shorter booking has two rows, which keeps that booking large enough to read and tap.
+ */
+export function computeRows(columns: CalendarColumn[]): Rows {
+  const bookings = columns.flatMap((column) => column.bookings.map((entry) => entry.minutes));
+  const ranges = [...bookings, ...columns.flatMap((column) => column.workingMinutes)];
+  if (ranges.length === 0) return [];
+  const firstMinute = Math.min(...ranges.map((range) => range.startMinute));
+  const lastMinute = Math.max(...ranges.map((range) => range.endMinute));
+  const bounds = {
+    startMinute: Math.floor(firstMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
+    endMinute: Math.ceil(lastMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
+  };
+  const shortBookings = bookings.filter((booking) => getLength(booking) < ROW_MINUTES);
+  return splitRange(bounds, ROW_MINUTES).flatMap((row) =>
+    shortBookings.some((booking) => getLength(intersectRanges(row, booking)) > 0)
+      ? splitRange(row, SHORT_ROW_MINUTES)
+      : [row],
+  );
+}
+
+/** Returns the distance from the top of `rows` to `minute`, clamped to their height. */
+export function getOffset(rows: Rows, minute: number): number {
+  return rows.reduce((offset, row) => {
+    const fraction = (minute - row.startMinute) / getLength(row);
+    return offset + Math.min(Math.max(fraction, 0), 1) * ROW_HEIGHT;
+  }, 0);
+}
+
+export function getFrame(rows: Rows, range: MinuteRange): { top: number; height: number } {
+  const top = getOffset(rows, range.startMinute);
+  return { top, height: getOffset(rows, range.endMinute) - top };
+}
+
+/** Returns the parts of each row that are working time, free, not over and long enough to tap. */
 export function listFreeCells(
-  grid: Grid,
+  rows: Rows,
   column: CalendarColumn,
   elapsedMinutes: number,
 ): MinuteRange[] {
@@ -74,7 +79,7 @@ export function listFreeCells(
     (ranges, entry) => ranges.flatMap((range) => subtractRange(range, entry.minutes)),
     column.workingMinutes,
   );
-  return listRows(grid)
+  return rows
     .flatMap((row) => freeRanges.map((range) => intersectRanges(row, range)))
-    .filter((cell) => getLength(cell) >= grid.rowMinutes / 2 && cell.endMinute > elapsedMinutes);
+    .filter((cell) => getLength(cell) >= SHORT_ROW_MINUTES && cell.endMinute > elapsedMinutes);
 }

@@ -10,6 +10,12 @@ import { listPetFacts } from '@/format/pets';
 import { getPersonName, joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 
+function formatSchedule(booking: Booking): string {
+  const time = formatBookingTime(booking);
+  const count = booking.nightCount;
+  return count ? joinFacts([time, t('common.nights', { count })]) : time;
+}
+
 /** What a provider decides on: the pet, the time, the earning, the note and the deadline. */
 export function BookingSummary({ booking }: { booking: Booking }) {
   const { pet, note, responseDeadline } = booking;
@@ -29,7 +35,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
           <Text variant="caption" color="secondaryText">
             {joinFacts([pet.name, ...listPetFacts(pet)])}
           </Text>
-          <Text isStrong>{formatBookingTime(booking)}</Text>
+          <Text isStrong>{formatSchedule(booking)}</Text>
           <Text variant="caption" color="secondaryText">
             {joinFacts([getPersonName(booking.owner), booking.resource.name])}
           </Text>
