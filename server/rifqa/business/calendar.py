@@ -106,9 +106,7 @@ def get_calendar_day(user: User, day: date | None) -> CalendarDay:
     spans = list_booking_spans(provider, week_period)
     resources = list_shown_resources(provider, spans, period)
     time_off = list_overlapping_time_off(provider, week_period, resources)
-    bookings = db.session.scalars(
-        select_bookings().where(build_overlap_filter(provider, period)).order_by(Booking.start_at)
-    ).all()
+    bookings = list_day_bookings(provider, period)
     elapsed = convert_to_minute_range(Period(period.start, get_now()), day, provider.zone)
     return CalendarDay(
         date=day,
@@ -142,11 +140,19 @@ def build_overlap_filter(provider: Provider, period: Period) -> ColumnElement[bo
     )
 
 
+def list_day_bookings(provider: Provider, period: Period) -> Sequence[Booking]:
+    """A no-show releases its resource, so it is shown only on the day that it starts."""
+    is_shown = (Booking.status != BookingStatus.NO_SHOW) | (Booking.start_at >= period.start)
+    statement = select_bookings().where(build_overlap_filter(provider, period), is_shown)
+    return db.session.scalars(statement.order_by(Booking.start_at, Booking.id)).all()
+
+
 def list_booking_spans(provider: Provider, period: Period) -> list[BookingSpan]:
+    """Return the bookings that occupy a resource during `period`."""
     rows = db.session.execute(
         select(
             Booking.id, Booking.resource_id, Booking.status, Booking.start_at, Booking.end_at
-        ).where(build_overlap_filter(provider, period))
+        ).where(build_overlap_filter(provider, period), Booking.status != BookingStatus.NO_SHOW)
     )
     return [
         BookingSpan(booking_id, resource_id, status, Period(start_at, end_at))

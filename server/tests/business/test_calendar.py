@@ -96,6 +96,15 @@ def test_stay_fills_its_nights_and_not_the_check_out_night(charges, stay_service
     assert [night["bookingId"] for night in room["nights"]] == [None, *[booking_id] * 5, None]
 
 
+def test_no_show_stay_frees_its_later_days(charges, stay_service, boarding_client):
+    insert_booking(charges, stay_service, "2027-01-09T14:00", "no_show", night_count=5)
+
+    rooms = list_columns(boarding_client, kind="room")
+
+    assert [room["bookings"] for room in rooms] == [[], []]
+    assert {night["bookingId"] for room in rooms for night in room["nights"]} == {None}
+
+
 def test_time_off_for_the_business_blocks_every_room(boarding_client):
     boarding_client.post(
         "/business/time-off",

@@ -24,6 +24,11 @@ def test_new_provider_has_no_business(new_provider_client):
     assert get_business(new_provider_client) is None
 
 
+@pytest.mark.parametrize("path", ["/conversations", "/reels"])
+def test_other_tabs_load_without_a_listing(new_provider_client, path):
+    assert new_provider_client.get(path).json["items"] == []
+
+
 def test_new_listing_lacks_every_requirement(draft_client):
     assert get_business(draft_client)["missingRequirements"] == ["location", "hours", "offer"]
 

@@ -321,14 +321,14 @@ export const business: Arabic<typeof english> = {
     closedMessage: 'لا أحد يعمل، ولا توجد حجوزات.',
     editHours: 'تعديل ساعات العمل',
     openBooking: 'فتح الحجز',
-    blocked: 'غير متاح',
+    blocked: 'محجوب',
     nightNumber: 'الليلة %{number} من %{total}',
-    nights: { free: 'شاغرة', requested: 'مطلوبة', occupied: 'مشغولة', blocked: 'مغلقة' },
+    nights: { free: 'شاغرة', requested: 'مطلوبة', occupied: 'مشغولة', blocked: 'محجوبة' },
   },
   block: {
-    titles: { staff: 'إغلاق هذا الوقت', room: 'إغلاق هذه الغرفة' },
-    cell: 'إغلاق الحجز الساعة %{time} لدى %{name}',
-    room: 'إغلاق الحجز في %{name}',
+    titles: { staff: 'حجب هذا الوقت', room: 'حجب هذه الغرفة' },
+    cell: 'حجب الساعة %{time} لدى %{name}',
+    room: 'حجب %{name}',
     duration: 'المدة',
     restOfDay: 'بقية اليوم',
     reasons: {
@@ -338,7 +338,7 @@ export const business: Arabic<typeof english> = {
       cleaning: 'تنظيف',
       repair: 'صيانة',
     },
-    confirm: 'إغلاق الحجز',
+    confirm: 'حجب',
     done: 'لم يعد هذا الوقت متاحًا للحجز.',
   },
   errors: {
