@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageContentPosition } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import type { Media } from '@/api/generated';
@@ -7,10 +7,16 @@ interface MediaImageProps {
   media: Media;
   size?: 'thumbnail' | 'display';
   contentFit?: 'cover' | 'contain';
+  contentPosition?: ImageContentPosition;
 }
 
 /** A photo, or a video's poster, that fills its parent. */
-export function MediaImage({ media, size = 'thumbnail', contentFit = 'cover' }: MediaImageProps) {
+export function MediaImage({
+  media,
+  size = 'thumbnail',
+  contentFit = 'cover',
+  contentPosition,
+}: MediaImageProps) {
   const isDisplaySize = size === 'display' && media.kind === 'photo';
   const uri = isDisplaySize ? media.url : media.thumbnailUrl;
   return (
@@ -20,6 +26,7 @@ export function MediaImage({ media, size = 'thumbnail', contentFit = 'cover' }: 
       placeholder={contentFit === 'cover' ? media.placeholder : null}
       placeholderContentFit="cover"
       contentFit={contentFit}
+      contentPosition={contentPosition}
       cachePolicy="memory-disk"
       recyclingKey={media.id}
       transition={150}
