@@ -1,7 +1,8 @@
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from rifqa.accounts.models import User
 from rifqa.accounts.service import revoke_sessions
+from rifqa.addresses.models import Address
 from rifqa.core.clock import get_now
 from rifqa.core.database import commit, db, lock_row
 from rifqa.core.errors import ConflictError
@@ -26,6 +27,8 @@ def delete_account(user: User) -> User:
     # Releasing the identifiers lets a later sign-in create a new account.
     user.name = user.phone = user.email = user.avatar = None
     user.premium_until = user.last_latitude = user.last_longitude = None
+    # A checkout that is waiting for the lock then finds no pet or address, and fails.
+    db.session.execute(delete(Address).where(Address.owner_id == user.id))
     db.session.execute(update(Pet).where(Pet.owner_id == user.id).values(archived_at=get_now()))
     if provider:
         provider.is_active = False

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, func, or_, select, union, update
 
 from rifqa.accounts.models import OneTimeCode, User
-from rifqa.addresses.models import Address, AddressSnapshot
+from rifqa.addresses.models import AddressSnapshot
 from rifqa.audit.models import AuditEntry
 from rifqa.blocks.models import Block
 from rifqa.bookings.models import Booking
@@ -51,7 +51,6 @@ def purge_account(user_id: UUID) -> None:
     purge_listing(user)
     purge_posts(user)
     purge_bank_details(user)
-    delete_rows(Address, Address.owner_id == user.id)
     delete_rows(Favorite, Favorite.user_id == user.id)
     delete_rows(Block, or_(Block.blocker_id == user.id, Block.blocked_id == user.id))
     delete_idle_codes()

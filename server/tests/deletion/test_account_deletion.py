@@ -15,7 +15,7 @@ from tests.support.bookings import (
     perform_action,
     request_booking,
 )
-from tests.support.orders import create_shop_client
+from tests.support.orders import build_order_request, create_shop_client
 
 
 def list_obligations(client):
@@ -139,6 +139,17 @@ def test_deletion_and_a_concurrent_checkout_do_not_both_succeed(owner_client, ro
 
     responses = run_concurrently(
         [lambda: client.delete("/me"), lambda: owner_client.post("/bookings", request)]
+    )
+
+    assert sum(response.status_code < 300 for response in responses) == 1
+
+
+@pytest.mark.parametrize("attempt", range(4))
+def test_deletion_and_a_concurrent_order_do_not_both_succeed(owner_client, attempt):
+    request = build_order_request(owner_client, shop_factories.create_product())
+
+    responses = run_concurrently(
+        [lambda: owner_client.delete("/me"), lambda: owner_client.post("/orders", request)]
     )
 
     assert sum(response.status_code < 300 for response in responses) == 1
