@@ -76,7 +76,7 @@ export const STACK_SCREENS = {
   ...wallet.stackScreens,
 };
 
-export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
+export const TAB_SCREENS: Record<TabName, ComponentType> = {
   ...bookings.tabScreens,
   ...business.tabScreens,
   ...chat.tabScreens,

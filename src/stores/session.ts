@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { create } from 'zustand';
 
 import { getAdapters } from '@/adapters/registry';
@@ -32,5 +33,10 @@ export async function endSession(): Promise<void> {
   if (!session) return;
   useSession.setState({ session: null });
   getAdapters().crashReporter.setUserId(undefined);
-  await Promise.all([getAdapters().sessionStorage.erase(), eraseUserData(session.userId)]);
+  await Promise.all([
+    getAdapters().sessionStorage.erase(),
+    eraseUserData(session.userId),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
 }
