@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import { callApi, createUser, getSeededUser } from '../support/api';
 import { createCourier, createOrder, createShop } from '../support/orders';
 import { test } from '../support/screenshots';
-import { findText, tapButton } from '../support/test';
+import { expect, findText, tapButton } from '../support/test';
 
 async function findSeededOrder(user, status, tab = 'upcoming') {
   const { items } = await callApi(user, 'GET', `/orders?tab=${tab}`);
@@ -19,6 +19,7 @@ test('an order as its owner sees it', async ({ captureStates, capture }) => {
   await capture(page, 'trip');
 
   await page.goto(`/order?id=${(await findSeededOrder(owner, 'delivered', 'past')).id}`);
+  await expect(findText(page, t('ratings.courierQuestion'))).toBeVisible();
   await capture(page, 'delivered');
 
   await page.goto(`/order?id=${(await findSeededOrder(owner, 'cancelled', 'cancelled')).id}`);
@@ -37,6 +38,7 @@ test('orders as the shop sees them', async ({ captureStates, openApp, capture })
   const page = await captureStates(shop, '/orders', 'list', '/orders');
 
   await page.goto('/today');
+  await expect(page.getByRole('button', { name: t('orders.accept') }).first()).toBeVisible();
   await capture(page, 'queue');
 
   await page.goto(`/order?id=${(await findSeededOrder(shop, 'placed')).id}`);
@@ -49,5 +51,7 @@ test('a failed delivery', async ({ openApp, capture }) => {
   const [owner, shop, courier] = await Promise.all([createUser(), createShop(), createCourier()]);
   const { orderId } = await createOrder(owner, shop, 'failed', courier);
 
-  await capture(await openApp(owner, `/order?id=${orderId}`), 'delivery-failed');
+  const page = await openApp(owner, `/order?id=${orderId}`);
+  await expect(findText(page, t('trips.progress.failed'))).toBeVisible();
+  await capture(page, 'delivery-failed');
 });

@@ -37,7 +37,7 @@ test('catalogue and cart', async ({ captureStates, capture }) => {
   await capture(page, 'provider');
 });
 
-test('cart with obstacles', async ({ openApp, capture }) => {
+test('cart with errors', async ({ openApp, capture }) => {
   const [owner, shop] = await Promise.all([
     createUser(),
     createShop([{}, { title: { en: 'Dental chews', ar: 'أعواد الأسنان' }, category: 'treats' }]),
@@ -54,7 +54,7 @@ test('cart with obstacles', async ({ openApp, capture }) => {
   await editProduct(shop, shop.productIds[1], { stock: 0 });
   await tapButton(page, t('shop.cart.view', { count: 2 }));
   await expect(findText(page, t('shop.cart.fixItems'))).toBeVisible();
-  await capture(page, 'cart-obstacles');
+  await capture(page, 'cart-errors');
 });
 
 test('addresses', async ({ captureStates, openApp, capture }) => {
@@ -78,5 +78,7 @@ test('product editor', async ({ captureStates, openApp, capture }) => {
   await findText(page, t('shop.editor.delete')).scrollIntoViewIfNeeded();
   await capture(page, 'product-form-end');
 
-  await capture(await openApp(await createShop([]), '/manage-products'), 'products-empty');
+  const emptyPage = await openApp(await createShop([]), '/manage-products');
+  await expect(findText(emptyPage, t('shop.editor.emptyTitle'))).toBeVisible();
+  await capture(emptyPage, 'products-empty');
 });

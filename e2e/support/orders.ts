@@ -13,8 +13,9 @@ export async function createShop(products = [{}]) {
   return { ...user, ...ids, point };
 }
 
-export function createCourier() {
-  return createUser({ role: 'courier', name: 'Yousef' });
+/** Creates a courier named Yousef, with a phone number. */
+export async function createCourier() {
+  return createUser(await callControl('/couriers'));
 }
 
 /** Saves an address `distanceKm` north of the shop. */

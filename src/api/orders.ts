@@ -54,7 +54,7 @@ export function useOrders(tab: OrderTab) {
   });
 }
 
-/** The shop's oldest active orders, at most `QUEUE_LIMIT`. */
+/** The shop's newest active orders, at most `QUEUE_LIMIT`. */
 export function useOrderQueue() {
   return useQuery(listOrdersOptions({ query: { tab: 'upcoming', limit: QUEUE_LIMIT } }));
 }

@@ -1,3 +1,4 @@
+from random import randrange
 from typing import Any
 
 from flask import Blueprint, request
@@ -44,3 +45,10 @@ def create_test_order() -> dict[str, Any]:
         find_row(User, body.get("courierId")),
     )
     return {"orderId": order.id, "tripId": order.trip_id, "paymentId": order.payment_id}
+
+
+@blueprint.post("/couriers")
+def create_test_courier() -> dict[str, Any]:
+    """Create a courier with a random phone number, which is their sign-in identifier."""
+    courier = shop_factories.create_courier(phone=f"+96655{randrange(10**7):07}")
+    return {"identifier": courier.phone}

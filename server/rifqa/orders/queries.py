@@ -51,5 +51,4 @@ def list_orders(user: User, tab: OrderTab, cursor: str | None, limit: int) -> Pa
         [Order.created_at, Order.id],
         cursor=cursor,
         limit=limit,
-        descending=tab != OrderTab.UPCOMING,
     )

@@ -97,6 +97,11 @@ export const trips: Arabic<typeof english> = {
   },
   failMessage: 'تُحال الرحلة إلى فريقنا ليعيد إسنادها أو يلغيها، وسيرى العميل السبب.',
   failReason: 'ماذا حدث؟',
+  failReasons: {
+    noAnswer: 'لم يردّ أحد',
+    wrongAddress: 'العنوان غير صحيح',
+    breakdown: 'عطل في المركبة',
+  },
   failConfirm: 'أرسل إلى الفريق',
   results: {
     take: 'الرحلة لك الآن.',

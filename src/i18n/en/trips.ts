@@ -41,9 +41,9 @@ export const trips = {
   progress: {
     unassigned: 'Couriers nearby can see this trip',
     assigned: 'Courier · will pick up next',
-    picked_up: 'Courier · heading to the drop-off',
-    delivered: 'Courier · completed the delivery',
-    failed: 'Courier · couldn’t complete the delivery',
+    picked_up: 'Courier · on the way',
+    delivered: 'Courier · delivered',
+    failed: 'Courier · couldn’t deliver',
     cancelled: 'This trip is no longer needed',
   },
   events: {
@@ -84,6 +84,11 @@ export const trips = {
   failMessage:
     'The trip goes to our team, who reassign or cancel it. The customer sees your reason.',
   failReason: 'What happened?',
+  failReasons: {
+    noAnswer: 'Nobody answered',
+    wrongAddress: 'Wrong address',
+    breakdown: 'Vehicle trouble',
+  },
   failConfirm: 'Send to our team',
   results: {
     take: 'The trip is yours.',

@@ -22,8 +22,9 @@ export function OrderQueue() {
   }
   if (!data?.items.length) return null;
 
-  const newViews = data.items.filter(({ order }) => order.status === 'placed');
-  const acceptedViews = data.items.filter(({ order }) => order.status !== 'placed');
+  const oldestFirst = [...data.items].reverse();
+  const newViews = oldestFirst.filter(({ order }) => order.status === 'placed');
+  const acceptedViews = oldestFirst.filter(({ order }) => order.status !== 'placed');
   return (
     <Section
       title={t('orders.title')}

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { useOrderAction } from '@/api/orders';
 import { Button } from '@/components/Button';
-import { ReasonSheet } from '@/components/ReasonSheet';
 import { showErrorToast, showToast } from '@/components/Toast';
 import { t } from '@/i18n';
+
+import { ShopCancellationSheet } from './components/ShopCancellationSheet';
 
 interface OrderResponseButtonsProps {
   orderId: string;
@@ -42,12 +43,8 @@ export function OrderResponseButtons({ orderId, size }: OrderResponseButtonsProp
         onPress={acceptOrder}
       />
       {isDeclining && (
-        <ReasonSheet
-          title={t('orders.declineTitle')}
-          message={t('orders.shopCancelMessage')}
-          label={t('orders.reason')}
-          confirmLabel={t('orders.declineConfirm')}
-          isDestructive
+        <ShopCancellationSheet
+          verb="decline"
           onSubmit={(reason) => performAction({ path, body: { action: 'decline', reason } })}
           onClose={() => setIsDeclining(false)}
         />

@@ -1,7 +1,7 @@
 import type { Order, OrderDetail, OrderEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatRelativeDateTime } from '@/format/dates';
-import { joinFacts } from '@/format/text';
+import { joinLines } from '@/format/lines';
 import { t } from '@/i18n';
 
 /** An order's status, refined by those of its payment and trip. */
@@ -19,7 +19,7 @@ function describeEvent({ action, reason, createdAt }: OrderEvent): TimelineStep 
   const typedReason = action !== 'fail_payment' && reason;
   return {
     title: t(`orders.events.${action}`),
-    detail: joinFacts([formatRelativeDateTime(createdAt), typedReason]),
+    detail: joinLines([formatRelativeDateTime(createdAt), typedReason]),
     state: SUCCESSFUL_ACTIONS.some((successful) => successful === action) ? 'done' : 'failed',
   };
 }

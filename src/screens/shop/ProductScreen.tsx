@@ -7,11 +7,11 @@ import { useProfile } from '@/api/profile';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { PendingScreen } from '@/components/PendingScreen';
-import { Pill } from '@/components/Pill';
 import { ProviderCover } from '@/components/ProviderCover';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatPrice } from '@/format/money';
+import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCartQuantity } from '@/stores/cart';
@@ -41,25 +41,27 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
         gallery.length > 0 ? (
           <PhotoPager photos={gallery} height={GALLERY_HEIGHT} onOpenPhoto={setPhotoIndex} />
         ) : (
-          <ProductPicture product={product} size={GALLERY_HEIGHT} isWide />
+          <ProductPicture product={product} size={GALLERY_HEIGHT} shape="banner" />
         )
       }
       actions={<CartButton variant="surface" />}
       footer={canOrder && <CartControls product={product} />}
     >
-      <View className="gap-2">
+      <View className="gap-1">
         <Text role="heading" variant="title">
           {product.title}
         </Text>
-        <Text variant="header" color="link">
-          {formatPrice(product.priceMinor)}
+        <Text color="secondaryText">
+          {joinFacts([
+            t(`shop.categories.${product.category}`),
+            product.species && t(`common.species.${product.species}`),
+          ])}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="title" color="link">
+            {formatPrice(product.priceMinor)}
+          </Text>
           <StockPill stock={product.stock} />
-          <Pill tone="neutral" label={t(`shop.categories.${product.category}`)} />
-          {product.species && (
-            <Pill tone="neutral" icon="paw" label={t(`common.species.${product.species}`)} />
-          )}
         </View>
       </View>
       {detail.description && <Text color="secondaryText">{detail.description}</Text>}

@@ -7,7 +7,7 @@ import { useCart } from '@/stores/cart';
 
 import { useCheckout } from '../payments/useCheckout';
 
-function describeObstacle(quote: OrderQuote, hasAddress: boolean): string | null {
+function describeCheckoutError(quote: OrderQuote, hasAddress: boolean): string | null {
   if (!quote.isShopAvailable) return t('shop.errors.shop_unavailable');
   if (quote.lines.some((line) => line.availability !== 'available')) return t('shop.cart.fixItems');
   if (!hasAddress) return t('shop.cart.needsAddress');
@@ -50,7 +50,7 @@ export function useCartCheckout(providerId: string, onOrdered: (order: Order) =>
       // While paying, the quote counts this order's own reservation as missing stock.
       disabledReason:
         !checkout.isPaying &&
-        (disabledReason ?? (quote && describeObstacle(quote, addressId !== null))),
+        (disabledReason ?? (quote && describeCheckoutError(quote, addressId !== null))),
       onPress: () => void placeOrder().catch(showErrorToast),
     },
   };

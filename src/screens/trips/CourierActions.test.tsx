@@ -23,20 +23,20 @@ describe.each([
   ['assigned', SHOP],
   ['picked_up', DROPOFF],
 ])('while the trip is %s', (status, nextStop) => {
-  test('Call dials the next stop', () => {
+  test('Call dials the next stop', async () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     renderActions(status);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Call' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
 
     expect(openURL).toHaveBeenLastCalledWith(`tel:${nextStop.phone}`);
   });
 
-  test('Navigate leads to the next stop', () => {
+  test('Navigate leads to the next stop', async () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     renderActions(status);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Navigate' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Navigate' }));
 
     expect(openURL.mock.lastCall[0]).toContain(`${nextStop.latitude},${nextStop.longitude}`);
   });
@@ -46,18 +46,18 @@ test('Delivered sends nothing before its confirmation', async () => {
   const requests = mockApi({});
   renderActions('picked_up');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delivered' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delivered' }));
 
   expect(await screen.findByText('Mark as delivered?')).toBeOnTheScreen();
   expect(requests).toEqual([]);
 });
 
-test('a scheduled pickup is disabled until it opens, and says when', () => {
+test('a scheduled pickup is disabled until it opens, and says when', async () => {
   renderActions('assigned', {
     allowedActions: ['release', 'fail'],
     earliestPickupAt: '2030-01-13T15:30:00+03:00',
   });
 
-  expect(screen.getByRole('button', { name: 'Picked up' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Picked up' })).toBeDisabled();
   expect(screen.getByText('Pickup opens Sun 13 Jan, 3:30 PM')).toBeOnTheScreen();
 });

@@ -2,31 +2,33 @@ import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { TripActionRequest, TripView } from '@/api/generated';
+import type { Trip, TripActionRequest, TripView } from '@/api/generated';
 import { useTripAction } from '@/api/trips';
 import { useIsOnline } from '@/api/useIsOnline';
 import { Button } from '@/components/Button';
 import { askConfirmation } from '@/components/Dialog';
 import { ReasonSheet } from '@/components/ReasonSheet';
 import { showErrorToast, showToast } from '@/components/Toast';
-import { formatRelativeDateTime } from '@/format/dates';
+import { formatDateTime } from '@/format/dates';
 import { formatMoney } from '@/format/money';
 import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 
 import { listStops } from './tripStops';
 
+const COMMON_FAILURES = ['noAnswer', 'wrongAddress', 'breakdown'] as const;
+
 type ImmediateAction = Extract<
   TripActionRequest['action'],
   'take' | 'pick_up' | 'deliver' | 'release'
 >;
 
-/** Returns `perform`, which confirms the actions that cannot be undone and reports the result. */
-function useImmediateAction({ trip }: Pick<TripView, 'trip'>) {
+/** Returns a builder of each action's button props. Deliver and Release ask for confirmation. */
+function useActionButtonProps(trip: Trip) {
   const { mutateAsync: performAction, isPending, variables } = useTripAction();
   const amount = formatMoney(trip.feeMinor);
 
-  async function perform(action: ImmediateAction): Promise<void> {
+  async function runAction(action: ImmediateAction): Promise<void> {
     if (action === 'deliver' || action === 'release') {
       const isConfirmed = await askConfirmation({
         title: t(`trips.confirmations.${action}.title`),
@@ -48,12 +50,12 @@ function useImmediateAction({ trip }: Pick<TripView, 'trip'>) {
   return (action: ImmediateAction) => ({
     label: t(`trips.actions.${action}`),
     isLoading: isPending && variables.body.action === action,
-    onPress: () => void perform(action),
+    onPress: () => void runAction(action),
   });
 }
 
-export function TakeButton({ trip }: Pick<TripView, 'trip'>) {
-  const getButtonProps = useImmediateAction({ trip });
+export function TakeButton({ trip }: { trip: Trip }) {
+  const getButtonProps = useActionButtonProps(trip);
   const isOnline = useIsOnline();
   return (
     <Button
@@ -66,7 +68,7 @@ export function TakeButton({ trip }: Pick<TripView, 'trip'>) {
 
 /** What the courier can do on their active trip. Navigate and Call lead to the next stop. */
 export function ActiveTripActions({ trip, contacts, allowedActions, earliestPickupAt }: TripView) {
-  const getButtonProps = useImmediateAction({ trip });
+  const getButtonProps = useActionButtonProps(trip);
   const { mutateAsync: performAction } = useTripAction();
   const [isReporting, setIsReporting] = useState(false);
   const isOnline = useIsOnline();
@@ -77,7 +79,7 @@ export function ActiveTripActions({ trip, contacts, allowedActions, earliestPick
   function getDisabledReason(): string | null {
     if (!isOnline) return t('common.offlineAction');
     if (allowedActions.includes(nextAction) || !earliestPickupAt) return null;
-    return t('trips.pickupOpens', { time: formatRelativeDateTime(earliestPickupAt) });
+    return t('trips.pickupOpens', { time: formatDateTime(earliestPickupAt) });
   }
 
   return (
@@ -127,6 +129,7 @@ export function ActiveTripActions({ trip, contacts, allowedActions, earliestPick
           message={t('trips.failMessage')}
           label={t('trips.failReason')}
           confirmLabel={t('trips.failConfirm')}
+          suggestions={COMMON_FAILURES.map((name) => t(`trips.failReasons.${name}`))}
           isDestructive
           onSubmit={(reason) =>
             performAction({ path: { id: trip.id }, body: { action: 'fail', reason } }).then(() =>

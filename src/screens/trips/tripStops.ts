@@ -1,6 +1,6 @@
 import type { AddressSnapshot, Trip, TripContacts } from '@/api/generated';
 import type { Point } from '@/format/geography';
-import { joinFacts } from '@/format/text';
+import { joinLines } from '@/format/lines';
 
 export interface Stop {
   kind: 'pickup' | 'dropoff';
@@ -19,7 +19,7 @@ function describeOwnerStop(
 ) {
   return {
     title: district,
-    detail: address ? joinFacts([address.building, name]) : null,
+    detail: address ? joinLines([address.building, name]) : null,
     note: address?.note ?? null,
     point: address ?? null,
     phone: address?.phone ?? null,

@@ -1,7 +1,7 @@
 import type { Trip, TripDetail } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatRelativeDateTime } from '@/format/dates';
-import { joinFacts } from '@/format/text';
+import { joinLines } from '@/format/lines';
 import { t } from '@/i18n';
 
 const REMAINING_STEPS = {
@@ -22,7 +22,7 @@ export function buildTripTimeline({ trip, timeline }: TripDetail): TimelineStep[
   return [
     ...events.map<TimelineStep>(({ action, reason, createdAt }) => ({
       title: t(`trips.events.${action}`),
-      detail: joinFacts([formatRelativeDateTime(createdAt), reason]),
+      detail: joinLines([formatRelativeDateTime(createdAt), reason]),
       state: action === 'fail' || action === 'cancel' ? 'failed' : 'done',
     })),
     ...REMAINING_STEPS[trip.status].map<TimelineStep>((step, index) => ({

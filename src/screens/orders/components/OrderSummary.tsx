@@ -5,7 +5,7 @@ import type { Order } from '@/api/generated';
 import { Card, Divider } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
-import { formatRelativeDateTime } from '@/format/dates';
+import { formatDateTime } from '@/format/dates';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 import type { IllustrationName } from '@/theme/illustrations';
@@ -35,7 +35,7 @@ interface OrderSummaryProps extends PropsWithChildren {
 /** Where the order stands and what happens next. `children` is the other party's row. */
 export function OrderSummary({ order, isShop, isNew, children }: OrderSummaryProps) {
   const stage = getOrderStage(order);
-  const time = order.responseDeadline && formatRelativeDateTime(order.responseDeadline);
+  const time = order.responseDeadline && formatDateTime(order.responseDeadline);
   const isShopStage = isShop && (stage === 'placed' || stage === 'preparing');
   const textKey = isShopStage
     ? (`orders.shopSummaries.${stage}` as const)

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { OrderView } from '@/api/generated';
 import { Text } from '@/components/Text';
-import { formatRelativeDateTime } from '@/format/dates';
+import { formatDateTime } from '@/format/dates';
 import { t } from '@/i18n';
 
 import { OrderResponseButtons } from '../OrderResponseButtons';
@@ -22,7 +22,7 @@ export function ShopOrderCard({ order, allowedActions }: OrderView) {
             ))}
           </View>
           <Text variant="caption" color="warning" isStrong>
-            {t('orders.answerBy', { time: formatRelativeDateTime(order.responseDeadline) })}
+            {t('orders.answerBy', { time: formatDateTime(order.responseDeadline) })}
           </Text>
           <OrderResponseButtons key={order.id} orderId={order.id} size="small" />
         </>

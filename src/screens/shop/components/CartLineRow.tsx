@@ -50,11 +50,12 @@ export function CartLineRow({ line, quoteLine }: CartLineRowProps) {
 function AvailabilityNotice({ product, availability }: OrderQuoteLine) {
   if (availability === 'available') return null;
   const isPartial = availability === 'insufficient_stock';
-  const goneMessage = availability === 'sold_out' ? 'shop.cart.soldOut' : 'shop.cart.discontinued';
+  const unavailableKey =
+    availability === 'sold_out' ? 'shop.cart.soldOut' : 'shop.cart.discontinued';
   return (
     <Notice
       tone={isPartial ? 'warning' : 'danger'}
-      message={isPartial ? t('shop.left', { count: product.stock }) : t(goneMessage)}
+      message={isPartial ? t('shop.left', { count: product.stock }) : t(unavailableKey)}
       action={
         <Button
           variant={isPartial ? 'text' : 'dangerText'}

@@ -12,14 +12,18 @@ import { PRODUCT_CATEGORY_STYLES } from '../productCategories';
 interface ProductPictureProps {
   product: ProductAppearance;
   size: number;
-  /** Takes the parent's width, with `size` as the height and square corners. */
-  isWide?: boolean;
+  /** A tile and a banner have the parent's width, and `size` as their height. */
+  shape?: 'square' | 'tile' | 'banner';
 }
 
 /** A product's photo, or its category's illustration beside the animal that it is for. */
-export function ProductPicture({ product, size, isWide = false }: ProductPictureProps) {
+export function ProductPicture({ product, size, shape = 'square' }: ProductPictureProps) {
   const { illustration, tint } = PRODUCT_CATEGORY_STYLES[product.category];
   const tintColor = useColors()[tint];
+  const isWide = shape !== 'square';
+  const isBanner = shape === 'banner';
+  // A banner starts at the full tint, so that the light status bar stays legible.
+  const [startOpacity, endOpacity] = isBanner ? [1, 0.2] : [0.1, 0.3];
   const subjectSize = size * (isWide ? 0.52 : 0.6);
   const animalOffset = product.species ? subjectSize * 0.4 : 0;
   return (
@@ -28,9 +32,9 @@ export function ProductPicture({ product, size, isWide = false }: ProductPicture
       style={{ width: isWide ? '100%' : size, height: size }}
     >
       <LinearGradient
-        colors={[applyOpacity(tintColor, 0.1), applyOpacity(tintColor, 0.3)]}
+        colors={[applyOpacity(tintColor, startOpacity), applyOpacity(tintColor, endOpacity)]}
         start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
+        end={{ x: isBanner ? 0 : 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
       {product.cover ? (

@@ -24,7 +24,7 @@ export function ProductTile({ product, canOrder, onPress }: ProductTileProps) {
   return (
     <Card className="flex-1 overflow-hidden">
       <Touchable className="grow" onPress={onPress}>
-        <ProductPicture product={product} size={124} isWide />
+        <ProductPicture product={product} size={124} shape="tile" />
         <View className="grow justify-between gap-1 p-3">
           <Text isStrong numberOfLines={2}>
             {product.title}

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
 
 import type { CourierSummary } from '@/api/generated';
-import { Text } from '@/components/Text';
+import { StatTile } from '@/components/StatTile';
 import { formatPrice } from '@/format/money';
 import { formatNumber } from '@/format/numbers';
 import { t } from '@/i18n';
-
-const NO_VALUE = '–';
 
 interface CourierHeaderProps {
   summary: CourierSummary | undefined;
@@ -14,23 +12,17 @@ interface CourierHeaderProps {
 }
 
 export function CourierHeader({ summary, ratingAverage }: CourierHeaderProps) {
-  const figures = [
-    { label: t('trips.deliveredToday'), value: summary && String(summary.todayCount) },
-    { label: t('trips.earnedToday'), value: summary && formatPrice(summary.todayEarningMinor) },
-    { label: t('trips.rating'), value: ratingAverage ? formatNumber(ratingAverage, 1) : null },
-  ];
   return (
     <View className="flex-row gap-2">
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible className="flex-1 rounded-2xl bg-header-tile px-3 py-2.5">
-          <Text variant="cardTitle" color="onHeader">
-            {value ?? NO_VALUE}
-          </Text>
-          <Text variant="caption" color="onHeader">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <StatTile label={t('trips.deliveredToday')} value={summary && String(summary.todayCount)} />
+      <StatTile
+        label={t('trips.earnedToday')}
+        value={summary && formatPrice(summary.todayEarningMinor)}
+      />
+      <StatTile
+        label={t('trips.rating')}
+        value={ratingAverage ? formatNumber(ratingAverage, 1) : undefined}
+      />
     </View>
   );
 }
