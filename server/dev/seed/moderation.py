@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from dev import moderation_factories, settings, shop_factories
+from dev import moderation_factories, settings
 from dev.seed import logins
 from dev.seed.accounts import get_seeded_user, list_customers
 from dev.stand_ins.charges import ChargeStore
@@ -9,8 +9,8 @@ from rifqa.core.species import Species
 from rifqa.moderation import couriers, money
 from rifqa.moderation.listings import ListingAction, perform_listing_action
 from rifqa.pets.models import Pet
-from rifqa.providers.models import Category, Product, Provider
-from rifqa.providers.service import get_own_provider, list_active_services
+from rifqa.providers.models import Category, Provider
+from rifqa.providers.service import list_active_services
 
 COMPLAINTS = [
     "We paid for a full groom, but Sukkar only had a bath and her nails weren’t trimmed.",
@@ -19,7 +19,7 @@ COMPLAINTS = [
 
 
 def seed_moderation() -> None:
-    """Put work in every queue and entries in the audit log."""
+    """Put work in the money queues, and entries in the audit log."""
     groomers = list(
         db.session.scalars(
             select(Provider)
@@ -28,7 +28,6 @@ def seed_moderation() -> None:
         )
     )
     seed_money_queues(groomers)
-    seed_failed_trip()
 
     moderator = get_seeded_user(logins.MODERATOR_PHONE)
     groomers[0].is_verified = False
@@ -58,12 +57,3 @@ def seed_money_queues(groomers: list[Provider]) -> None:
     moderation_factories.create_dispute(charges, cats[3], services[1], COMPLAINTS[1])
     for groomer, amount_minor in zip(groomers[1:], (185_000, 42_000), strict=False):
         moderation_factories.create_withdrawal(get_seeded_user(str(groomer.phone)), amount_minor)
-
-
-def seed_failed_trip() -> None:
-    shop = get_own_provider(get_seeded_user(logins.SHOP_PHONE))
-    product = db.session.scalar(
-        select(Product).where(Product.provider_id == shop.id).order_by(Product.stock.desc())
-    )
-    courier = shop_factories.create_courier(name="ماجد الحربي", phone="+966500000071", email=None)
-    shop_factories.create_order(list_customers()[4], product, "failed", courier)

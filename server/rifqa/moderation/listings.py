@@ -77,7 +77,7 @@ def apply_listing_action(
     if action == ListingAction.SUSPEND:
         cancel_upcoming_purchases(provider.id)
     notify(provider.user_id, TEMPLATES[action], reason=reason)
-    publish_change(provider.user_id, "business", "listing")
+    publish_change(provider.user_id, "business")
     record_moderator_action(
         moderator,
         AuditAction(action),

@@ -21,7 +21,7 @@ from rifqa.providers.models import Provider
 
 MAX_LISTING_COUNT = 20
 MIN_NAME_LENGTH = 3
-# One run of digits with any prefix, as in "#R-48213" or "Order #50001".
+# One run of digits with any prefix, as in "#10001" or "Order #50001".
 NUMBER_PATTERN = re.compile(r"[^0-9]*([0-9]{1,12})\W*")
 
 

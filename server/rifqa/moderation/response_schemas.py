@@ -43,9 +43,7 @@ class AccountSchema(PersonSchema):
 
 class ModeratedListingSchema(ProviderSummarySchema):
     user_id = fields.UUID()
-    description = Localized(allow_none=True)
     address = Localized(allow_none=True)
-    phone = fields.String(allow_none=True)
     is_listed = fields.Boolean()
     is_verified = fields.Boolean()
     created_at = Instant()

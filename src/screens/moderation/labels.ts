@@ -13,6 +13,6 @@ export function getAccountName(account: Account): string {
 }
 
 export function formatPurchaseNumber({ booking, order }: Purchase): string | null {
-  if (booking) return isolateLeftToRight(`#R-${booking.number}`);
-  return order && isolateLeftToRight(`#${order.number}`);
+  const subject = booking ?? order;
+  return subject && isolateLeftToRight(`#${subject.number}`);
 }
