@@ -1,5 +1,5 @@
 import { callApi, createUser } from './support/api';
-import { payByCard } from './support/money';
+import { findPayButton, payByCard } from './support/bookings';
 import { expect, findText, test } from './support/test';
 
 test('an owner buys Premium by card after a declined attempt', async ({ openApp }) => {
@@ -19,7 +19,7 @@ test('a member extends Premium from the wallet in one tap', async ({ openApp }) 
   const { offer } = await callApi(owner, 'GET', '/premium');
   const page = await openApp(owner, '/premium');
 
-  await page.getByRole('button', { name: /29\.00/ }).click();
+  await findPayButton(page).click();
 
   await expect(findText(page, 'You’re all set')).toBeVisible();
   expect((await callApi(owner, 'GET', '/premium')).endsAt).toBe(offer.endsAt);

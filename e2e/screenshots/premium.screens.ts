@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 
 import { createUser } from '../support/api';
-import { payByCard } from '../support/money';
+import { findPayButton, payByCard } from '../support/bookings';
 import { test } from '../support/screenshots';
 import { expect, findText } from '../support/test';
 
@@ -25,7 +25,7 @@ test('extension', async ({ openApp, capture }) => {
   await expect(findText(page, t('payments.methods.wallet'))).toBeVisible();
   await capture(page, 'member');
 
-  await page.getByRole('button', { name: /29\.00/ }).click();
+  await findPayButton(page).click();
   await expect(findText(page, t('premium.paidTitle'))).toBeVisible();
   await capture(page, 'paid');
 });

@@ -45,14 +45,6 @@ export async function submitWithdrawal(page, amount, iban = TYPED_IBAN) {
   await tapButton(page, t('wallet.requestWithdrawal'));
 }
 
-/** Taps Pay, then the processor page's button for `chargeStatus`: captured, pending or declined. */
-export async function payByCard(page, chargeStatus) {
-  const popupOpened = page.waitForEvent('popup');
-  await page.getByRole('button', { name: /29\.00/ }).click();
-  const popup = await popupOpened;
-  await popup.locator(`button[value="${chargeStatus}"]`).click({ noWaitAfter: true });
-}
-
 export async function submitProblemReport(page) {
   await page.getByRole('radio', { name: t('disputes.categories.not_as_described') }).click();
   await fillField(page, t('disputes.text'), 'The visit took five minutes.');

@@ -1,16 +1,18 @@
 """Ratings of the seeded completed bookings and delivered trips."""
 
-from collections.abc import Sequence
+from collections import defaultdict
 from datetime import datetime, timedelta
 from random import Random
+from uuid import UUID
 
 import time_machine
 
+from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.queries import select_bookings
 from rifqa.core.clock import get_now
 from rifqa.core.database import commit, db
-from rifqa.providers.models import Category
+from rifqa.providers.models import Category, Provider
 from rifqa.ratings.models import Rating, RatingTarget
 from rifqa.ratings.reviews import refresh_provider_average
 from rifqa.ratings.trips import rate_trip
@@ -81,7 +83,7 @@ FIVE_STAR_TEXTS = {
         ),
     ],
 }
-GENERAL_TEXTS: dict[int, Sequence[tuple[str, str] | None]] = {
+GENERAL_TEXTS = {
     5: [
         ("Quick, friendly and exactly as described.", "سرعة وتعامل راقٍ، وكل شيء مطابق للوصف."),
         ("No complaints at all. I’ll use them again.", "تجربة ممتازة وسأكررها بالتأكيد."),
@@ -95,7 +97,10 @@ GENERAL_TEXTS: dict[int, Sequence[tuple[str, str] | None]] = {
             "Friendly people and good quality, though not the cheapest.",
             "تعامل طيب وجودة عالية، لكن السعر مرتفع قليلًا.",
         ),
-        None,
+        (
+            "Good value, and they answered my messages quickly.",
+            "سعر مناسب ورد سريع على الرسائل.",
+        ),
     ],
     3: [("Fine in the end, but we waited half an hour.", "مقبول، لكننا انتظرنا نصف ساعة.")],
 }
@@ -113,14 +118,18 @@ def choose_stars(random: Random) -> int:
 
 
 def choose_text(
-    random: Random, stars: int, category: Category, author_name: str | None
+    random: Random, stars: int, provider: Provider, author: User, used_texts: set[str]
 ) -> str | None:
-    specific_texts = FIVE_STAR_TEXTS.get(category) if stars == 5 else None
-    translations = random.choice(specific_texts or GENERAL_TEXTS[stars])
-    if translations is None:
+    """Return a text in the author's language that is not in `used_texts`, and add it there."""
+    specific_texts = FIVE_STAR_TEXTS.get(provider.category) if stars == 5 else None
+    language_index = 0 if (author.name or "").isascii() else 1
+    texts = [pair[language_index] for pair in specific_texts or GENERAL_TEXTS[stars]]
+    unused_texts = [text for text in texts if text not in used_texts]
+    if not unused_texts:
         return None
-    english, arabic = translations
-    return english if (author_name or "").isascii() else arabic
+    text = random.choice(unused_texts)
+    used_texts.add(text)
+    return text
 
 
 def seed_visit_ratings(random: Random, cutoff: datetime) -> None:
@@ -128,14 +137,14 @@ def seed_visit_ratings(random: Random, cutoff: datetime) -> None:
     bookings = db.session.scalars(
         select_bookings()
         .where(Booking.status == BookingStatus.COMPLETED, Booking.completed_at < cutoff)
-        .order_by(Booking.number)
+        .order_by(Booking.end_at.desc())
     ).all()
-    used_texts = set()
+    used_texts: defaultdict[UUID, set[str]] = defaultdict(set)
     for booking in bookings:
         stars = choose_stars(random)
-        text = choose_text(random, stars, booking.provider.category, booking.owner.name)
-        is_repeated = (booking.provider_id, text) in used_texts
-        used_texts.add((booking.provider_id, text))
+        text = choose_text(
+            random, stars, booking.provider, booking.owner, used_texts[booking.provider_id]
+        )
         db.session.add(
             Rating(
                 created_at=booking.end_at + RATING_DELAY,
@@ -145,7 +154,7 @@ def seed_visit_ratings(random: Random, cutoff: datetime) -> None:
                 provider_id=booking.provider_id,
                 service_title=booking.title,
                 stars=stars,
-                text=text.format(pet=booking.pet.name) if text and not is_repeated else None,
+                text=text and text.format(pet=booking.pet.name),
             )
         )
     for provider_id in {booking.provider_id for booking in bookings}:
@@ -157,11 +166,15 @@ def seed_trip_ratings(random: Random, cutoff: datetime) -> None:
     trips = db.session.scalars(
         select_trips()
         .where(Trip.status == TripStatus.DELIVERED, Trip.delivered_at < cutoff)
-        .order_by(Trip.delivered_at)
+        .order_by(Trip.delivered_at.desc())
     ).all()
+    used_texts: defaultdict[UUID, set[str]] = defaultdict(set)
     for trip in trips:
         stars = choose_stars(random)
-        is_order = trip.purpose == TripPurpose.ORDER
-        text = choose_text(random, stars, Category.SHOP, trip.owner.name) if is_order else None
+        text = None
+        if trip.purpose == TripPurpose.ORDER:
+            text = choose_text(
+                random, stars, trip.provider, trip.owner, used_texts[trip.provider_id]
+            )
         with time_machine.travel(trip.updated_at + RATING_DELAY):
             rate_trip(trip.owner, trip.id, stars, max(stars, choose_stars(random)), text)
