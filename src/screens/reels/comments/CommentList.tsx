@@ -5,10 +5,12 @@ import { View } from 'react-native';
 
 import { useCommentThreads } from '@/api/comments';
 import { applyPendingVotes, useCommentVotes } from '@/api/commentVotes';
+import { getErrorMessage } from '@/api/errors';
 import type { Comment } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { Illustration } from '@/components/Illustration';
 import { NextPageStatus, usePagedItems } from '@/components/PagedList';
-import { QueryFallback } from '@/components/QueryView';
+import type { QueryState } from '@/components/QueryView';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
@@ -70,7 +72,7 @@ export function CommentList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <View className="px-4 pb-4 pt-2">
-          {query.data ? <NoComments /> : <QueryFallback query={query} skeleton={<RowSkeleton />} />}
+          {query.data ? <NoComments /> : <PendingComments query={query} />}
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
@@ -94,6 +96,30 @@ function NoComments() {
       <Text color="secondaryText" align="center">
         {t('reels.noCommentsMessage')}
       </Text>
+    </View>
+  );
+}
+
+/** The full-size error card would push Retry out of the sheet on a small phone. */
+function PendingComments({ query }: { query: QueryState }) {
+  if (!query.error && !query.isPaused) return <RowSkeleton />;
+  return (
+    <View className="items-center gap-1 pt-6">
+      <Illustration name="plug" size={64} />
+      <Text variant="cardTitle" align="center" className="mt-2">
+        {t('common.loadFailed')}
+      </Text>
+      <Text color="secondaryText" align="center">
+        {query.error ? getErrorMessage(query.error) : t('common.errors.network')}
+      </Text>
+      <Button
+        variant="outline"
+        size="small"
+        label={t('common.retry')}
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+        className="mt-3"
+      />
     </View>
   );
 }
