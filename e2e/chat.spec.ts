@@ -117,6 +117,19 @@ test('a long thread opens at its end, and loads older messages on scroll', async
   await expect(findText(page, 'Line 70.')).toBeInViewport();
 });
 
+test('a long press reports a message', async ({ openApp }) => {
+  const { owner, provider, id, path } = await createConversation();
+  await createMessages(provider, id, [{ body: 'Pay me outside the app' }]);
+  const page = await openApp(owner, path);
+
+  await findText(page, 'Pay me outside the app').click({ delay: 900 });
+  await findText(page, 'Report message').click();
+  await findText(page, 'Spam or scam').click();
+  await tapButton(page, 'Send report');
+
+  await expect(findText(page, 'Thank you. We’ll take a look.')).toBeVisible();
+});
+
 test('a block closes the composer on both sides', async ({ openApp }) => {
   const { owner, provider, path } = await createConversation();
   const providerPage = await openApp(provider, path);

@@ -12,7 +12,7 @@ import {
 } from '@/stores/outgoingMessages';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
-export const RESEND_DELAY_MS = 3000;
+const RESEND_DELAY_MS = 3000;
 const TRANSIENT_ERROR_CODES = ['too_many_requests', 'service_unavailable', 'invalid_token'];
 
 const listMessages = () => useOutgoingMessages.getState().messages;

@@ -9,7 +9,6 @@ import type { LocalFile } from '@/screens/media/uploadMedia';
 import { useMediaPicker } from '@/screens/media/useMediaPicker';
 import { TYPING_INTERVAL_MS, useDrafts } from '@/stores/chatActivity';
 import { queueMessage } from '@/stores/outgoingMessages';
-import { useColors } from '@/theme/useColors';
 
 import { useVoiceRecorder } from '../useVoiceRecorder';
 import { RecordButton } from './RecordButton';
@@ -21,7 +20,6 @@ const MAX_PHOTO_COUNT = 10;
 /** The draft is read only here, so a keystroke re-renders nothing else. */
 export function Composer({ conversationId }: { conversationId: string }) {
   const draft = useDrafts((drafts) => drafts[conversationId] ?? '');
-  const colors = useColors();
   const [slideDistance, setSlideDistance] = useState(0);
   const lastTypingTime = useRef(0);
   const voice = useVoiceRecorder((uri) => queueMessage(conversationId, '', { uri, kind: 'voice' }));
@@ -65,12 +63,11 @@ export function Composer({ conversationId }: { conversationId: string }) {
             disabled={voice.mode !== null}
             onPress={video.pickMedia}
           />
-          <View className="min-h-11 flex-1 flex-row rounded-3xl bg-screen px-4">
+          <View className="min-h-11 flex-1 flex-row rounded-3xl border border-border bg-input px-4">
             <Input
               multiline
               label={t('chat.message')}
               placeholder={t('chat.message')}
-              placeholderTextColor={colors.secondaryText}
               value={draft}
               maxLength={MAX_BODY_LENGTH}
               tabIndex={voice.mode ? -1 : 0}
