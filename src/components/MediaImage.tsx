@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Media } from '@/api/generated';
 
 interface MediaImageProps {
-  media: Media;
+  /** A card's cover has only its thumbnail. */
+  media: Pick<Media, 'id' | 'thumbnailUrl' | 'placeholder'> & Partial<Media>;
   size?: 'thumbnail' | 'display';
   contentFit?: 'cover' | 'contain';
   contentPosition?: ImageContentPosition;

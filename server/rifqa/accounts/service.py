@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 
 from rifqa.accounts.codes import consume_code
 from rifqa.accounts.identifiers import is_email
@@ -14,6 +14,11 @@ from rifqa.core.database import commit, db, insert_row
 from rifqa.core.errors import ForbiddenError, UnauthorizedError
 from rifqa.core.localization import Language
 from rifqa.core.realtime import close_sockets
+
+# Built once, because every request runs it.
+SELECT_SESSION_USER = (
+    select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -49,7 +54,7 @@ def create_session(user: User) -> str:
 
 
 def find_session_user(session_id: UUID) -> User | None:
-    return db.session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
+    return db.session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
 
 
 def add_socket(session_id: UUID, socket_id: str) -> None:

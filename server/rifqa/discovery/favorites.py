@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from rifqa.accounts.models import User
 from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.pagination import Page, paginate
-from rifqa.discovery.cards import select_cards
+from rifqa.discovery.cards import SELECT_CARDS
 from rifqa.discovery.models import Favorite
 from rifqa.providers.models import Provider
 
@@ -37,5 +37,7 @@ def list_favorites(user: User, cursor: str | None, limit: int) -> Page[Any]:
         limit=limit,
     )
     provider_ids = [favorite.provider_id for favorite in page.items]
-    cards = db.session.execute(select_cards(user.id).where(Provider.id.in_(provider_ids)))
+    cards = db.session.execute(
+        SELECT_CARDS.where(Provider.id.in_(provider_ids)), {"viewer_id": user.id}
+    )
     return Page(sorted(cards, key=lambda card: provider_ids.index(card.id)), page.next_cursor)
