@@ -704,9 +704,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_providers_position"),
+        "ix_providers_position",
         "providers",
-        ["position"],
+        ["position", "category", "rating_average", "starting_price_minor"],
         unique=False,
         postgresql_using="gist",
         postgresql_where=sa.text("is_listed"),
@@ -1480,6 +1480,8 @@ def upgrade() -> None:
     op.create_foreign_key(
         "fk_users_avatar_id", "users", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
     )
+    # With the default sample, a search for a rare name can skip the trigram index.
+    op.execute("ALTER TABLE providers ALTER search_text SET STATISTICS 1000")
 
 
 def downgrade() -> None:
@@ -1568,7 +1570,7 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(
-        op.f("ix_providers_position"),
+        "ix_providers_position",
         table_name="providers",
         postgresql_using="gist",
         postgresql_where=sa.text("is_listed"),

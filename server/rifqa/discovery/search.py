@@ -47,7 +47,10 @@ WEEK_MINUTE = (
 # Each filter applies when the parameter of the same name has a value.
 FILTERS: dict[str, ColumnElement[bool]] = {
     "category": Provider.category == bindparam("category"),
-    "open_at": Provider.open_week_minutes.bool_op("@>")(cast(WEEK_MINUTE, Integer)),
+    # The planner assumes that a bare `@>` keeps 0.5% of the rows, and abandons the distance index.
+    "open_at": func.coalesce(
+        Provider.open_week_minutes.bool_op("@>")(cast(WEEK_MINUTE, Integer)), False
+    ),
     "min_rating": Provider.rating_average >= bindparam("min_rating"),
     "max_price_minor": Provider.starting_price_minor <= bindparam("max_price_minor"),
     "last_id": tuple_(CHORD_KM, Provider.id)

@@ -45,7 +45,16 @@ class ProductCategory(StrEnum):
 class Provider(Record):
     __tablename__ = "providers"
     __table_args__ = (
-        Index(None, "position", postgresql_using="gist", postgresql_where=text("is_listed")),
+        # The columns after `position` let a filtered search skip rows without reading them.
+        Index(
+            "ix_providers_position",
+            "position",
+            "category",
+            "rating_average",
+            "starting_price_minor",
+            postgresql_using="gist",
+            postgresql_where=text("is_listed"),
+        ),
         Index(
             None,
             "search_text",
