@@ -13,7 +13,7 @@ from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.quotes import Quote, compute_quote
 from rifqa.bookings.schemas import QuoteSchema
 from rifqa.core.config import get_config
-from rifqa.core.database import assign_attributes, commit, db, insert_row, lock_row
+from rifqa.core.database import assign_attributes, db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError
 from rifqa.payments import checkout as payments
 from rifqa.payments.models import Payment, PaymentPurpose
@@ -45,12 +45,9 @@ class BookingRequest:
 
 def create_booking(owner: User, request: BookingRequest) -> UUID:
     """Hold the slot, start the payment and return the booking's id. Repeating a key is safe."""
-    payment = payments.find_repeated_payment(owner, PaymentPurpose.BOOKING, request.checkout)
-    if payment is None:
-        payment = insert_booking(owner, request)
-        payments.charge_wallet(payment)
-    commit()
-    payments.open_card_checkout(payment)
+    payment = payments.run_checkout(
+        owner, PaymentPurpose.BOOKING, request.checkout, lambda: insert_booking(owner, request)
+    )
     return db.session.scalars(select(Booking.id).where(Booking.payment_id == payment.id)).one()
 
 

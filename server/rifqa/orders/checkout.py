@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 
 from rifqa.accounts.models import User
 from rifqa.addresses.service import build_snapshot, get_address
-from rifqa.core.database import commit, db, insert_row, lock_row
+from rifqa.core.database import db, insert_row, lock_row
 from rifqa.core.errors import ConflictError
 from rifqa.orders.models import Order, OrderItem, OrderStatus
 from rifqa.orders.quote import Availability, OrderQuote, compute_quote
@@ -33,12 +33,9 @@ class OrderRequest:
 
 def create_order(owner: User, request: OrderRequest) -> UUID:
     """Reserve the stock, start the payment and return the order's id. Repeating a key is safe."""
-    payment = payments.find_repeated_payment(owner, PaymentPurpose.ORDER, request.checkout)
-    if payment is None:
-        payment = insert_order(owner, request)
-        payments.charge_wallet(payment)
-    commit()
-    payments.open_card_checkout(payment)
+    payment = payments.run_checkout(
+        owner, PaymentPurpose.ORDER, request.checkout, lambda: insert_order(owner, request)
+    )
     return db.session.scalars(select(Order.id).where(Order.payment_id == payment.id)).one()
 
 

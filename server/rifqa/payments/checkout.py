@@ -1,9 +1,6 @@
-"""The start of a payment, shared by bookings, orders and premium.
+"""The start of a payment, shared by bookings, orders and premium."""
 
-A checkout calls `find_repeated_payment`, then `create_payment`, stores its own row, sets the
-payment's `purchase_id`, calls `charge_wallet`, commits, and calls `open_card_checkout`.
-"""
-
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -14,7 +11,7 @@ from sqlalchemy import select
 from rifqa.accounts.models import User
 from rifqa.adapters.payment_processor import ProcessorError
 from rifqa.adapters.registry import get_adapters
-from rifqa.core.database import db, insert_row, lock_row
+from rifqa.core.database import commit, db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError, UnavailableError
 from rifqa.core.localization import LocalizedText
 from rifqa.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
@@ -29,6 +26,22 @@ class Checkout:
     method: PaymentMethod
     idempotency_key: UUID
     expected_total_minor: int
+
+
+def run_checkout(
+    user: User, purpose: PaymentPurpose, checkout: Checkout, insert_purchase: Callable[[], Payment]
+) -> Payment:
+    """Store a purchase once per idempotency key, then charge the wallet or open the card's page.
+
+    `insert_purchase` adds the purchase's rows, and returns their payment from `create_payment`.
+    """
+    payment = find_repeated_payment(user, purpose, checkout)
+    if payment is None:
+        payment = insert_purchase()
+        charge_wallet(payment)
+    commit()
+    open_card_checkout(payment)
+    return payment
 
 
 def find_repeated_payment(

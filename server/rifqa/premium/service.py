@@ -9,7 +9,7 @@ from sqlalchemy import select
 from rifqa.accounts.models import User
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
-from rifqa.core.database import commit, db, lock_row
+from rifqa.core.database import db, lock_row
 from rifqa.core.errors import ConflictError
 from rifqa.core.realtime import publish_change
 from rifqa.notifications.models import Target
@@ -94,22 +94,20 @@ def get_membership(user: User) -> Membership:
 
 def buy_premium(user: User, checkout: payments.Checkout) -> Payment:
     """Start the payment of one period. Repeating a key is safe."""
-    payment = payments.find_repeated_payment(user, PaymentPurpose.PREMIUM, checkout)
-    if payment is None:
-        offer = find_offer(user)
-        if offer is None:
-            raise ConflictError("premium_granted", "A larger granted discount is still active.")
-        payments.check_expected_total(
-            checkout, offer.price_minor, {"priceMinor": offer.price_minor}
-        )
-        cancel_abandoned_payment(user)
-        payment = payments.create_payment(
-            user, PaymentPurpose.PREMIUM, checkout, offer.price_minor, DESCRIPTION
-        )
-        payments.charge_wallet(payment)
-    commit()
-    payments.open_card_checkout(payment)
-    return payment
+    return payments.run_checkout(
+        user, PaymentPurpose.PREMIUM, checkout, lambda: insert_payment(user, checkout)
+    )
+
+
+def insert_payment(user: User, checkout: payments.Checkout) -> Payment:
+    offer = find_offer(user)
+    if offer is None:
+        raise ConflictError("premium_granted", "A larger granted discount is still active.")
+    payments.check_expected_total(checkout, offer.price_minor, {"priceMinor": offer.price_minor})
+    cancel_abandoned_payment(user)
+    return payments.create_payment(
+        user, PaymentPurpose.PREMIUM, checkout, offer.price_minor, DESCRIPTION
+    )
 
 
 def cancel_abandoned_payment(user: User) -> None:
