@@ -1,12 +1,13 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act } from '@testing-library/react-native';
 
+import { confirmPickerValue } from '@/testing/fakeDateTimePicker';
 import { renderScreen } from '@/testing/render';
 
 import { DatePicker } from './DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('@/testing/fakeDateTimePicker'),
+);
 
 test.each([0, 1, 23])('a date picked at hour %i keeps its calendar date', async (hour) => {
   jest.useFakeTimers();
@@ -16,8 +17,7 @@ test.each([0, 1, 23])('a date picked at hour %i keeps its calendar date', async 
   ));
   await act(() => jest.advanceTimersByTimeAsync(100));
 
-  act(() => DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2024, 2, 5, hour)));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  confirmPickerValue(new Date(2024, 2, 5, hour));
 
   expect(onSelect).toHaveBeenCalledWith('2024-03-05');
 });

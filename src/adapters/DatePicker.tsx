@@ -8,6 +8,8 @@ import { formatIsoDate, parseTime } from '@/format/dates';
 import { getLanguage, t } from '@/i18n';
 import { useColors, useScheme } from '@/theme/useColors';
 
+import { AndroidPickerDialog } from './AndroidPickerDialog';
+
 /** Dates are calendar dates such as "2027-01-13". The picker is open while it is mounted. */
 export interface DatePickerProps {
   title: string;
@@ -44,11 +46,7 @@ export function DatePicker({
 
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
-        {...commonProps}
-        onValueChange={(_, selectedDate) => selectDate(selectedDate)}
-        onDismiss={onClose}
-      />
+      <AndroidPickerDialog {...commonProps} mode="date" onSelect={selectDate} onClose={onClose} />
     );
   }
   return (

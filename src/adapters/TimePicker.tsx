@@ -7,6 +7,8 @@ import { Sheet } from '@/components/Sheet';
 import { getLanguage, t } from '@/i18n';
 import { useScheme } from '@/theme/useColors';
 
+import { AndroidPickerDialog } from './AndroidPickerDialog';
+
 /** Times are minutes past midnight. The picker is open while it is mounted. */
 export interface TimePickerProps {
   title: string;
@@ -29,13 +31,7 @@ export function TimePicker({ title, value, onSelect, onClose }: TimePickerProps)
   }
 
   if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...commonProps}
-        onValueChange={(_, selectedTime) => selectTime(selectedTime)}
-        onDismiss={onClose}
-      />
-    );
+    return <AndroidPickerDialog {...commonProps} onSelect={selectTime} onClose={onClose} />;
   }
   return (
     <Sheet title={title} onClose={onClose}>

@@ -7,11 +7,18 @@ export interface CapturePermissions {
   request: (device: CaptureDevice) => Promise<boolean>;
 }
 
+const PERMISSION_APIS = {
+  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  microphone: {
+    get: Camera.getMicrophonePermissionsAsync,
+    request: Camera.requestMicrophonePermissionsAsync,
+  },
+};
+
 export const capturePermissions: CapturePermissions = {
   request: async (device) => {
-    const { granted } = await (device === 'camera'
-      ? Camera.requestCameraPermissionsAsync()
-      : Camera.requestMicrophonePermissionsAsync());
-    return granted;
+    const { get, request } = PERMISSION_APIS[device];
+    // On Android even a request for a granted permission can pause the activity and cancel a touch.
+    return (await get()).granted || (await request()).granted;
   },
 };

@@ -73,7 +73,8 @@ export const localNotifications: LocalNotifications = {
       title: escapeText(notification.title),
       body: escapeText(notification.body),
       data: { payload: JSON.stringify(notification) },
-      android: { channelId, pressAction: { id: 'default' } },
+      // Android draws only the icon's alpha channel. Prebuild generates this one from app.config.ts.
+      android: { channelId, smallIcon: 'ic_launcher_monochrome', pressAction: { id: 'default' } },
       ios: { sound: 'default' },
     });
   },

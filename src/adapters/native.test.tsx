@@ -88,6 +88,12 @@ test('paymentBrowser waits for the return link', async () => {
   ]);
 });
 
+test('paymentBrowser keeps the page while the user is in another app', async () => {
+  await paymentBrowser.open('https://pay.example.com/1');
+
+  expect(openAuthSessionAsync.mock.lastCall[2].showInRecents).toBe(true);
+});
+
 test('sessionStorage writes to the secure store', async () => {
   await sessionStorage.write('token');
 

@@ -9,7 +9,11 @@ const RETURN_URL = 'rifqa://payment-return';
 
 export const paymentBrowser: PaymentBrowser = {
   open: async (checkoutUrl) => {
-    // An ephemeral session skips iOS's "wants to sign in" prompt.
-    await openAuthSessionAsync(checkoutUrl, RETURN_URL, { preferEphemeralSession: true });
+    await openAuthSessionAsync(checkoutUrl, RETURN_URL, {
+      // Skips iOS's "wants to sign in" prompt.
+      preferEphemeralSession: true,
+      // Android otherwise destroys the page when the user switches apps for the bank's code.
+      showInRecents: true,
+    });
   },
 };
