@@ -15,7 +15,7 @@ import { RealtimeConnection } from '@/screens/chat/RealtimeConnection';
 import { useSession } from '@/stores/session';
 import { useColors, useScheme } from '@/theme/useColors';
 
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { STACK_SCREENS, type StackParams } from './routes';
 
@@ -35,7 +35,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
-      linking={linking}
+      linking={createLinking(profileQuery.data?.role)}
       direction={isRightToLeft() ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}

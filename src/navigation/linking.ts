@@ -1,7 +1,8 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
+import { validateLink } from './linkRules';
 import { STACK_SCREENS, type StackParams } from './routes';
-import { TAB_ICONS } from './tabs';
+import { type Role, TAB_ICONS } from './tabs';
 
 function buildPaths(routeNames: string[]): Record<string, string> {
   return Object.fromEntries(
@@ -9,14 +10,29 @@ function buildPaths(routeNames: string[]): Record<string, string> {
   );
 }
 
-/** A route's link is its name in kebab case, with its ids as the query: rifqa://booking?id=… */
-export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['rifqa://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      ...buildPaths(Object.keys(STACK_SCREENS)),
-      Tabs: { screens: buildPaths(Object.keys(TAB_ICONS)) },
-    },
+const CONFIG: LinkingOptions<StackParams>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    ...buildPaths(Object.keys(STACK_SCREENS)),
+    Tabs: { screens: buildPaths(Object.keys(TAB_ICONS)) },
   },
 };
+
+/**
+ * A route's link is its name in kebab case, with its ids as the query: rifqa://booking?id=…
+ * An invalid link is ignored, as is any link while there is no `role`.
+ */
+export function createLinking(role: Role | null | undefined): LinkingOptions<StackParams> {
+  return {
+    prefixes: ['rifqa://'],
+    config: CONFIG,
+    getStateFromPath: (path, config) => {
+      const state = getStateFromPath(path, config);
+      const route = state && findFocusedRoute(state);
+      const params = route && role && validateLink(route.name, route.params ?? {}, role);
+      if (!params) return undefined;
+      Object.assign(route, { params });
+      return state;
+    },
+  };
+}
