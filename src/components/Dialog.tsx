@@ -1,4 +1,4 @@
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import { create } from 'zustand';
 
 import { getAdapters } from '@/adapters/registry';
@@ -23,6 +23,7 @@ const useDialog = create<{
 
 /** Shows a dialog, and resolves to true when the user confirms. */
 export function askConfirmation(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
   useDialog.getState().dialog?.resolve(false);
   return new Promise((resolve) => useDialog.setState({ dialog: { ...question, resolve } }));
 }

@@ -4,8 +4,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getAdapters } from '@/adapters/registry';
@@ -18,13 +19,19 @@ import { Text } from './Text';
 export function useSheetProps(onClose: () => void) {
   const ref = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   useEffect(() => {
+    // The sheet avoids the keyboard only for its own inputs.
+    Keyboard.dismiss();
     ref.current?.present();
     return getAdapters().backButton.intercept(() => ref.current?.dismiss());
   }, []);
+  // The portal is above the navigator, so it would cover a screen that a link or notification opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
   return {
     ref,
-    onDismiss: onClose,
+    // An unmounted sheet still animates out, by which time `onClose` could close its successor.
+    onDismiss: () => ref.current && onClose(),
     accessible: false,
     accessibilityRole: null,
     accessibilityLabel: null,

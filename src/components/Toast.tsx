@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
   Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
+  // iOS and Android do not announce a view with the alert role.
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showErrorToast(error: unknown): void {

@@ -12,7 +12,7 @@ import { showToast } from '@/components/Toast';
 import { t } from '@/i18n';
 import { ensurePermission } from '@/screens/media/permissions';
 
-import { pauseVoice, PLAYBACK_MODE } from './voicePlayback';
+import { pauseVoice, PLAYBACK_MODE, useIsRecording } from './voicePlayback';
 
 export const MAX_RECORDING_SECONDS = 120;
 const MIN_RECORDING_MS = 700;
@@ -36,12 +36,14 @@ export function useVoiceRecorder(onRecorded: (uri: string) => void) {
     const start = pendingStart.current;
     pendingStart.current = null;
     setMode(null);
+    useIsRecording.setState(false);
     return (await start) ? stopRecorder(recorder) : null;
   }, [recorder]);
 
   const startRecording = async (newMode: RecordingMode) => {
     if (pendingStart.current) return;
     setMode(newMode);
+    useIsRecording.setState(true);
     pendingStart.current = startRecorder(recorder);
     if (!(await pendingStart.current)) await endRecording();
   };

@@ -32,7 +32,7 @@ function createRecorder() {
 }
 
 function createPlayer() {
-  const methods = ['play', 'pause', 'remove', 'addListener', 'removeAllListeners'];
+  const methods = ['play', 'pause', 'remove', 'release', 'addListener', 'removeAllListeners'];
   return Object.fromEntries(methods.map((name) => [name, jest.fn()]));
 }
 
@@ -140,7 +140,7 @@ test('playing a second message releases the first player', async () => {
   await pressButton('Play voice message');
 
   const [firstPlayer, secondPlayer] = createAudioPlayer.mock.results.map(({ value }) => value);
-  expect(firstPlayer.remove).toHaveBeenCalled();
+  expect(firstPlayer.release).toHaveBeenCalled();
   expect(secondPlayer.play).toHaveBeenCalled();
 });
 
@@ -155,4 +155,25 @@ test('a voice message is reported as played once its audio advances', async () =
   act(() => reportStatus({ currentTime: 0.1 }));
 
   expect(fakeServer.listReceived('message.read')).toContainEqual(playedReceipt);
+});
+
+test('a pause by the system shows Play again', async () => {
+  fakeServer.messages = [buildVoiceMessage(1)];
+  await renderConversation();
+  await pressButton('Play voice message');
+  const [, reportStatus] = createAudioPlayer.mock.results[0].value.addListener.mock.lastCall;
+  act(() => reportStatus({ currentTime: 1, playing: true }));
+
+  act(() => reportStatus({ currentTime: 1, playing: false }));
+
+  expect(screen.getByRole('button', { name: 'Play voice message' })).toBeOnTheScreen();
+});
+
+test('a voice message cannot be played during a recording', async () => {
+  fakeServer.messages = [buildVoiceMessage(1)];
+  await renderConversation();
+
+  await pressButton('Record a voice message');
+
+  expect(screen.getByRole('button', { name: 'Play voice message' })).toBeDisabled();
 });

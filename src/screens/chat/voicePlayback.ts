@@ -10,6 +10,7 @@ import { claimPlayback } from '@/screens/media/playback';
 export const PLAYBACK_MODE: Partial<AudioMode> = {
   allowsRecording: false,
   playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
 };
 
 const STATUS_INTERVAL_MS = 100;
@@ -26,6 +27,9 @@ export const useVoicePlayback = create(() => STOPPED);
 
 /** The ids of the messages whose audio has started since the app was launched. */
 export const usePlayedMessages = create<Record<string, boolean>>(() => ({}));
+
+/** True during a recording, which the playback mode would stop on iOS. */
+export const useIsRecording = create(() => false);
 
 let player: AudioPlayer | undefined;
 let releasePlayback: (() => void) | undefined;
@@ -57,19 +61,32 @@ export function stopVoice(): void {
   pauseVoice();
   player?.removeAllListeners('playbackStatusUpdate');
   player?.remove();
+  // `remove` only unregisters the player, and keeps its decoder until garbage collection.
+  player?.release();
   player = undefined;
   useVoicePlayback.setState(STOPPED);
 }
 
 function createVoicePlayer(messageId: string, url: string): AudioPlayer {
-  const newPlayer = createAudioPlayer(url, { updateInterval: STATUS_INTERVAL_MS });
-  newPlayer.addListener('playbackStatusUpdate', ({ currentTime, didJustFinish, error }) => {
+  const newPlayer = createAudioPlayer(url, {
+    updateInterval: STATUS_INTERVAL_MS,
+    // iOS otherwise deactivates the session 100 ms after a pause, which stops a new recording or video.
+    keepAudioSessionActive: true,
+  });
+  let wasPlaying = false;
+  newPlayer.addListener('playbackStatusUpdate', (status) => {
+    const { currentTime, didJustFinish, error, isBuffering, playing } = status;
     if (currentTime > 0 && !usePlayedMessages.getState()[messageId]) {
       usePlayedMessages.setState({ [messageId]: true });
     }
     if (error) showToast(t('chat.voice.playFailed'), 'error');
-    if (error || didJustFinish) stopVoice();
-    else useVoicePlayback.setState({ positionSeconds: currentTime });
+    if (error || didJustFinish) return stopVoice();
+    useVoicePlayback.setState({ positionSeconds: currentTime });
+    // The system also pauses and resumes the player, for a call or unplugged headphones.
+    if (!isBuffering && playing !== wasPlaying) {
+      wasPlaying = playing;
+      useVoicePlayback.setState({ isPlaying: playing });
+    }
   });
   return newPlayer;
 }

@@ -8,7 +8,6 @@ import {
   VideoExportPreset,
 } from 'expo-image-picker';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { type MenuOption, MenuSheet } from '@/components/MenuSheet';
 import { showToast } from '@/components/Toast';
@@ -90,10 +89,7 @@ export function useMediaPicker({
   ];
 
   return {
-    pickMedia: () => {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
+    pickMedia: () => setIsOpen(true),
     pickerSheet: isOpen && (
       <MenuSheet
         title={getPickerTitle(kinds)}

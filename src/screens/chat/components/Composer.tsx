@@ -47,7 +47,12 @@ export function Composer({ conversationId }: { conversationId: string }) {
     <View className="flex-row items-end gap-2">
       <View className="flex-1">
         {/* The input stays mounted during a recording, or the keyboard would close and move the held button. */}
-        <View aria-hidden={voice.mode !== null} className="flex-row items-end">
+        <View
+          aria-hidden={voice.mode !== null}
+          // Toggling aria-hidden on a flattened view reparents the input, which takes its focus.
+          collapsable={false}
+          className="flex-row items-end"
+        >
           <IconButton
             icon="image-outline"
             color="link"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ConversationDetail } from '@/api/generated';
 import { useProfile } from '@/api/profile';
@@ -44,10 +44,7 @@ export function ThreadHeader({ detail }: { detail: ConversationDetail }) {
         color="onHeader"
         label={t('chat.more')}
         className="-me-2"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsMenuOpen(true);
-        }}
+        onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
         <MenuSheet

@@ -8,7 +8,13 @@ import { Touchable } from '@/components/Touchable';
 import { isRightToLeft, t } from '@/i18n';
 import { formatClockDuration } from '@/screens/media/duration';
 
-import { pauseVoice, playVoice, seekVoice, useVoicePlayback } from '../voicePlayback';
+import {
+  pauseVoice,
+  playVoice,
+  seekVoice,
+  useIsRecording,
+  useVoicePlayback,
+} from '../voicePlayback';
 import { MEDIA_WIDTH } from './MediaFrame';
 
 const WAVEFORM_WIDTH = 136;
@@ -26,6 +32,7 @@ interface VoicePlayerProps {
 
 export function VoicePlayer({ messageId, media, isOwn, isNew, onLongPress }: VoicePlayerProps) {
   const playback = useVoicePlayback((state) => (state.messageId === messageId ? state : null));
+  const isRecording = useIsRecording();
   const durationSeconds = media.durationSeconds ?? 0;
   const bars = media.waveform ?? [];
   const playedBarCount = playback ? (playback.positionSeconds / durationSeconds) * bars.length : 0;
@@ -34,6 +41,7 @@ export function VoicePlayer({ messageId, media, isOwn, isNew, onLongPress }: Voi
   const fillClass = isOwn ? 'bg-on-button' : 'bg-button';
 
   const seek = Gesture.Tap()
+    .enabled(!isRecording)
     .runOnJS(true)
     .onStart(({ x }) => {
       if (!playback?.isPlaying) playVoice(messageId, media.url);
@@ -49,6 +57,7 @@ export function VoicePlayer({ messageId, media, isOwn, isNew, onLongPress }: Voi
         label={t(playback?.isPlaying ? 'chat.voice.pause' : 'chat.voice.play')}
         onPress={() => (playback?.isPlaying ? pauseVoice() : playVoice(messageId, media.url))}
         onLongPress={onLongPress}
+        disabled={isRecording}
         className="h-11 w-11 items-center justify-center"
       >
         <View className={`h-8 w-8 items-center justify-center rounded-full ${fillClass}`}>

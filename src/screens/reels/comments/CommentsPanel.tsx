@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ComponentRef, useCallback, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Comment, Reel } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
@@ -29,10 +29,6 @@ export function CommentsPanel({ reel, onClose }: { reel: Reel; onClose: () => vo
     },
     [reel.id],
   );
-  const openMenu = useCallback((comment: Comment) => {
-    Keyboard.dismiss();
-    setMenuComment(comment);
-  }, []);
   const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: true });
 
   return (
@@ -50,7 +46,7 @@ export function CommentsPanel({ reel, onClose }: { reel: Reel; onClose: () => vo
         reelId={reel.id}
         reelAuthorId={reel.author.id}
         onReply={startReply}
-        onOpenMenu={openMenu}
+        onOpenMenu={setMenuComment}
       />
       <CommentComposer reelId={reel.id} inputRef={inputRef} onThreadCreated={scrollToTop} />
       <CommentMenu
