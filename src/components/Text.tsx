@@ -2,15 +2,16 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type ColorName, useColors } from '@/theme/useColors';
 
+// Arabic needs taller lines, or the dots below a final yeh are clipped.
 const VARIANT_CLASSES = {
-  caption: 'text-xs',
-  body: 'text-sm',
-  chat: 'text-[15px] leading-5',
-  lead: 'text-base',
-  cardTitle: 'text-base',
-  header: 'text-lg',
-  title: 'text-2xl',
-  display: 'text-4xl leading-[48px]',
+  caption: 'text-xs is-rtl:leading-5',
+  body: 'text-sm is-rtl:leading-6',
+  chat: 'text-[15px] leading-5 is-rtl:leading-[25px]',
+  lead: 'text-base is-rtl:leading-7',
+  cardTitle: 'text-base is-rtl:leading-7',
+  header: 'text-lg is-rtl:leading-[30px]',
+  title: 'text-2xl is-rtl:leading-10',
+  display: 'text-4xl leading-[48px] is-rtl:leading-[56px]',
 };
 const FONT_CLASSES: Partial<Record<TextVariant, string>> = {
   cardTitle: 'font-strong',

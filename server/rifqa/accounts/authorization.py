@@ -34,15 +34,19 @@ def authenticate(token: str | None) -> tuple[UUID, User]:
     return session_id, user
 
 
+def get_bearer_token() -> str | None:
+    """Avoids `request.authorization`, which raises on non-ASCII Basic credentials."""
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    return token if scheme.lower() == "bearer" else None
+
+
 def authorize(*roles: Role) -> Callable[[ViewT], ViewT]:
     """Require a signed-in user with one of `roles`, or any signed-in user if `roles` is empty."""
 
     def decorate(view: ViewT) -> ViewT:
         @wraps(view)
         def check_access(*args: Any, **kwargs: Any) -> Any:
-            g.session_id, g.user = authenticate(
-                request.authorization.token if request.authorization else None
-            )
+            g.session_id, g.user = authenticate(get_bearer_token())
             if roles and g.user.role not in roles:
                 raise ForbiddenError("forbidden", f"The role must be one of: {', '.join(roles)}.")
             return view(*args, **kwargs)
