@@ -5,11 +5,11 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-import limits
 from flask import Flask, request, session
 from flask_socketio import disconnect, join_room
 from marshmallow import Schema, ValidationError
 from socketio.exceptions import ConnectionRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from rifqa.accounts.authorization import authenticate
 from rifqa.accounts.models import User
@@ -17,7 +17,7 @@ from rifqa.accounts.service import add_socket, remove_socket
 from rifqa.core.database import commit
 from rifqa.core.error_handlers import build_validation_body, render_api_error
 from rifqa.core.errors import ApiError, RateLimitError, UnauthorizedError
-from rifqa.core.rate_limits import limiter
+from rifqa.core.rate_limits import hit_rate_limit
 from rifqa.core.realtime import document_payloads, get_user_room, socketio
 from rifqa.core.schemas import RequestSchema, Text
 
@@ -84,8 +84,12 @@ def accept_connection(handshake: Any) -> None:
 
 @socketio.on("disconnect")
 def release_connection(_reason: str) -> None:
-    if "session_id" in session:
-        remove_socket(session["session_id"], get_socket_id())
+    """An exception here would keep the closed socket in its rooms for the life of the process."""
+    try:
+        if "session_id" in session:
+            remove_socket(session["session_id"], get_socket_id())
+    except SQLAlchemyError:
+        logger.exception("Socket was not removed from its session")
 
 
 def get_socket_id() -> str:
@@ -93,7 +97,7 @@ def get_socket_id() -> str:
 
 
 def enforce_rate_limit(user: User, event: str, rate_limit: str) -> None:
-    if not limiter.limiter.hit(limits.parse(rate_limit), "socket", event, str(user.id)):
+    if not hit_rate_limit(rate_limit, "socket", event, str(user.id)):
         raise RateLimitError("too_many_requests", f"The limit for {event} is {rate_limit}.")
 
 

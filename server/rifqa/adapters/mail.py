@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from contextlib import closing, suppress
 
 from flask import Flask, current_app
 from flask_mail import Connection, Mail
@@ -20,6 +21,12 @@ class SmtpConnection(Connection):
         if config.mail_username and config.mail_password:
             host.login(config.mail_username, config.mail_password)
         return host
+
+    def __exit__(self, *_: object) -> None:
+        """Ignore a failed QUIT: the server has already accepted or rejected the message."""
+        if self.host:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 def configure_mail(app: Flask, config: Config) -> None:

@@ -69,6 +69,9 @@ def configure_json_logs(level: str) -> None:
     # At lower levels these log URLs, task arguments or exception messages.
     for name in ("celery.app.trace", "celery.worker.strategy", "urllib3"):
         logging.getLogger(name).setLevel(logging.CRITICAL)
+    # Without a level, each of these adds a plain-text handler. At INFO they log packets.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
     # Celery installs no handler of its own when this signal has a receiver.
     signals.setup_logging.connect(lambda **_: None, weak=False)
     signals.task_failure.connect(log_task_failure)

@@ -4,6 +4,10 @@ from ipaddress import IPv6Address, ip_address, ip_network
 
 from flask import Flask, request
 from flask_limiter import Limiter
+from limits import parse
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
+from redis import RedisError
 
 from rifqa.core.config import Config, get_config
 from rifqa.core.redis import build_timeout_options
@@ -24,6 +28,15 @@ def get_client_key() -> str:
 
 
 limiter = Limiter(get_client_key, application_limits=[lambda: get_config().request_rate_limit])
+fallback_limiter = FixedWindowRateLimiter(MemoryStorage())
+
+
+def hit_rate_limit(rate_limit: str, *identifiers: str) -> bool:
+    """Count one use and return whether it is allowed. `limiter` falls back only for HTTP routes."""
+    try:
+        return limiter.limiter.hit(parse(rate_limit), *identifiers)
+    except RedisError:
+        return fallback_limiter.hit(parse(rate_limit), *identifiers)
 
 
 def configure_rate_limits(app: Flask, config: Config) -> None:

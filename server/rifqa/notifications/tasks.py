@@ -35,6 +35,8 @@ def send_alert(notification_id: UUID) -> None:
     identifier = user.email or user.phone
     title = select_text(notification.title, user.language)
     body = select_text(notification.body, user.language)
+    # A transaction that lost its connection during the call could not record the result.
+    commit()
     try:
         if identifier and not user.deleted_at:
             deliver_text(identifier, title, f"{title}\n{body}")

@@ -1,16 +1,20 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import socketio as python_socketio
 import websocket
+from sqlalchemy.exc import OperationalError
 
+from rifqa.accounts import sockets
 from rifqa.accounts.service import revoke_sessions
 from rifqa.core.database import commit, db
-from rifqa.core.realtime import MAX_PACKET_BYTES, socketio
+from rifqa.core.realtime import MAX_PACKET_BYTES, get_user_room, socketio
 from rifqa.core.redis import SocketMessageQueue
 from tests.support.api import ApiClient
 from tests.support.bookings import create_paid_booking, perform_action
 from tests.support.chat import get_unread_count, send_message
+from tests.support.processes import wait_until
 from tests.support.sockets import DISCONNECT
 
 
@@ -107,3 +111,14 @@ def test_an_accepted_booking_is_published_to_its_owner(
 
     assert any("bookings" in change["tags"] for change in socket.list_events("resource.changed"))
     assert socket.list_events("notification.created")[0]["targetId"] == booking["id"]
+
+
+def test_a_socket_that_closes_during_a_database_outage_leaves_its_room(
+    owner, owner_socket, monkeypatch
+):
+    outage = OperationalError("UPDATE", {}, ConnectionError())
+    monkeypatch.setattr(sockets, "remove_socket", Mock(side_effect=outage))
+
+    owner_socket.close()
+
+    wait_until(lambda: get_user_room(owner.id) not in socketio.server.manager.rooms.get("/", {}))

@@ -1,3 +1,4 @@
+import os
 from contextlib import suppress
 from datetime import timedelta
 from unittest.mock import Mock
@@ -15,7 +16,7 @@ from rifqa.media.models import Media, MediaKind
 from rifqa.media.service import attach_media
 from tests.support.api import run_job
 from tests.support.database import count_rows
-from tests.support.media import create_media, send_chunk, start_upload
+from tests.support.media import create_media, get_sample, send_chunk, start_upload
 
 
 @pytest.fixture
@@ -77,6 +78,25 @@ def test_upload_fails_after_three_crashed_conversions(
 
     assert convert.call_count == 3
     assert owner_client.get(f"/media/{received_id}").json["failure"] == "conversion_failed"
+
+
+def test_conversion_that_a_worker_restart_interrupts_is_repeated(
+    owner_client, clock, monkeypatch, tmp_path
+):
+    content = get_sample(MediaKind.VOICE)
+    media_id = start_upload(owner_client, "voice", len(content)).json["id"]
+    send_chunk(owner_client, media_id, 0, content)
+    # The exit code of ffmpeg after SIGTERM.
+    (tmp_path / "ffmpeg").write_text("#!/bin/sh\nexit 255\n")
+    (tmp_path / "ffmpeg").chmod(0o755)
+    with monkeypatch.context() as patch, suppress(ChildProcessError):
+        patch.setenv("PATH", str(tmp_path), prepend=os.pathsep)
+        run_job(tasks.convert_media, media_id)
+
+    clock.shift(conversion.CLAIM_TIMEOUT)
+    run_job(tasks.convert_media, media_id)
+
+    assert owner_client.get(f"/media/{media_id}").json["status"] == "ready"
 
 
 def test_abandoned_upload_is_deleted_with_its_file(owner_client, clock):

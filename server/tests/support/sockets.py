@@ -5,9 +5,10 @@ from itertools import count
 
 import websocket
 
-TIMEOUT_SECONDS = 10
+TIMEOUT_SECONDS = 60
 # Engine.IO and Socket.IO packet prefixes.
 CONNECT, DISCONNECT, EVENT, ACKNOWLEDGEMENT, CONNECT_ERROR = "40", "41", "42", "43", "44"
+CLOSE, PING, PONG = "1", "2", "3"
 
 
 class SocketClient:
@@ -47,7 +48,9 @@ class SocketClient:
         while not (packet := self.connection.recv()).startswith(prefixes):
             if packet.startswith(EVENT):
                 self.events.append(json.loads(packet[2:]))
-            elif packet in ("", DISCONNECT):
+            elif packet == PING:
+                self.connection.send(PONG)
+            elif packet in ("", CLOSE, DISCONNECT):
                 raise ConnectionAbortedError("The server closed the socket.")
         return packet
 

@@ -14,6 +14,8 @@ from rifqa.media.models import MediaFailure, MediaKind
 
 logger = logging.getLogger(__name__)
 
+# ffmpeg handles SIGTERM and SIGINT, which a supervisor sends when it restarts the worker.
+INTERRUPTED_EXIT_CODE = 255
 TIMEOUT_SECONDS = 480
 # ffmpeg's own detection also selects playlist demuxers, which open the files and hosts they list.
 DEMUXER_SIGNATURES = {
@@ -113,6 +115,8 @@ def run_program(program: str, arguments: list[str]) -> bytes:
     )
     if process.returncode < 0:
         raise ChildProcessError(f"{program} was terminated by signal {-process.returncode}.")
+    if process.returncode == INTERRUPTED_EXIT_CODE:
+        raise ChildProcessError(f"{program} was interrupted by a signal.")
     if process.returncode > 0:
         logger.info("%s exited with %d: %r", program, process.returncode, process.stderr[-500:])
         raise InvalidMediaError(MediaFailure.CORRUPT_FILE)
