@@ -27,17 +27,22 @@ from rifqa.scheduling.schemas import ResourceSchema
 MAX_NOTE_LENGTH = 500
 
 
+class NightCount(fields.Integer):
+    def __init__(self, **options: Any) -> None:
+        minimum = validate.Range(min=1, error="too_small:{min}")
+        super().__init__(load_default=None, validate=minimum, **options)
+
+
 class QuoteQuerySchema(RequestSchema):
     start_at = Instant(load_default=None)
-    night_count = fields.Integer(
-        load_default=None, validate=validate.Range(min=1, error="too_small:{min}")
-    )
+    night_count = NightCount()
 
 
-class BookingRequestSchema(QuoteQuerySchema):
+class BookingRequestSchema(RequestSchema):
     service_id = fields.UUID(required=True)
     pet_id = fields.UUID(required=True)
     start_at = Instant(required=True)
+    night_count = NightCount(strict=True)
     resource_id = fields.UUID(load_default=None)
     note = Text(MAX_NOTE_LENGTH, load_default=None)
     checkout = fields.Nested(CheckoutSchema, required=True)

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any, TypeVar, cast
 
 import flask_smorest
-from flask import Flask, Request
+from flask import Flask, Request, Response
 from flask_smorest import Blueprint
 from marshmallow import Schema
 
@@ -33,6 +33,13 @@ def configure_api(app: Flask) -> None:
     api = Api(app)
     api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
     app.extensions["api"] = api
+    app.after_request(forbid_caching)
+
+
+def forbid_caching(response: Response) -> Response:
+    """Keep responses out of the phone's HTTP cache, which is on disk and survives sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def get_api(app: Flask) -> Api:

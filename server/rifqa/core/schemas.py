@@ -14,6 +14,8 @@ from rifqa.core.money import MAX_AMOUNT_MINOR
 # PostgreSQL text cannot hold NUL or an unpaired surrogate.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 MIN_YEAR, MAX_YEAR = 1900, 2200
+# About 1 cm.
+COORDINATE_DECIMALS = 7
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -92,12 +94,19 @@ class Amount(fields.Integer):
         super().__init__(validate=validate_range(minimum, MAX_AMOUNT_MINOR), **options)
 
 
-class Latitude(fields.Float):
+class Coordinate(fields.Float):
+    """Degrees, rounded because a value near zero underflows in PostgreSQL's trigonometry."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **options: Any) -> float:
+        return round(super()._deserialize(value, attr, data, **options), COORDINATE_DECIMALS)
+
+
+class Latitude(Coordinate):
     def __init__(self, **options: Any) -> None:
         super().__init__(validate=validate_range(-90, 90), **options)
 
 
-class Longitude(fields.Float):
+class Longitude(Coordinate):
     def __init__(self, **options: Any) -> None:
         super().__init__(validate=validate_range(-180, 180), **options)
 

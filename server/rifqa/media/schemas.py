@@ -54,7 +54,9 @@ class PersonSchema(ResponseSchema):
 
 class UploadRequestSchema(RequestSchema):
     kind = Choice(MediaKind, required=True)
-    size_bytes = fields.Integer(required=True, validate=validate.Range(1, error="empty_file"))
+    size_bytes = fields.Integer(
+        required=True, strict=True, validate=validate.Range(1, error="empty_file")
+    )
 
 
 class UploadSchema(ResponseSchema):

@@ -30,7 +30,7 @@ MAX_QUANTITY = 99
 
 class CartItemSchema(RequestSchema):
     product_id = fields.UUID(required=True)
-    quantity = fields.Integer(required=True, validate=validate_range(1, MAX_QUANTITY))
+    quantity = fields.Integer(required=True, strict=True, validate=validate_range(1, MAX_QUANTITY))
 
 
 class CartSchema(RequestSchema):

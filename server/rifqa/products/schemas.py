@@ -31,8 +31,8 @@ class ProductRequestSchema(RequestSchema):
     description = fields.Nested(ProductDescriptionSchema, load_default=None)
     category = Choice(ProductCategory, required=True)
     species = Choice(Species, load_default=None)
-    price_minor = Amount(minimum=1, required=True)
-    stock = fields.Integer(required=True, validate=validate_range(0, MAX_STOCK))
+    price_minor = Amount(minimum=1, required=True, strict=True)
+    stock = fields.Integer(required=True, strict=True, validate=validate_range(0, MAX_STOCK))
     media_ids = fields.List(
         fields.UUID(), load_default=list, validate=validate_count(MAX_PHOTO_COUNT)
     )
@@ -41,7 +41,9 @@ class ProductRequestSchema(RequestSchema):
 
 class ProductUpdateSchema(ProductRequestSchema):
     expected_stock = fields.Integer(
-        required=True, metadata={"description": "The stock that the form was loaded with."}
+        required=True,
+        strict=True,
+        metadata={"description": "The stock that the form was loaded with."},
     )
 
 

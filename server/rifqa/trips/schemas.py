@@ -1,5 +1,9 @@
+from typing import Any
+
 from marshmallow import fields
 
+from rifqa.accounts.authorization import get_current_user
+from rifqa.accounts.models import Role
 from rifqa.addresses.schemas import AddressSnapshotSchema
 from rifqa.core.pagination import build_page_schema
 from rifqa.core.schemas import (
@@ -15,6 +19,7 @@ from rifqa.media.schemas import PersonSchema
 from rifqa.payments.schemas import PaymentSchema
 from rifqa.providers.schemas import ProviderContactSchema
 from rifqa.trips.models import TripPurpose, TripStatus
+from rifqa.trips.service import TripDetail
 from rifqa.trips.transitions import TripAction
 
 
@@ -70,8 +75,17 @@ class TripEventSchema(ResponseSchema):
     created_at = Instant()
 
 
+class TripTimeline(fields.Nested):
+    """Empty for a courier who does not hold the trip, as a reason can describe the owner's home."""
+
+    def get_value(self, obj: TripDetail, *_args: Any, **_options: Any) -> Any:
+        user = get_current_user()
+        is_stranger = user.role == Role.COURIER and obj.trip.courier_id != user.id
+        return [] if is_stranger else obj.timeline
+
+
 class TripDetailSchema(TripViewSchema):
-    timeline = fields.Nested(TripEventSchema, many=True)
+    timeline = TripTimeline(TripEventSchema, many=True)
     payment = fields.Nested(PaymentSchema, allow_none=True)
 
 

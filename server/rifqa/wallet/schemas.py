@@ -30,7 +30,7 @@ class Iban(Text):
 
 class WithdrawalRequestSchema(RequestSchema):
     idempotency_key = fields.UUID(required=True)
-    amount_minor = Amount(minimum=1, required=True)
+    amount_minor = Amount(minimum=1, required=True, strict=True)
     iban = Iban(80, required=True)
     holder_name = Text(70, required=True)
     is_account_closure = fields.Boolean(load_default=False)
