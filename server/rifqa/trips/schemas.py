@@ -76,12 +76,16 @@ class TripEventSchema(ResponseSchema):
 
 
 class TripTimeline(fields.Nested):
-    """Empty for a courier who does not hold the trip, as a reason can describe the owner's home."""
+    """A reason can describe the owner's home, so a courier without the trip receives none."""
 
     def get_value(self, obj: TripDetail, *_args: Any, **_options: Any) -> Any:
         user = get_current_user()
-        is_stranger = user.role == Role.COURIER and obj.trip.courier_id != user.id
-        return [] if is_stranger else obj.timeline
+        if user.role != Role.COURIER or obj.trip.courier_id == user.id:
+            return obj.timeline
+        return [
+            {"action": event.action, "reason": None, "created_at": event.created_at}
+            for event in obj.timeline
+        ]
 
 
 class TripDetailSchema(TripViewSchema):
