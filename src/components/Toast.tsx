@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -14,7 +15,8 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
 }
 
 export function showErrorToast(error: unknown): void {
-  showToast(getErrorMessage(error), 'error');
+  // A cancelled request, such as one of a user who has signed out, is not a failure.
+  if (!isCancel(error)) showToast(getErrorMessage(error), 'error');
 }
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
