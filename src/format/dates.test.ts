@@ -1,6 +1,6 @@
 import { setLanguage } from '@/i18n';
 
-import { formatDateTime, formatDuration, formatRelativeDate } from './dates';
+import { formatDateTime, formatDuration, formatRelativeDate, formatTime } from './dates';
 
 beforeEach(() => setLanguage('en'));
 afterEach(() => jest.useRealTimers());
@@ -27,4 +27,21 @@ test.each([
   [90, '1 h 30 min'],
 ])('%i minutes is %s', (minutes, expectedText) => {
   expect(formatDuration(minutes)).toBe(expectedText);
+});
+
+test('a time in the phone’s offset is formatted without Intl', () => {
+  const createFormat = jest.spyOn(global.Intl, 'DateTimeFormat');
+
+  expect(formatTime('2027-01-13T17:30:00+03:00')).toBe('5:30 PM');
+  expect(createFormat).not.toHaveBeenCalled();
+  createFormat.mockRestore();
+});
+
+test('a time in another offset keeps it when Intl rejects the offset, as on Hermes', () => {
+  const createFormat = jest.spyOn(global.Intl, 'DateTimeFormat').mockImplementation(() => {
+    throw new RangeError('Invalid timezone name!');
+  });
+
+  expect(formatTime('2027-01-13T17:30:00-03:30')).toBe('5:30 PM');
+  createFormat.mockRestore();
 });

@@ -19,7 +19,9 @@ const MONDAY = new Date(2024, 0, 1);
  */
 export function parseTime(isoTime: string): Date {
   const offset = /T.*([+-]\d\d:\d\d)$/.exec(isoTime)?.[1];
-  return offset ? new TZDate(isoTime, offset) : parseISO(isoTime);
+  const date = parseISO(isoTime);
+  // Hermes rejects an offset as a zone, so each TZDate operation pays for several Intl exceptions.
+  return offset && offset !== format(date, 'xxx') ? new TZDate(isoTime, offset) : date;
 }
 
 export function formatPattern(time: string | Date, pattern: string): string {
