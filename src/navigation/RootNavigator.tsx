@@ -40,7 +40,6 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}
     >
-      {hasSignedUp && <RealtimeConnection />}
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: 250 }}>
           {!isSignedIn && (
@@ -65,6 +64,8 @@ export function RootNavigator() {
           <Stack.Screen name="Legal" component={LegalScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>
+      {/* Effects run in order, and the tap that launched the app needs a mounted navigator. */}
+      {hasSignedUp && <RealtimeConnection />}
     </NavigationContainer>
   );
 }

@@ -1,0 +1,122 @@
+// Boots the production entry with the native adapters and the compiled styles.
+import notifee, { EventType } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import * as SecureStore from 'expo-secure-store';
+import { AppState, Linking } from 'react-native';
+
+import { t } from '@/i18n';
+import { TABS_BY_ROLE } from '@/navigation/tabs';
+import { useSession } from '@/stores/session';
+import { mockApi } from '@/testing/api';
+import { compileNativeStyles, installNativeStyles } from '@/testing/nativeStyles';
+import { MARKET, PROFILE } from '@/testing/render';
+import colors from '@/theme/colors.json';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-secure-store');
+jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('socket.io-client', () => jest.requireActual('@/testing/fakeSocket'));
+
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
+jest.requireActual('../index');
+const [App] = registerRootComponent.mock.lastCall;
+
+let css;
+
+beforeAll(async () => {
+  css = await compileNativeStyles();
+});
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  installNativeStyles(css);
+  useSession.setState({ session: null });
+  await AsyncStorage.clear();
+});
+
+async function flushUpdates() {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+/** Only the market and the profile load, so each screen shows its error state. */
+async function launchApp({ role = null, url = null }) {
+  const session = role && JSON.stringify({ token: 'token', userId: PROFILE.id });
+  SecureStore.getItemAsync.mockResolvedValue(session);
+  Linking.getInitialURL.mockResolvedValue(url);
+  const requests = mockApi({
+    'GET /market': () => [200, MARKET],
+    'GET /me': () => [200, { ...PROFILE, role }],
+  });
+  render(<App />);
+  await flushUpdates();
+  return requests;
+}
+
+test.each(Object.entries(TABS_BY_ROLE))('every tab of the %s opens', async (role, tabNames) => {
+  await launchApp({ role });
+
+  for (const tabName of tabNames) {
+    const name = t(`common.tabs.${tabName}`);
+    fireEvent.press(screen.getByRole('tab', { name }));
+    await flushUpdates();
+
+    expect(screen.getByRole('tab', { name })).toBeSelected();
+  }
+});
+
+test('a colour class resolves to its token', async () => {
+  await launchApp({ role: 'owner' });
+
+  const [tabBar] = screen.root.findAll(
+    ({ type, props }) => type === 'View' && props.role === 'tablist',
+  );
+
+  expect(tabBar).toHaveStyle({ backgroundColor: colors.light.surface });
+});
+
+test('a link that launches the app opens its screen', async () => {
+  await launchApp({ role: 'owner', url: 'rifqa://notifications' });
+
+  expect(screen.getByRole('heading', { name: t('notifications.title') })).toBeOnTheScreen();
+});
+
+test('a link without its id opens the first tab', async () => {
+  await launchApp({ role: 'owner', url: 'rifqa://booking' });
+
+  expect(screen.getByRole('tab', { name: t('common.tabs.Discover') })).toBeSelected();
+});
+
+test('a link opens the sign-in screen when there is no session', async () => {
+  await launchApp({ url: 'rifqa://notifications' });
+
+  expect(screen.getByRole('button', { name: t('auth.sendCode') })).toBeOnTheScreen();
+});
+
+test('a notification that launches the app opens its screen', async () => {
+  const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
+  const payload = JSON.stringify({ id: 'entry', target: 'premium', targetId: null });
+  await handleEvent({ type: EventType.PRESS, detail: { notification: { data: { payload } } } });
+
+  await launchApp({ role: 'owner' });
+
+  expect(screen.getByRole('heading', { name: t('premium.title') })).toBeOnTheScreen();
+});
+
+test('returning from the background refetches stale data', async () => {
+  AppState.addEventListener.mockClear();
+  const requests = await launchApp({ role: 'owner' });
+  const emitAppState = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  emitAppState('background');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  requests.length = 0;
+
+  emitAppState('active');
+  await flushUpdates();
+
+  expect(requests.map(({ key }) => key)).toContain('GET /me');
+});
