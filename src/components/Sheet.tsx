@@ -4,7 +4,6 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,20 +13,19 @@ import { t } from '@/i18n';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 /** Presents a BottomSheetModal while mounted, and returns the props that every sheet shares. */
 export function useSheetProps(onClose: () => void) {
   const ref = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   useEffect(() => {
     // The sheet avoids the keyboard only for its own inputs.
     Keyboard.dismiss();
     ref.current?.present();
     return getAdapters().backButton.intercept(() => ref.current?.dismiss());
   }, []);
-  // The portal is above the navigator, so it would cover a screen that a link or notification opens.
-  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+  useCloseOnBlur(onClose);
   return {
     ref,
     // An unmounted sheet still animates out, by which time `onClose` could close its successor.

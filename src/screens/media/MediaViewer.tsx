@@ -7,6 +7,7 @@ import type { Media } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { MediaImage } from '@/components/MediaImage';
 import { Text } from '@/components/Text';
+import { useCloseOnBlur } from '@/components/useCloseOnBlur';
 import { t } from '@/i18n';
 import { ThemeScope } from '@/theme/ThemeScope';
 
@@ -24,6 +25,7 @@ interface MediaViewerProps {
 export function MediaViewer({ items, initialIndex = 0, onClose }: MediaViewerProps) {
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  useCloseOnBlur(onClose);
   const media = items[index];
   if (!media) return null;
 
