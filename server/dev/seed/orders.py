@@ -63,6 +63,7 @@ ORDERS = [
     (0.2, "placed", None),
     (0, "awaiting_payment", None),
 ]
+SECOND_COURIER_PHONE = "+966500000090"
 STEP_INTERVAL = timedelta(minutes=11)
 # Lower stocks stay as they are, to show the low-stock and sold-out states.
 MIN_ORDERED_STOCK = 14
@@ -94,7 +95,7 @@ class OrderSeeder:
 
     def start_checkout(self, owner: User, address: Address) -> Payment:
         in_stock = [product for product in self.products if product.stock >= MIN_ORDERED_STOCK]
-        products = self.random.sample(in_stock, self.random.randint(1, 3))
+        products = self.random.sample(in_stock, self.random.randint(1, min(3, len(in_stock))))
         items = {product.id: self.random.choice([1, 1, 2]) for product in products}
         shop_id = products[0].provider_id
         checkout = Checkout(
@@ -129,7 +130,7 @@ def seed_orders() -> None:
         for index, customer in enumerate(list_customers()[: len(CUSTOMER_ADDRESSES)])
     ]
     # The moderator needs a second courier to reassign the failed trip to.
-    shop_factories.create_courier(name="ماجد السبيعي", phone="+966500000090", email=None)
+    shop_factories.create_courier(name="ماجد السبيعي", phone=SECOND_COURIER_PHONE, email=None)
 
     shop = get_own_provider(get_seeded_user(logins.SHOP_PHONE))
     products = db.session.scalars(

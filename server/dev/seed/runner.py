@@ -2,6 +2,7 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.bookings import seed_bookings
 from dev.seed.business import seed_business
 from dev.seed.chat import seed_chat
+from dev.seed.deliveries import seed_deliveries
 from dev.seed.moderation import seed_moderation
 from dev.seed.money import seed_money
 from dev.seed.orders import seed_orders
@@ -20,6 +21,7 @@ def seed_database() -> None:
     seed_bookings()
     seed_business()
     seed_orders()
+    seed_deliveries()
     seed_money()
     seed_chat()
     seed_reels()
