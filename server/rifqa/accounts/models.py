@@ -40,8 +40,6 @@ class User(Record):
     )
     premium_until: Mapped[datetime | None]
     premium_discount_percent: Mapped[int] = mapped_column(default=0)
-    last_latitude: Mapped[float | None]
-    last_longitude: Mapped[float | None]
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
     purged_at: Mapped[datetime | None]

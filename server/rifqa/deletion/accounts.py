@@ -26,7 +26,7 @@ def delete_account(user: User) -> User:
     user.deleted_at = get_now()
     # Releasing the identifiers lets a later sign-in create a new account.
     user.name = user.phone = user.email = user.avatar = None
-    user.premium_until = user.last_latitude = user.last_longitude = None
+    user.premium_until = None
     # A checkout that is waiting for the lock then finds no pet or address, and fails.
     db.session.execute(delete(Address).where(Address.owner_id == user.id))
     db.session.execute(update(Pet).where(Pet.owner_id == user.id).values(archived_at=get_now()))
