@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { API_URL } from './support/addresses';
 import { callApi, createUser, readLatestCode } from './support/api';
 import { chooseFile } from './support/media';
 import { expect, fillField, findText, tapButton, test } from './support/test';
@@ -14,6 +15,35 @@ async function changeEmail(page, address) {
 
 function findSignInButton(page) {
   return page.getByRole('button', { name: 'Send code' });
+}
+
+async function signOut(page) {
+  await tapButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+async function signIn(page, address) {
+  await page.getByRole('radio', { name: 'E-mail' }).click();
+  await fillField(page, 'E-mail address', address);
+  await tapButton(page, 'Send code');
+  await expect(findText(page, 'Enter your code')).toBeVisible();
+  await fillField(page, 'Six-digit code', await readLatestCode(address));
+}
+
+/** Lets the server answer the request, and withholds its response until `release`. */
+async function holdResponse(page, method, path) {
+  let resolveHeld;
+  const isHeld = new Promise((resolve) => (resolveHeld = resolve));
+  await page.route(API_URL + path, async (route) => {
+    if (route.request().method() === method) resolveHeld({ route, response: await route.fetch() });
+    else await route.continue();
+  });
+  async function release() {
+    const { route, response } = await isHeld;
+    await route.fulfill({ response });
+    await (await route.request().response()).finished();
+  }
+  return { isHeld, release };
 }
 
 test('a new name and photo show on the profile', async ({ openApp }) => {
@@ -71,11 +101,31 @@ test('signing out revokes the token', async ({ openApp }) => {
   const user = await createUser();
   const page = await openApp(user, '/settings');
 
-  await tapButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await expect(findSignInButton(page)).toBeVisible();
   await expect(callApi(user, 'GET', '/me')).rejects.toThrow('401');
+});
+
+test('a response that arrives after sign-out does not reach the next user', async ({ openApp }) => {
+  const [user, nextUser] = await Promise.all([createUser(), createUser({ name: 'Faisal' })]);
+  const page = await openApp(user, '/settings');
+  const slowResponse = await holdResponse(page, 'PATCH', '/me');
+  await page.getByRole('button', { name: /Name and photo/ }).click();
+  await fillField(page, 'Your name', 'Previous Owner');
+  await tapButton(page, 'Save');
+  await slowResponse.isHeld;
+  await tapButton(page, 'Back');
+  await signOut(page);
+  await signIn(page, nextUser.identifier);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+
+  await slowResponse.release();
+  await tapButton(page, 'Edit profile');
+
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toHaveValue('Faisal');
+  await expect(page.getByText('Previous Owner')).toHaveCount(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Previous Owner');
 });
 
 test('a balance blocks deletion and leads to its withdrawal', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { CanceledError, type InternalAxiosRequestConfig, isAxiosError } from 'axios';
 
 import { getLanguage } from '@/i18n';
 import { endSession, useSession } from '@/stores/session';
@@ -14,10 +14,17 @@ export function configureApiClient(baseURL: string): void {
     request.headers.set('Accept-Language', getLanguage());
     return request;
   });
-  client.instance.interceptors.response.use(undefined, async (error: unknown) => {
-    if (isCurrentTokenRejected(error)) await endSession();
-    throw error;
-  });
+  client.instance.interceptors.response.use(
+    (response) => {
+      cancelIfSessionReplaced(response.config);
+      return response;
+    },
+    async (error: unknown) => {
+      if (isAxiosError(error)) cancelIfSessionReplaced(error.config);
+      if (isTokenRejected(error)) await endSession();
+      throw error;
+    },
+  );
 }
 
 export function getApiUrl(): string {
@@ -28,11 +35,15 @@ function getToken(): string | undefined {
   return useSession.getState().session?.token;
 }
 
-/** A late rejection of an earlier user's token must not end the current session. */
-function isCurrentTokenRejected(error: unknown): boolean {
-  return (
-    isAxiosError(error) &&
-    getErrorCode(error) === 'invalid_token' &&
-    error.config?.headers.Authorization === `Bearer ${getToken()}`
-  );
+function isTokenRejected(error: unknown): boolean {
+  const hasToken = isAxiosError(error) && Boolean(error.config?.headers.Authorization);
+  return hasToken && getErrorCode(error) === 'invalid_token';
+}
+
+/** A late response to an earlier user must not show a toast in the current session, or end it. */
+function cancelIfSessionReplaced(request: InternalAxiosRequestConfig | undefined): void {
+  const authorization = request?.headers.Authorization;
+  const token = getToken();
+  if (authorization && token && authorization !== `Bearer ${token}`)
+    throw new CanceledError('The request’s token belongs to an earlier session.');
 }

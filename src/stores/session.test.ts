@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CanceledError } from 'axios';
 
 import { configureApiClient } from '@/api/client';
 import { listPets } from '@/api/generated';
@@ -65,4 +66,16 @@ test('a late rejection of the previous token keeps the next session', async () =
   await expect(listPets()).rejects.toThrow();
 
   expect(useSession.getState().session).toEqual(FAISAL);
+});
+
+test('a late response to the previous user is cancelled', async () => {
+  mockApi({
+    'GET /pets': async () => {
+      await endSession();
+      await startSession(FAISAL);
+      return [200, { items: [] }];
+    },
+  });
+
+  await expect(listPets()).rejects.toBeInstanceOf(CanceledError);
 });
