@@ -93,14 +93,14 @@ NO_COURIER = Template(
     title={"en": "No courier was available", "ar": "لم يتوفر مندوب"},
     body={
         "en": "The ride for {pet}, {time}, is cancelled and refunded in full.",
-        "ar": "أُلغي مشوار {pet}، {time}، ويُعاد المبلغ كاملًا.",
+        "ar": "أُلغيت رحلة {pet}، {time}، ويُعاد المبلغ كاملًا.",
     },
     is_urgent=True,
 )
 DELIVERED = Template(
     Target.BOOKING,
     title={"en": "Safely dropped off", "ar": "تم التوصيل بسلام"},
-    body={"en": "The ride for {pet} is complete.", "ar": "اكتمل مشوار {pet}."},
+    body={"en": "The ride for {pet} is complete.", "ar": "اكتملت رحلة {pet}."},
 )
 COMPLETED = Template(
     Target.BOOKING,

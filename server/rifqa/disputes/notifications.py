@@ -13,7 +13,7 @@ OPENED = Template(
 )
 REFUNDED_FOR_OWNER = Template(
     Target.BOOKING,
-    title={"en": "We accepted your report", "ar": "قبلنا بلاغك"},
+    title={"en": "We accepted your report", "ar": "قبلنا شكواك"},
     body={
         "en": "You get {amount} back for {description}.",
         "ar": "سنعيد إليك {amount} عن {description}.",
@@ -24,12 +24,12 @@ REFUNDED_FOR_PROVIDER = Template(
     title={"en": "A customer was refunded", "ar": "أُعيد المبلغ إلى العميل"},
     body={
         "en": "We accepted the report about {description}, so it earns nothing.",
-        "ar": "قبلنا البلاغ عن {description}، لذا لن تُحتسب أرباحه.",
+        "ar": "قبلنا الشكوى عن {description}، لذا لن تُحتسب أرباحه.",
     },
 )
 REJECTED_FOR_OWNER = Template(
     Target.BOOKING,
-    title={"en": "We reviewed your report", "ar": "راجعنا بلاغك"},
+    title={"en": "We reviewed your report", "ar": "راجعنا شكواك"},
     body={
         "en": "We can’t refund {description}. Open it to see why.",
         "ar": "لا يمكننا إعادة مبلغ {description}. افتح التفاصيل لمعرفة السبب.",
@@ -37,7 +37,7 @@ REJECTED_FOR_OWNER = Template(
 )
 REJECTED_FOR_PROVIDER = Template(
     Target.BOOKING,
-    title={"en": "The report is closed", "ar": "أُغلق البلاغ"},
+    title={"en": "The report is closed", "ar": "أُغلقت الشكوى"},
     body={
         "en": "Your earning from {description} is no longer on hold.",
         "ar": "رفعنا التعليق عن أرباحك من {description}.",

@@ -21,7 +21,7 @@ LISTING_SUSPENDED = Template(
     title={"en": "Your listing is suspended", "ar": "تم إيقاف نشاطك"},
     body={
         "en": "It’s hidden, and upcoming bookings and orders are refunded. Reason: {reason}",
-        "ar": "أُخفي من البحث، وأُلغيت الحجوزات والطلبات القادمة ورُدّت مبالغها. السبب: {reason}",
+        "ar": "أُخفي من البحث، وأُلغيت الحجوزات والطلبات القادمة وأُعيدت مبالغها. السبب: {reason}",
     },
     is_urgent=True,
 )

@@ -33,7 +33,7 @@ export const discover: Arabic<typeof english> = {
   addFavorite: 'أضف إلى المفضلة',
   removeFavorite: 'أزل من المفضلة',
   noFavoritesTitle: 'مفضلتك فارغة',
-  noFavoritesMessage: 'المس القلب على أي مقدّم خدمة لتجده هنا.',
+  noFavoritesMessage: 'اضغط على القلب عند أي مقدّم خدمة لتجده هنا.',
   findCare: 'ابحث عن رعاية قريبة',
   nearbyClinics: 'عيادات قريبة منك',
   photo: 'الصورة %{number} من %{total}',

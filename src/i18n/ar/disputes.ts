@@ -4,7 +4,7 @@ import type { Arabic } from '../types';
 export const disputes: Arabic<typeof english> = {
   report: 'الإبلاغ عن مشكلة',
   deadline: 'متاح حتى %{time}',
-  explanation: 'نعلّق المبلغ ريثما يراجع فريقنا بلاغك، وإن قبلناه أعدنا إليك المبلغ كاملًا.',
+  explanation: 'نعلّق المبلغ ريثما يراجع فريقنا شكواك، وإن قبلناها أعدنا إليك المبلغ كاملًا.',
   category: 'ما المشكلة؟',
   categories: {
     not_provided: 'لم أحصل على طلبي',
@@ -14,20 +14,21 @@ export const disputes: Arabic<typeof english> = {
   },
   text: 'أخبرنا بما حدث',
   textHint: 'سيطّلع عليه فريقنا ومقدّم الخدمة.',
-  send: 'أرسل البلاغ',
-  sent: 'استلمنا بلاغك.',
-  reported: 'بلاغ عن مشكلة',
-  statuses: { open: 'قيد الدراسة', refunded: 'مقبول', rejected: 'لم يُقبل' },
+  send: 'إرسال الشكوى',
+  sent: 'استلمنا شكواك.',
+  loadFailed: 'تعذّر تحميل حالة الشكاوى.',
+  reported: 'الشكوى',
+  statuses: { open: 'قيد المراجعة', refunded: 'مقبولة', rejected: 'لم تُقبل' },
   outcomes: {
     owner: {
       open: 'علّقنا المبلغ، وسنبلغك بقرارنا.',
       refunded: 'يعود إليك المبلغ كاملًا.',
-      rejected: 'راجعنا البلاغ ولا يمكننا إعادة المبلغ.',
+      rejected: 'راجعنا الشكوى ولا يمكننا إعادة المبلغ.',
     },
     provider: {
-      open: 'أرباحك معلّقة إلى أن يبتّ فريقنا في البلاغ.',
+      open: 'أرباحك معلّقة إلى أن يبتّ فريقنا في الشكوى.',
       refunded: 'يعود المبلغ كاملًا إلى العميل، لذا لن تُحتسب أرباحه.',
-      rejected: 'أغلقنا البلاغ ورفعنا التعليق عن أرباحك.',
+      rejected: 'أغلقنا الشكوى ورفعنا التعليق عن أرباحك.',
     },
   },
   decision: 'ردّ فريقنا: %{reason}',

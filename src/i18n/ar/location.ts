@@ -16,7 +16,7 @@ export const location: Arabic<typeof english> = {
   city: 'المدينة',
   myPosition: 'موقعي',
   pinLabel: 'الموقع على الخريطة',
-  pinHint: 'المس الخريطة لتحديد الموقع.',
+  pinHint: 'اضغط على الخريطة لتحديد الموقع.',
   pinIsSet: 'تم تحديد الموقع.',
   usePin: 'ابحث حول هذا الموقع',
 };

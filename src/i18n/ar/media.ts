@@ -2,7 +2,7 @@ import type { media as english } from '../en/media';
 import type { Arabic } from '../types';
 
 export const media: Arabic<typeof english> = {
-  add: { photo: 'أضف صورة', video: 'أضف فيديو', any: 'أضف صورة أو فيديو' },
+  add: { photo: 'إضافة صورة', video: 'إضافة فيديو', any: 'إضافة صورة أو فيديو' },
   capture: { photo: 'التقط صورة', video: 'صوّر فيديو' },
   videoLimit: 'حتى 60 ثانية',
   library: 'اختر من المعرض',

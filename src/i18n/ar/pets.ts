@@ -3,7 +3,7 @@ import type { Arabic } from '../types';
 
 export const pets: Arabic<typeof english> = {
   title: 'حيواناتي',
-  add: 'أضف أليفًا',
+  add: 'إضافة أليف',
   edit: 'تعديل بيانات الأليف',
   emptyTitle: 'لم تضف أليفًا بعد',
   emptyMessage: 'أضف أليفك مرة واحدة، ثم احجز له بلمسات قليلة.',
@@ -28,7 +28,7 @@ export const pets: Arabic<typeof english> = {
   moreVisits: 'عرض زيارات أقدم',
   vaccinations: {
     title: 'التطعيمات',
-    add: 'أضف تطعيمًا',
+    add: 'إضافة تطعيم',
     addShort: 'إضافة',
     edit: 'تعديل التطعيم',
     empty: 'أضف موعد الجرعة القادمة وسنذكّرك قبله بأسبوع.',
@@ -52,7 +52,7 @@ export const pets: Arabic<typeof english> = {
       many: 'بعد %{count} يومًا',
       other: 'بعد %{count} يوم',
     },
-    upToDate: 'ساري',
+    upToDate: 'سارٍ',
     planned: 'مجدول',
     findClinic: 'ابحث عن عيادة قريبة',
     delete: 'حذف التطعيم',

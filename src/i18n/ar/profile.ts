@@ -13,7 +13,7 @@ export const profile: Arabic<typeof english> = {
   addPhone: 'أضف رقمك',
   addEmail: 'أضف بريدك',
   premium: 'بريميوم',
-  premiumActive: 'خصم %{percent}٪ حتى %{date}',
+  premiumActive: 'خصم %{percent}% حتى %{date}',
   premiumInactive: 'غير مفعّل. اكتشف كم ستوفّر.',
   favorites: 'المفضلة',
   addresses: 'العناوين المحفوظة',
@@ -68,7 +68,7 @@ export const profile: Arabic<typeof english> = {
     },
     erased: {
       title: 'يُمحى محتواك خلال 30 يومًا',
-      text: 'حيواناتك وصورك وفيديوهاتك ورسائلك ومقاطعك وعناوينك.',
+      text: 'حيواناتك وصورك ومقاطع الفيديو ورسائلك وعناوينك المحفوظة.',
     },
     kept: {
       title: 'تبقى الحجوزات والمدفوعات دون اسمك',
@@ -82,7 +82,7 @@ export const profile: Arabic<typeof english> = {
       booking: 'حجز قائم',
       order: 'طلب قائم',
       trip: 'رحلة قائمة',
-      dispute: 'بلاغ مفتوح عن مشكلة',
+      dispute: 'شكوى مفتوحة',
       payment: 'عملية دفع جارية',
       refund: 'مبلغ قيد الاسترداد',
       withdrawal: 'طلب سحب بانتظار التحويل',

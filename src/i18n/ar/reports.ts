@@ -64,7 +64,7 @@ export const reports: Arabic<typeof english> = {
   authorMenu: 'إجراءات حساب %{name}',
   openAccount: 'عرض الحساب',
   suspendAccount: 'إيقاف الحساب',
-  note: 'ملاحظة لسجل الإجراءات',
+  note: 'ملاحظة لسجل القرارات',
   hide: {
     action: 'إخفاء',
     title: 'إخفاء هذا المحتوى؟',

@@ -62,7 +62,7 @@ export const trips: Arabic<typeof english> = {
   },
   events: {
     create: 'طُلب مندوب',
-    take: 'قبل مندوب الرحلة',
+    take: 'قَبِل المندوب الرحلة',
     assign: 'عيّنت رفقة مندوبًا',
     release: 'عُرضت على مندوبين آخرين',
     pick_up: 'تم الاستلام',

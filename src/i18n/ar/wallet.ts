@@ -20,7 +20,7 @@ export const wallet: Arabic<typeof english> = {
     payment: 'دفع',
     withdrawal: 'سحب',
   },
-  held: 'معلّق بسبب بلاغ',
+  held: 'معلّق بسبب شكوى',
   availableOn: 'يتاح %{date}',
   noEarningsTitle: 'لا أرباح بعد',
   noEarningsMessage: 'يظهر هنا ربح كل عمل تنجزه، مع موعد إتاحته للسحب.',

@@ -38,7 +38,6 @@ export const bookings = {
     staff: 'With',
     anyStaff: 'Anyone',
     anyVet: 'Any vet',
-    pet: 'Pet',
     addPet: 'Add pet',
     firstPetTitle: 'Who is this for?',
     firstPetMessage: 'Add your pet once, and we’ll remember them.',
@@ -102,7 +101,7 @@ export const bookings = {
     staff: 'With',
     room: 'Room',
     medicalNotes: 'Medical notes',
-    noMedicalNotes: 'The owner hasn’t added any.',
+    noMedicalNotes: 'The customer hasn’t added any.',
     vaccinations: 'Vaccinations',
     owner: {
       awaiting_payment:
@@ -119,10 +118,10 @@ export const bookings = {
     provider: {
       pending: 'Answer by %{time}, or the request is declined automatically.',
       confirmed: 'You accepted this booking.',
-      declined: 'This request was declined, and the owner gets a full refund.',
+      declined: 'This request was declined, and the customer gets a full refund.',
       cancelled: 'This booking was cancelled, and the time is free again.',
       completed: 'All done. Your earning is in your wallet.',
-      no_show: 'The owner didn’t come. Your earning is in your wallet.',
+      no_show: 'The customer didn’t come. Your earning is in your wallet.',
     },
   },
   timeline: {
@@ -142,7 +141,7 @@ export const bookings = {
       auto_decline: 'Not answered in time',
       reschedule: 'New time requested',
       cancel_request: 'Request withdrawn',
-      cancel: 'Cancelled by the owner',
+      cancel: 'Cancelled by the customer',
       cancel_by_provider: 'Cancelled by the provider',
       cancel_by_platform: 'Cancelled by Rifqa',
       cancel_unassigned: 'No courier was available',
@@ -185,8 +184,8 @@ export const bookings = {
     toWalletDetail: 'Instant, for your next booking or order.',
     declineTitle: 'Decline this request?',
     declineButton: 'Decline request',
-    ownerRefunded: 'The owner is told right away and gets a full refund.',
-    reason: 'Reason for the owner',
+    ownerRefunded: 'The customer is told right away and gets a full refund.',
+    reason: 'Reason for the customer',
     reasons: {
       fullyBooked: 'We’re fully booked',
       staffAway: 'Our specialist is away',
@@ -196,7 +195,7 @@ export const bookings = {
     completeMessage: '%{amount} is added to your wallet.',
     completeButton: 'Mark completed',
     noShowTitle: 'Mark as a no-show?',
-    noShowMessage: 'The owner isn’t refunded, and %{amount} is added to your wallet.',
+    noShowMessage: 'The customer isn’t refunded, and %{amount} is added to your wallet.',
     noShowButton: 'Mark no-show',
   },
   reschedule: {

@@ -5,7 +5,6 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',
-  edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
   change: 'Change',
@@ -90,6 +89,7 @@ export const common = {
   errors: {
     network: 'We can’t reach Rifqa. Check your connection and try again.',
     unknown: 'Something went wrong on our side. Please try again.',
+    service_unavailable: 'Rifqa is unavailable for the moment. Please try again shortly.',
     invalid_input: 'Please check the marked fields.',
     not_found: 'It may have been removed or changed.',
     forbidden: 'Your account can’t do this.',

@@ -14,6 +14,7 @@ export const disputes = {
   textHint: 'Our team and the provider will read this.',
   send: 'Send report',
   sent: 'We’ve got your report.',
+  loadFailed: 'We couldn’t load problem reports.',
   reported: 'Problem reported',
   statuses: { open: 'Being reviewed', refunded: 'Accepted', rejected: 'Not accepted' },
   outcomes: {

@@ -23,7 +23,7 @@ export const orders = {
   cancelTitle: 'Cancel this order?',
   cancelConfirm: 'Yes, cancel it',
   cancelPaidMessage: 'The full %{amount} goes back to your wallet at once.',
-  cancelUnpaidMessage: 'The items go back on sale, and you pay nothing.',
+  cancelUnpaidMessage: 'The items go back in stock, and you pay nothing.',
   shopCancelMessage: 'The customer sees your reason and gets a full refund.',
   keep: 'Keep order',
   queueFailed: 'We couldn’t load your orders.',

@@ -4,6 +4,8 @@ export const ratings = {
   reviewCount: { one: '1 review', other: '%{count} reviews' },
   all: 'All',
   edited: 'Edited',
+  loadFailed: 'We couldn’t load the rating.',
+  reviewsFailed: 'We couldn’t load the reviews.',
   shopOrder: 'Shop order',
   reportReview: 'Report the review by %{name}',
   emptyTitle: 'No reviews yet',

@@ -94,7 +94,7 @@ export const shop = {
     species: 'Made for',
     anySpecies: 'Any pet',
     description: 'Description',
-    active: 'On sale',
+    active: 'For sale',
     activeHint: 'Turn this off to hide the product without deleting it.',
     delete: 'Delete product',
     deleteTitle: 'Delete this product?',
