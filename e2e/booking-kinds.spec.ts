@@ -12,6 +12,7 @@ import {
   listBookings,
   payByCard,
 } from './support/bookings';
+import { pickStars } from './support/money';
 import { expect, fillField, findText, tapButton, test } from './support/test';
 
 test('an owner books a five-night stay, and the house reads its notes', async ({ openApp }) => {
@@ -73,4 +74,11 @@ test('a ride is booked, accepted and delivered, and both earn', async ({ openApp
     [provider, courier].map((user) => callApi(user, 'GET', '/wallet')),
   );
   expect(wallets.map(({ pendingMinor }) => pendingMinor)).toEqual([4500, 1500]);
+
+  await test.step('the owner’s rating counts toward the transport provider', async () => {
+    await pickStars(page, 'How did it go?', 4);
+    await page.getByRole('button', { name: 'Send rating', disabled: false }).click();
+    const ratingPath = `/providers/${provider.providerId}/rating`;
+    await expect.poll(async () => (await callApi(owner, 'GET', ratingPath)).average).toBe(4);
+  });
 });

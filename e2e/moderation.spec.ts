@@ -137,3 +137,12 @@ test('an invited courier is listed', async ({ openApp }) => {
 
   await expect(page.getByRole('button', { name: email })).toContainText('Invited');
 });
+
+test('a moderator’s view of a listing offers no Reels', async ({ openApp }) => {
+  const { providerId } = await createProvider();
+
+  const page = await openApp(await createModerator(), `/provider?id=${providerId}`);
+
+  await expect(findText(page, 'Directions')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reels' })).toHaveCount(0);
+});

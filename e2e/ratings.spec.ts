@@ -40,3 +40,13 @@ test('a reader reports a review', async ({ openApp }) => {
 
   await expect(findText(page, t('reports.sent'))).toBeVisible();
 });
+
+test('the provider reads the rating on the booking', async ({ openApp }) => {
+  const { owner, provider, booking } = await createCompletedVisit();
+  await callApi(owner, 'PUT', `/bookings/${booking.id}/rating`, { stars: 4, text: 'On time.' });
+
+  const page = await openApp(provider, `/booking?id=${booking.id}`);
+
+  await expect(findText(page, 'Customer’s rating')).toBeVisible();
+  await expect(findText(page, 'On time.')).toBeVisible();
+});

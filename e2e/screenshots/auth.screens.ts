@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { t } from '@/i18n';
 
+import { API_URL } from '../support/addresses';
 import { readLatestCode } from '../support/api';
 import { test } from '../support/screenshots';
 import { expect, fillField, findText, tapButton } from '../support/test';
@@ -28,4 +29,12 @@ test('sign-in', async ({ openApp, capture }) => {
   await fillField(page, t('auth.codeLabel'), await readLatestCode(`+966${number}`));
   await expect(findText(page, t('auth.signUpTitle'))).toBeVisible();
   await capture(page, 'sign-up');
+});
+
+test('launch without the server', async ({ openApp, capture }) => {
+  const page = await openApp(null, '/', {
+    beforeLoad: (newPage) => newPage.route(`${API_URL}/market`, (route) => route.abort()),
+  });
+  await expect(findText(page, t('common.loadFailed'))).toBeVisible();
+  await capture(page, 'launch-error');
 });

@@ -77,6 +77,24 @@ test('business tab', async ({ captureStates, capture }) => {
   }
 });
 
+test('other editors', async ({ openApp, capture }) => {
+  const page = await openApp(await getSeededUser('clinic'), '/business');
+  for (const editor of ['details', 'location', 'gallery'] as const) {
+    await tapRow(page, new RegExp(`^${t(`business.${editor}.title`)}`));
+    await capture(page, `editor-${editor}`);
+    await tapButton(page, t('common.back'));
+  }
+  await tapRow(page, t('business.team.title'));
+  await tapRow(page, t('business.team.followsOpeningHours'));
+  await capture(page, 'editor-staff');
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('business.team.room.add'));
+  await capture(page, 'editor-new-room');
+  await page.goto('/add-service');
+  await expect(findText(page, t('business.service.kind'))).toBeVisible();
+  await capture(page, 'editor-new-service');
+});
+
 test('services', async ({ captureStates, capture }) => {
   const clinic = await getSeededUser('clinic');
   const page = await captureStates(clinic, '/services', 'services', '/business/services');

@@ -67,6 +67,12 @@ test('operations tab', async ({ captureStates, capture }) => {
   await capture(page, 'lookup');
 });
 
+test('trip assignment', async ({ captureStates }) => {
+  const moderator = await getSeededUser('moderator');
+  const [{ id }] = (await callApi(moderator, 'GET', '/moderation/trips/failed')).items;
+  await captureStates(moderator, `/assign-trip?id=${id}`, 'assign-trip', '/moderation/couriers');
+});
+
 test('purchase', async ({ captureStates }) => {
   const moderator = await getSeededUser('moderator');
   const { id } = (await callApi(moderator, 'GET', '/moderation/disputes')).items[0].purchase;

@@ -49,3 +49,12 @@ test('trip rating', async ({ openApp, capture }) => {
   await expect(findText(page, t('ratings.courierQuestion'))).toBeHidden();
   await capture(page, 'trip-rated');
 });
+
+test('failed cards', async ({ openApp, capture }) => {
+  const { owner, booking } = await createCompletedVisit();
+  const page = await openApp(owner, `/booking?id=${booking.id}`, {
+    beforeLoad: (newPage) => newPage.route(/\/(rating|dispute)$/, (route) => route.abort()),
+  });
+  await expect(findText(page, t('ratings.loadFailed'))).toBeVisible();
+  await capture(page, 'visit-error');
+});

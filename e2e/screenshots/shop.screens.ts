@@ -82,3 +82,13 @@ test('product editor', async ({ captureStates, openApp, capture }) => {
   await expect(findText(emptyPage, t('shop.editor.emptyTitle'))).toBeVisible();
   await capture(emptyPage, 'products-empty');
 });
+
+test('empty forms', async ({ openApp, capture }) => {
+  const addressPage = await openApp(await createUser(), '/add-address');
+  await expect(findText(addressPage, t('shop.addresses.save'))).toBeVisible();
+  await capture(addressPage, 'new-address');
+
+  const productPage = await openApp(await createShop([]), '/add-product');
+  await expect(findText(productPage, t('shop.editor.save'))).toBeVisible();
+  await capture(productPage, 'new-product');
+});

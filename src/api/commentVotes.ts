@@ -16,7 +16,7 @@ import {
 
 export type VoteValue = NonNullable<Comment['vote']>;
 
-export interface PendingVote {
+interface PendingVote {
   commentId: string;
   value: VoteValue | null;
 }

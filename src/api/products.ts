@@ -22,7 +22,7 @@ import { PAGING_OPTIONS } from './queryClient';
 export type ProductCategory = Product['category'];
 
 /** One row of the two-column catalogue. */
-export interface CatalogRow {
+interface CatalogRow {
   id: string;
   products: Product[];
 }

@@ -37,6 +37,11 @@ export function useProfile(): Profile {
   return data;
 }
 
+/** Only these roles may watch reels, report content and block users. */
+export function isCommunityMember(role: Profile['role']): boolean {
+  return role === 'owner' || role === 'provider';
+}
+
 export function useUpdateProfile() {
   const queryClient = useQueryClient();
   return useMutation({

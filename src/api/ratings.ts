@@ -43,8 +43,8 @@ export function useRateVisit() {
   });
 }
 
-export function useTripRating(tripId: string, { enabled }: { enabled: boolean }) {
-  return useQuery({ ...getTripRatingOptions({ path: { id: tripId } }), enabled });
+export function useTripRating(tripId: string) {
+  return useQuery(getTripRatingOptions({ path: { id: tripId } }));
 }
 
 export function useRateTrip() {

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { formatDateTime, formatPattern, parseTime } from './dates';
 
 /** "11–16 Jan" or "30 Jan – 2 Feb" */
-export function formatDateRange(startTime: string, endTime: string): string {
+function formatDateRange(startTime: string, endTime: string): string {
   const end = formatPattern(endTime, 'd MMM');
   return isSameMonth(parseTime(startTime), parseTime(endTime))
     ? t('bookings.dayRange', { start: formatPattern(startTime, 'd'), end })

@@ -5,7 +5,7 @@ import { getAdapters } from '@/adapters/registry';
 
 import { eraseUserData, loadUserData } from './userStorage';
 
-export interface Session {
+interface Session {
   token: string;
   userId: string;
 }

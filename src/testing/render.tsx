@@ -12,7 +12,7 @@ import { installTestAdapters } from './adapters';
 
 const Stack = createNativeStackNavigator();
 
-export const MARKET = {
+const MARKET = {
   currencyLabel: 'SAR',
   currencyDecimals: 2,
   callingCode: '+966',

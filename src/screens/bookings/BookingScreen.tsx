@@ -80,8 +80,8 @@ function OwnerCards({ detail }: { detail: BookingDetail }) {
   return (
     <>
       {tripId && <TripCard tripId={tripId} />}
-      {isCompleted &&
-        (tripId ? <TripRatingCard tripId={tripId} /> : <VisitRatingCard bookingId={booking.id} />)}
+      {isCompleted && <VisitRatingCard bookingId={booking.id} />}
+      {isCompleted && tripId && <TripRatingCard tripId={tripId} />}
       {/* After a cancellation, the refund is what the owner looks for first. */}
       {isCancelled(booking) && <PaidPriceCard booking={booking} />}
       <Timeline steps={buildTimelineSteps(detail, true)} />
@@ -97,6 +97,7 @@ function ProviderCards({ detail }: { detail: BookingDetail }) {
   return (
     <>
       {tripId && <TripCard tripId={tripId} />}
+      {booking.status === 'completed' && <VisitRatingCard bookingId={booking.id} />}
       <PetHealthCard pet={booking.pet} health={petHealth} />
       <BookingFactsCard detail={detail} />
       <Timeline steps={buildTimelineSteps(detail, false)} />

@@ -1,7 +1,7 @@
 // Edits of a week's opening intervals. The server checks the result for overlaps.
 import type { OpeningInterval } from '@/api/generated';
 
-export const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 
 const DEFAULT_TIMES = { openMinute: 9 * 60, closeMinute: 17 * 60 };
 const BREAK_MINUTES = 60;

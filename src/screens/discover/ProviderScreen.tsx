@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useProfile } from '@/api/profile';
+import { isCommunityMember, useProfile } from '@/api/profile';
 import { useProvider } from '@/api/providers';
 import { ActionTile } from '@/components/ActionTile';
 import { Button } from '@/components/Button';
@@ -103,11 +103,13 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
             label={t('common.directions')}
             onPress={() => openDirections(provider)}
           />
-          <ActionTile
-            icon="play-circle-outline"
-            label={t('common.tabs.Reels')}
-            onPress={() => navigation.navigate('ProviderReels', { providerId })}
-          />
+          {isCommunityMember(role) && (
+            <ActionTile
+              icon="play-circle-outline"
+              label={t('common.tabs.Reels')}
+              onPress={() => navigation.navigate('ProviderReels', { providerId })}
+            />
+          )}
         </View>
       </View>
       {services.length > 0 && (

@@ -6,6 +6,7 @@ import type { Dispute } from '@/api/generated';
 import { useProfile } from '@/api/profile';
 import { Card, RowCard } from '@/components/Card';
 import { Pill } from '@/components/Pill';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tones';
@@ -23,11 +24,13 @@ const STATUS_TONES: Record<Dispute['status'], Tone> = {
 
 /** The dispute about a payment, or the way to open one. Renders nothing when there is neither. */
 export function ProblemReportCard({ paymentId }: { paymentId: string }) {
-  const { data } = useDisputeState(paymentId);
+  const query = useDisputeState(paymentId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState<ProblemDraft>({ category: null, text: '' });
-  if (data?.dispute) return <DisputeCard dispute={data.dispute} />;
-  if (!data?.canOpen) return null;
+  const { data } = query;
+  if (!data) return <RetryNotice query={query} message={t('disputes.loadFailed')} />;
+  if (data.dispute) return <DisputeCard dispute={data.dispute} />;
+  if (!data.canOpen) return null;
   return (
     <>
       <RowCard>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useOrderQueue } from '@/api/orders';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Section } from '@/components/Section';
 import { t } from '@/i18n';
 
@@ -11,16 +11,10 @@ import { ShopOrderCard } from './components/ShopOrderCard';
 /** The shop's active orders, new ones first. Renders nothing when it has none. */
 export function OrderQueue() {
   const navigation = useNavigation();
-  const { data, error, refetch } = useOrderQueue();
-  if (!data && error) {
-    return (
-      <Notice
-        message={t('orders.queueFailed')}
-        action={<Button variant="text" size="small" label={t('common.retry')} onPress={refetch} />}
-      />
-    );
-  }
-  if (!data?.items.length) return null;
+  const query = useOrderQueue();
+  const { data } = query;
+  if (!data) return <RetryNotice query={query} message={t('orders.queueFailed')} />;
+  if (data.items.length === 0) return null;
 
   const oldestFirst = [...data.items].reverse();
   const newViews = oldestFirst.filter(({ order }) => order.status === 'placed');

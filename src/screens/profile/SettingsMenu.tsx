@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useSignOut } from '@/api/auth';
-import { useMarket, useProfile, useUpdateProfile } from '@/api/profile';
+import { isCommunityMember, useMarket, useProfile, useUpdateProfile } from '@/api/profile';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { askConfirmation } from '@/components/Dialog';
@@ -23,7 +23,6 @@ export function SettingsMenu() {
   const theme = useSettings((state) => state.theme);
   const updateProfile = useUpdateProfile();
   const signOut = useSignOut();
-  const canBlockUsers = profile.role === 'owner' || profile.role === 'provider';
 
   // The server needs the language for notifications, and the switch reloads the app.
   function changeLanguage(language: Language) {
@@ -83,7 +82,7 @@ export function SettingsMenu() {
         />
       </Section>
       <RowCard>
-        {canBlockUsers && (
+        {isCommunityMember(profile.role) && (
           <Row
             icon="ban-outline"
             tone="neutral"

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { useProfile } from '@/api/profile';
 import { useRateTrip, useTripRating } from '@/api/ratings';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -15,10 +15,10 @@ import { StarField, Stars } from './components/Stars';
 
 /** The owner's ratings of a delivered trip, or their form. Otherwise it renders nothing. */
 export function TripRatingCard({ tripId }: { tripId: string }) {
-  const { data } = useTripRating(tripId, { enabled: useProfile().role === 'owner' });
-  if (!data) return null;
+  const query = useTripRating(tripId);
+  if (!query.data) return <RetryNotice query={query} message={t('ratings.loadFailed')} />;
 
-  const { tripRating, courierRating, canRate, isShopReview } = data;
+  const { tripRating, courierRating, canRate, isShopReview } = query.data;
   if (canRate) return <TripRatingForm tripId={tripId} isShopReview={isShopReview} />;
   if (!tripRating || !courierRating) return null;
   return (

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -20,12 +21,12 @@ import { StarField, Stars } from './components/Stars';
 
 /** The rating of a completed booking, or its form. Renders nothing for any other booking. */
 export function VisitRatingCard({ bookingId }: { bookingId: string }) {
-  const { data } = useVisitRating(bookingId);
+  const query = useVisitRating(bookingId);
   const isOwner = useProfile().role === 'owner';
   const [isEditing, setIsEditing] = useState(false);
-  if (!data) return null;
+  if (!query.data) return <RetryNotice query={query} message={t('ratings.loadFailed')} />;
 
-  const { rating, canRate } = data;
+  const { rating, canRate } = query.data;
   if (canRate && (isEditing || !rating)) {
     return <RatingForm bookingId={bookingId} rating={rating} onClose={() => setIsEditing(false)} />;
   }

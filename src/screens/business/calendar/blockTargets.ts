@@ -14,7 +14,7 @@ import { formatMinuteRange, shiftDate } from '../format';
 const DURATIONS_MINUTES = [30, 60, 120];
 const NIGHT_COUNTS = [1, 2, 3, 7];
 
-export interface BlockOption {
+interface BlockOption {
   label: string;
   rangeText: string;
   range: Required<Pick<TimeOffRequest, 'startDate' | 'startMinute' | 'endDate' | 'endMinute'>>;

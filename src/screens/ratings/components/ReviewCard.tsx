@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { Review } from '@/api/generated';
-import { useProfile } from '@/api/profile';
+import { isCommunityMember, useProfile } from '@/api/profile';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +14,8 @@ import { Stars } from './Stars';
 
 export function ReviewCard({ review, onReport }: { review: Review; onReport: () => void }) {
   const name = getPersonName(review.author);
-  const isOwn = useProfile().id === review.author.id;
+  const { id, role } = useProfile();
+  const canReport = isCommunityMember(role) && id !== review.author.id;
   return (
     <Card className="gap-2 p-4">
       <View className="flex-row items-center gap-3">
@@ -27,7 +28,7 @@ export function ReviewCard({ review, onReport }: { review: Review; onReport: () 
             {review.serviceTitle ?? t('ratings.shopOrder')}
           </Text>
         </View>
-        {!isOwn && (
+        {canReport && (
           <IconButton
             icon="flag-outline"
             label={t('ratings.reportReview', { name })}

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
 
-export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
+const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
 export function Stars({ value, size = 14 }: { value: number; size?: number }) {
   return (
