@@ -27,3 +27,8 @@ export function formatIdentifier(identifier: string): string {
 export function getPersonName(person: { name: string | null }): string {
   return person.name ?? t('common.deletedUser');
 }
+
+/** Formats the number by which people refer to a booking or an order. */
+export function formatReferenceNumber(number: number): string {
+  return isolateLeftToRight(`#${number}`);
+}

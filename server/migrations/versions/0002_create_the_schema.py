@@ -88,8 +88,6 @@ def upgrade() -> None:
         sa.Column("avatar_id", sa.Uuid(), nullable=True),
         sa.Column("premium_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("premium_discount_percent", sa.BigInteger(), nullable=False),
-        sa.Column("last_latitude", sa.Double(), nullable=True),
-        sa.Column("last_longitude", sa.Double(), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("purged_at", sa.DateTime(timezone=True), nullable=True),

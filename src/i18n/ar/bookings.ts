@@ -3,7 +3,6 @@ import type { Arabic } from '../types';
 
 export const bookings: Arabic<typeof english> = {
   title: 'الحجز',
-  number: 'رقم %{number}',
   dayRange: 'من %{start} إلى %{end}',
   dateRange: 'من %{start} إلى %{end}',
   list: {

@@ -1,6 +1,5 @@
 export const bookings = {
   title: 'Booking',
-  number: '#%{number}',
   dayRange: '%{start}–%{end}',
   dateRange: '%{start} – %{end}',
   list: {

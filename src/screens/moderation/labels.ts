@@ -1,5 +1,5 @@
 import type { Account, Purchase } from '@/api/generated';
-import { formatIdentifier, isolateLeftToRight } from '@/format/text';
+import { formatIdentifier, formatReferenceNumber } from '@/format/text';
 import { t } from '@/i18n';
 
 export function formatContact({ phone, email }: Account): string | null {
@@ -14,5 +14,5 @@ export function getAccountName(account: Account): string {
 
 export function formatPurchaseNumber({ booking, order }: Purchase): string | null {
   const subject = booking ?? order;
-  return subject && isolateLeftToRight(`#${subject.number}`);
+  return subject && formatReferenceNumber(subject.number);
 }

@@ -88,7 +88,14 @@ function FilledCart({ providerId }: { providerId: string }) {
           onPress={confirmClearing}
         />
       }
-      footer={quoteQuery.data && <Button {...payButtonProps} />}
+      footer={
+        quoteQuery.data && (
+          <>
+            <PaymentMethodPicker checkout={checkout} />
+            <Button {...payButtonProps} />
+          </>
+        )
+      }
     >
       <QueryView query={quoteQuery} skeleton={<ListSkeleton count={3} />}>
         {(quote) => (
@@ -132,7 +139,6 @@ function FilledCart({ providerId }: { providerId: string }) {
                 </Text>
               </View>
             </Card>
-            <PaymentMethodPicker checkout={checkout} />
           </ScreenScroll>
         )}
       </QueryView>

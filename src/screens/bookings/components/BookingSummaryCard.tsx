@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatBookingTime } from '@/format/bookings';
 import { formatDateTime, formatTime } from '@/format/dates';
-import { getPersonName, joinFacts } from '@/format/text';
+import { formatReferenceNumber, getPersonName, joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 
@@ -32,7 +32,7 @@ export function BookingSummaryCard({ detail, isOwner }: BookingSummaryCardProps)
       <View className="flex-row items-center justify-between gap-2">
         <BookingStatusPill booking={booking} />
         <Text selectable variant="caption" color="secondaryText">
-          {t('bookings.number', { number: booking.number })}
+          {formatReferenceNumber(booking.number)}
         </Text>
       </View>
       <View className="gap-0.5">

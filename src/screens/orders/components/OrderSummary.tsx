@@ -6,7 +6,7 @@ import { Card, Divider } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/format/dates';
-import { isolateLeftToRight } from '@/format/text';
+import { formatReferenceNumber } from '@/format/text';
 import { t } from '@/i18n';
 import type { IllustrationName } from '@/theme/illustrations';
 
@@ -45,7 +45,7 @@ export function OrderSummary({ order, isShop, isNew, children }: OrderSummaryPro
       <View className="flex-row items-center justify-between gap-2">
         <OrderStatusPill order={order} />
         <Text variant="caption" color="secondaryText">
-          {isolateLeftToRight(`#${order.number}`)}
+          {formatReferenceNumber(order.number)}
         </Text>
       </View>
       <View className="flex-row items-center gap-3 pb-1">
