@@ -18,6 +18,9 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-secure-store');
 jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('@/testing/fakeDateTimePicker'),
+);
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('socket.io-client', () => jest.requireActual('@/testing/fakeSocket'));
 
