@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { useEffect, useState } from 'react';
 
@@ -71,10 +71,12 @@ async function refreshCurrentPlace(): Promise<void> {
   if (useLocation.getState().place === place) setPlace({ ...newPlace, isCurrentPosition: true });
 }
 
-/** Moves a place that came from the phone's position to where the phone is now. */
+/** Moves a place that came from the phone's position along with it, at mount and on resume. */
 export function useCurrentPlaceRefresh(): void {
   useEffect(() => {
     // On failure the saved place stays in use.
-    refreshCurrentPlace().catch(() => {});
+    const refresh = () => void refreshCurrentPlace().catch(() => {});
+    refresh();
+    return focusManager.subscribe((isFocused) => isFocused && refresh());
   }, []);
 }
