@@ -177,3 +177,12 @@ test('a voice message cannot be played during a recording', async () => {
 
   expect(screen.getByRole('button', { name: 'Play voice message' })).toBeDisabled();
 });
+
+test('the player leaves the audio session active for a recording that follows', async () => {
+  fakeServer.messages = [buildVoiceMessage(1)];
+  await renderConversation();
+
+  await pressButton('Play voice message');
+
+  expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
+});
