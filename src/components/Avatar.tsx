@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Media } from '@/api/generated';
+import type { Media, Thumbnail } from '@/api/generated';
 import { selectById } from '@/theme/selectById';
 
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ import { TONES } from './tones';
 const AVATAR_TONES = [TONES.info, TONES.success, TONES.warning, TONES.danger];
 
 interface AvatarProps {
-  person: { id: string; name: string | null; avatar: Media | null };
+  person: { id: string; name: string | null; avatar: Media | Thumbnail | null };
   size?: number;
 }
 

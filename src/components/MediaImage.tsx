@@ -1,11 +1,11 @@
 import { Image, type ImageContentPosition } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import type { Media } from '@/api/generated';
+import type { Media, Thumbnail } from '@/api/generated';
 
 interface MediaImageProps {
   /** A card's cover has only its thumbnail. */
-  media: Pick<Media, 'id' | 'thumbnailUrl' | 'placeholder'> & Partial<Media>;
+  media: Media | Thumbnail;
   size?: 'thumbnail' | 'display';
   contentFit?: 'cover' | 'contain';
   contentPosition?: ImageContentPosition;
@@ -18,7 +18,7 @@ export function MediaImage({
   contentFit = 'cover',
   contentPosition,
 }: MediaImageProps) {
-  const isDisplaySize = size === 'display' && media.kind === 'photo';
+  const isDisplaySize = size === 'display' && 'kind' in media && media.kind === 'photo';
   const uri = isDisplaySize ? media.url : media.thumbnailUrl;
   return (
     <Image

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProviderCard, ProviderSummary } from '@/api/generated';
+import type { Provider, ProviderSummary } from '@/api/generated';
 import { CATEGORY_ILLUSTRATIONS, COVER_SUBJECTS } from '@/theme/illustrations';
 import { selectById } from '@/theme/selectById';
 import { applyOpacity, useColors } from '@/theme/useColors';
@@ -10,7 +10,7 @@ import { Illustration } from './Illustration';
 import { MediaImage } from './MediaImage';
 
 interface ProviderCoverProps {
-  provider: Pick<ProviderSummary | ProviderCard, 'id' | 'category' | 'cover'>;
+  provider: Pick<ProviderSummary | Provider, 'id' | 'category' | 'cover'>;
   size: number;
   /** A banner has the parent's width, and `size` as its height. */
   shape?: 'square' | 'round' | 'banner';

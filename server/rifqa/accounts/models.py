@@ -27,6 +27,10 @@ class User(Record):
     __table_args__ = (
         CheckConstraint("premium_discount_percent BETWEEN 0 AND 30", name="discount_range"),
         Index(None, "created_at", "id", postgresql_where=text("role = 'courier'")),
+        # The authors whose reels and comments are hidden.
+        Index(
+            None, "id", postgresql_where=text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL")
+        ),
     )
 
     # role and name are null until the user completes sign-up.

@@ -1,10 +1,10 @@
 from marshmallow import fields
 
 from rifqa.activity.service import ActivityTab
-from rifqa.bookings.schemas import BookingSchema
+from rifqa.bookings.schemas import BookingCardSchema
 from rifqa.core.pagination import PageQuerySchema, build_page_schema
 from rifqa.core.schemas import Choice, ResponseSchema
-from rifqa.orders.schemas import OrderSchema
+from rifqa.orders.schemas import OrderCardSchema
 
 
 class ActivityQuerySchema(PageQuerySchema):
@@ -15,8 +15,8 @@ class ActivitySchema(ResponseSchema):
     """Exactly one of `booking` and `order` is set."""
 
     id = fields.UUID()
-    booking = fields.Nested(BookingSchema, allow_none=True)
-    order = fields.Nested(OrderSchema, allow_none=True)
+    booking = fields.Nested(BookingCardSchema, allow_none=True)
+    order = fields.Nested(OrderCardSchema, allow_none=True)
 
 
 ActivityPageSchema = build_page_schema(ActivitySchema)

@@ -12,12 +12,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 from rifqa.accounts.models import User
 from rifqa.bookings import models as bookings
 from rifqa.bookings.models import Booking, BookingStatus
-from rifqa.bookings.queries import select_bookings
+from rifqa.bookings.queries import select_booking_cards
 from rifqa.core.database import db
 from rifqa.core.pagination import Page, decode_cursor, encode_cursor
 from rifqa.orders import models as orders
 from rifqa.orders.models import Order, OrderStatus
-from rifqa.orders.queries import select_orders
+from rifqa.orders.queries import select_order_cards
 
 CURSOR_SCOPE = "activity"
 
@@ -76,14 +76,16 @@ def list_activity(owner: User, tab: ActivityTab, cursor: str | None, limit: int)
     """Return one page: the soonest first under Upcoming, otherwise the latest first."""
     window = PageWindow(parse_cursor(cursor), limit + 1, is_descending=tab != ActivityTab.UPCOMING)
     booking_rows = window.fetch_rows(
-        select_bookings().where(
+        select_booking_cards().where(
             Booking.owner_id == owner.id, Booking.status.in_(BOOKING_STATUSES[tab])
         ),
         Booking.start_at,
         Booking.id,
     )
     order_rows = window.fetch_rows(
-        select_orders().where(Order.owner_id == owner.id, Order.status.in_(ORDER_STATUSES[tab])),
+        select_order_cards().where(
+            Order.owner_id == owner.id, Order.status.in_(ORDER_STATUSES[tab])
+        ),
         Order.created_at,
         Order.id,
     )

@@ -18,19 +18,19 @@ from rifqa.providers.models import Provider
 AFFECTED_TAGS = ("chat", "comments")
 
 
-def build_block_condition(
-    user_id: UUID, other_id: UUID | InstrumentedAttribute[UUID]
-) -> ColumnElement[bool]:
-    """Return the SQL condition that either user has blocked the other."""
-    return or_(
+def list_block_conditions(
+    user_id: UUID | ColumnElement[UUID], other_id: UUID | InstrumentedAttribute[UUID]
+) -> list[ColumnElement[bool]]:
+    """Return the SQL condition of a block in each direction."""
+    return [
         exists().where(Block.blocker_id == user_id, Block.blocked_id == other_id),
         exists().where(Block.blocked_id == user_id, Block.blocker_id == other_id),
-    )
+    ]
 
 
 def is_blocked(user_id: UUID, other_id: UUID) -> bool:
     """Return True if either user has blocked the other."""
-    return db.session.scalars(select(build_block_condition(user_id, other_id))).one()
+    return db.session.scalars(select(or_(*list_block_conditions(user_id, other_id)))).one()
 
 
 def list_blocks(user: User, cursor: str | None, limit: int) -> Page[Block]:

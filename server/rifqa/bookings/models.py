@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, Text, column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -37,14 +37,23 @@ class Booking(Record):
             "total_minor = base_price_minor - discount_minor + fee_minor", name="total"
         ),
         Index(None, "owner_id", "start_at", "id"),
+        Index(
+            "ix_bookings_owner_id_active",
+            "owner_id",
+            "start_at",
+            "id",
+            postgresql_where=column("status", Text).in_(ACTIVE_STATUSES),
+        ),
+        Index(None, "pet_id", "start_at", "id"),
         Index(None, "provider_id", "start_at", "id"),
+        Index(None, "provider_id", "status", "end_at"),
         Index(None, "status", "response_deadline"),
         Index(None, "status", "end_at"),
     )
 
     number: Mapped[int] = mapped_column(Identity(start=10_001), unique=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"), index=True)
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"))
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("providers.id"))
     service_id: Mapped[UUID] = mapped_column(ForeignKey("services.id"))
     resource_id: Mapped[UUID] = mapped_column(ForeignKey("resources.id"))

@@ -1,19 +1,24 @@
 """Which bookings a user sees."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from rifqa.accounts.models import Role, User
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.core.database import get_or_404
+from rifqa.core.loaders import load_columns
 from rifqa.core.pagination import Page, paginate
+from rifqa.payments.models import Payment
 from rifqa.pets.models import Pet
-from rifqa.pets.service import get_pet
+from rifqa.pets.service import select_pets
+from rifqa.providers.loaders import load_provider_summary
 from rifqa.providers.models import Provider
 
 
+@cache
 def select_bookings() -> Select[Booking]:
     """Select bookings with every relationship that BookingSchema and the transitions read."""
     return select(Booking).options(
@@ -22,6 +27,26 @@ def select_bookings() -> Select[Booking]:
         joinedload(Booking.provider, innerjoin=True).joinedload(Provider.cover),
         joinedload(Booking.resource, innerjoin=True),
         joinedload(Booking.payment, innerjoin=True),
+    )
+
+
+@cache
+def select_booking_cards() -> Select[Booking]:
+    """Select bookings with only what BookingCardSchema reads."""
+    return select(Booking).options(
+        load_only(
+            Booking.status,
+            Booking.kind,
+            Booking.title,
+            Booking.start_at,
+            Booking.end_at,
+            Booking.time_zone,
+            Booking.total_minor,
+            raiseload=True,
+        ),
+        load_columns(Booking.pet, Pet.name),
+        load_provider_summary(Booking.provider),
+        load_columns(Booking.payment, Payment.status, Payment.refund_status),
     )
 
 
@@ -45,7 +70,8 @@ def get_booking(user: User, booking_id: UUID) -> Booking:
 
 def list_pet_visits(owner: User, pet_id: UUID, cursor: str | None, limit: int) -> Page[Booking]:
     """Return the pet's completed bookings, newest first."""
-    statement = select_bookings().where(
-        Booking.pet_id == get_pet(owner, pet_id).id, Booking.status == BookingStatus.COMPLETED
+    pet = get_or_404(select_pets(owner).where(Pet.id == pet_id))
+    statement = select_booking_cards().where(
+        Booking.pet_id == pet.id, Booking.status == BookingStatus.COMPLETED
     )
     return paginate(statement, [Booking.start_at, Booking.id], cursor=cursor, limit=limit)

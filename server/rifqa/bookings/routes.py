@@ -78,6 +78,6 @@ def reschedule_booking(body: dict[str, Any], id: UUID) -> service.BookingDetail:
 @blueprint.get("/pets/<uuid:id>/visits")
 @authorize(Role.OWNER)
 @blueprint.arguments(PageQuerySchema, location="query")
-@blueprint.response(200, schemas.BookingPageSchema)
+@blueprint.response(200, schemas.BookingCardPageSchema)
 def list_pet_visits(query: dict[str, Any], id: UUID) -> Page[Booking]:
     return queries.list_pet_visits(get_current_user(), id, **query)

@@ -18,10 +18,10 @@ from rifqa.core.schemas import (
     ZonedInstant,
 )
 from rifqa.media.schemas import PersonSchema
-from rifqa.payments.schemas import CheckoutSchema, PaymentSchema
+from rifqa.payments.schemas import CheckoutSchema, PaymentSchema, PaymentStateSchema
 from rifqa.pets.schemas import PetSummarySchema, VaccinationSchema
 from rifqa.providers.models import ServiceKind
-from rifqa.providers.schemas import ProviderContactSchema
+from rifqa.providers.schemas import ProviderContactSchema, ProviderSummarySchema
 from rifqa.scheduling.schemas import ResourceSchema
 
 MAX_NOTE_LENGTH = 500
@@ -95,17 +95,30 @@ class AllowedActions(fields.List[BookingAction]):
         return BOOKING_MACHINE.list_allowed_actions(obj, get_actor(get_current_user()))
 
 
-class BookingSchema(PriceSchema):
+class PetNameSchema(ResponseSchema):
+    name = fields.String()
+
+
+class BookingCardSchema(ResponseSchema):
+    """A booking in its owner's lists."""
+
     id = fields.UUID()
-    number = fields.Integer()
     status = Choice(BookingStatus)
-    allowed_actions = AllowedActions()
     kind = Choice(ServiceKind)
-    service_id = fields.UUID()
     title = Localized()
-    created_at = Instant()
     start_at = ZonedInstant()
     end_at = ZonedInstant()
+    total_minor = fields.Integer()
+    pet = fields.Nested(PetNameSchema)
+    provider = fields.Nested(ProviderSummarySchema)
+    payment = fields.Nested(PaymentStateSchema)
+
+
+class BookingSchema(BookingCardSchema, PriceSchema):
+    number = fields.Integer()
+    allowed_actions = AllowedActions()
+    service_id = fields.UUID()
+    created_at = Instant()
     night_count = fields.Integer(allow_none=True)
     nightly_price_minor = fields.Integer(allow_none=True)
     response_deadline = ZonedInstant(allow_none=True)
@@ -153,4 +166,4 @@ class BookingDetailSchema(ResponseSchema):
     pet_health = fields.Nested(PetHealthSchema, allow_none=True)
 
 
-BookingPageSchema = build_page_schema(BookingSchema)
+BookingCardPageSchema = build_page_schema(BookingCardSchema)

@@ -3,9 +3,22 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
@@ -15,7 +28,7 @@ from rifqa.business.listing import get_local_date
 from rifqa.core.clock import get_now
 from rifqa.core.database import db
 from rifqa.orders.models import Order, OrderStatus
-from rifqa.providers.hours import Period, convert_to_instant, get_day_period
+from rifqa.providers.hours import convert_to_instant, get_day_period
 from rifqa.providers.models import Provider, ServiceKind
 from rifqa.providers.service import get_own_provider
 from rifqa.wallet.models import TransactionKind, WalletTransaction
@@ -24,6 +37,8 @@ MAX_REQUEST_COUNT = 20
 MAX_UPCOMING_COUNT = 5
 MAX_OVERDUE_COUNT = 10
 EARNING_DAY_COUNT = 7
+
+IS_PENDING = Booking.status == BookingStatus.PENDING
 
 
 @dataclass(frozen=True)
@@ -45,61 +60,73 @@ class Today:
 
 def get_today(user: User) -> Today:
     provider = get_own_provider(user)
-    now = get_now()
-    day = get_day_period(get_local_date(provider), provider.zone)
-    is_pending = Booking.status == BookingStatus.PENDING
+    figures = db.session.execute(select_figures(provider)).one()
+    sections: dict[str, list[Booking]] = {"requests": [], "upcoming": [], "overdue": []}
+    for booking, section in db.session.execute(
+        select_section_bookings(), {"provider_id": provider.id, "now": get_now()}
+    ):
+        sections[section].append(booking)
+    return Today(**figures._asdict() | sections)
+
+
+def select_figures(provider: Provider) -> Select[int, int, int, int]:
+    local_date = get_local_date(provider)
+    day = get_day_period(local_date, provider.zone)
+    first_earning_date = local_date - timedelta(days=EARNING_DAY_COUNT - 1)
+    booking_count = select(func.count()).where(
+        build_overlap_filter(provider, day),
+        Booking.status.in_([BookingStatus.CONFIRMED, BookingStatus.COMPLETED]),
+    )
+    order_count = select(func.count()).where(
+        Order.provider_id == provider.id,
+        Order.created_at >= day.start,
+        Order.status.not_in([OrderStatus.AWAITING_PAYMENT, OrderStatus.CANCELLED]),
+    )
+    earnings = select(
+        cast(func.coalesce(func.sum(WalletTransaction.amount_minor), 0), BigInteger)
+    ).where(
+        WalletTransaction.user_id == provider.user_id,
+        WalletTransaction.kind.in_([TransactionKind.EARNING, TransactionKind.REVERSAL]),
+        WalletTransaction.created_at >= convert_to_instant(first_earning_date, 0, provider.zone),
+    )
+    request_count = select(func.count()).where(Booking.provider_id == provider.id, IS_PENDING)
+    return select(
+        booking_count.label("booking_count"),
+        order_count.label("order_count"),
+        earnings.label("recent_earning_minor"),
+        request_count.label("request_count"),
+    )
+
+
+@cache
+def select_section_bookings() -> Select[Booking, str]:
+    """Select each listed booking with its field of Today. Takes `provider_id` and `now`."""
+    now = bindparam("now", type_=Booking.end_at.type)
     is_confirmed = Booking.status == BookingStatus.CONFIRMED
-    is_served = Booking.status.in_([BookingStatus.CONFIRMED, BookingStatus.COMPLETED])
+    is_upcoming = is_confirmed & (Booking.end_at > now)
     # Only delivery completes a transport booking.
     is_overdue = is_confirmed & (Booking.end_at <= now) & (Booking.kind != ServiceKind.TRANSPORT)
-    is_upcoming = is_confirmed & (Booking.end_at > now)
-    return Today(
-        booking_count=count_bookings(provider, is_served & build_overlap_filter(provider, day)),
-        order_count=count_orders(provider, day),
-        recent_earning_minor=sum_recent_earnings(provider),
-        request_count=count_bookings(provider, is_pending),
-        requests=list_bookings(provider, is_pending, Booking.response_deadline, MAX_REQUEST_COUNT),
-        upcoming=list_bookings(
-            provider, is_upcoming, build_next_event_time(now), MAX_UPCOMING_COUNT
-        ),
-        overdue=list_bookings(provider, is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
-    )
-
-
-def build_next_event_time(now: datetime) -> ColumnElement[datetime]:
     is_checked_in = (Booking.kind == ServiceKind.STAY) & (Booking.start_at <= now)
-    return case((is_checked_in, Booking.end_at), else_=Booking.start_at)
-
-
-def count_bookings(provider: Provider, condition: ColumnElement[bool]) -> int:
-    statement = select(func.count()).where(Booking.provider_id == provider.id, condition)
-    return db.session.scalars(statement).one()
-
-
-def count_orders(provider: Provider, day: Period) -> int:
-    return db.session.scalars(
-        select(func.count()).where(
-            Order.provider_id == provider.id,
-            Order.created_at >= day.start,
-            Order.status.not_in([OrderStatus.AWAITING_PAYMENT, OrderStatus.CANCELLED]),
-        )
-    ).one()
-
-
-def list_bookings(
-    provider: Provider, condition: ColumnElement[bool], sort_key: Any, limit: int
-) -> Sequence[Booking]:
-    statement = select_bookings().where(Booking.provider_id == provider.id, condition)
-    return db.session.scalars(statement.order_by(sort_key, Booking.id).limit(limit)).all()
-
-
-def sum_recent_earnings(provider: Provider) -> int:
-    first_date = get_local_date(provider) - timedelta(days=EARNING_DAY_COUNT - 1)
-    total_minor = db.session.scalar(
-        select(func.sum(WalletTransaction.amount_minor)).where(
-            WalletTransaction.user_id == provider.user_id,
-            WalletTransaction.kind.in_([TransactionKind.EARNING, TransactionKind.REVERSAL]),
-            WalletTransaction.created_at >= convert_to_instant(first_date, 0, provider.zone),
-        )
+    next_event_at = case((is_checked_in, Booking.end_at), else_=Booking.start_at)
+    entries = union_all(
+        select_section("requests", IS_PENDING, Booking.response_deadline, MAX_REQUEST_COUNT),
+        select_section("upcoming", is_upcoming, next_event_at, MAX_UPCOMING_COUNT),
+        select_section("overdue", is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
+    ).subquery()
+    return (
+        select_bookings()
+        .add_columns(entries.c.section)
+        .join(entries, entries.c.id == Booking.id)
+        .order_by(entries.c.sort_at, Booking.id)
     )
-    return int(total_minor or 0)
+
+
+def select_section(
+    name: str, condition: ColumnElement[bool], sort_key: Any, limit: int
+) -> Select[UUID, str, datetime]:
+    return (
+        select(Booking.id, literal(name).label("section"), sort_key.label("sort_at"))
+        .where(Booking.provider_id == bindparam("provider_id"), condition)
+        .order_by(sort_key, Booking.id)
+        .limit(limit)
+    )

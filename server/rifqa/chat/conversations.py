@@ -21,6 +21,8 @@ from rifqa.chat.permissions import (
 from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.errors import InvalidFieldError, NotFoundError
 from rifqa.core.pagination import Page, paginate
+from rifqa.media.loaders import load_person
+from rifqa.providers.loaders import load_provider_summary
 from rifqa.providers.models import Provider
 from rifqa.providers.service import get_own_provider
 
@@ -46,7 +48,7 @@ def build_unread_filter(user_id: UUID) -> ColumnElement[bool]:
 
 
 def select_conversations(user: User) -> Select[Conversation]:
-    """Select the user's conversations with everything that ConversationSchema shows."""
+    """Select the user's conversations with their last messages and unread counts."""
     unread_count = (
         select(func.count())
         .where(Message.conversation_id == Conversation.id, build_unread_filter(user.id))
@@ -57,18 +59,17 @@ def select_conversations(user: User) -> Select[Conversation]:
         select(Conversation)
         .where(build_participant_filter(user))
         .options(
-            joinedload(Conversation.owner, innerjoin=True).joinedload(User.avatar),
-            joinedload(Conversation.provider, innerjoin=True).joinedload(Provider.cover),
             joinedload(Conversation.last_message).joinedload(Message.media),
             with_expression(Conversation.unread_count, unread_count),
         )
-        .execution_options(populate_existing=True)
     )
 
 
 def list_conversations(user: User, cursor: str | None, limit: int) -> Page[Conversation]:
     return paginate(
-        select_conversations(user).where(Conversation.last_message_at.is_not(None)),
+        select_conversations(user)
+        .options(load_person(Conversation.owner), load_provider_summary(Conversation.provider))
+        .where(Conversation.last_message_at.is_not(None)),
         [Conversation.last_message_at, Conversation.id],
         cursor=cursor,
         limit=limit,
@@ -89,7 +90,15 @@ def get_conversation(user: User, conversation_id: UUID, *, lock: bool = False) -
 
 
 def get_conversation_detail(user: User, conversation_id: UUID) -> ConversationDetail:
-    conversation = get_or_404(select_conversations(user).where(Conversation.id == conversation_id))
+    conversation = get_or_404(
+        select_conversations(user)
+        .options(
+            joinedload(Conversation.owner, innerjoin=True).joinedload(User.avatar),
+            joinedload(Conversation.provider, innerjoin=True).joinedload(Provider.cover),
+        )
+        .where(Conversation.id == conversation_id)
+        .execution_options(populate_existing=True)
+    )
     current_booking = db.session.scalar(
         select_bookings()
         .where(build_active_booking_filter(conversation))

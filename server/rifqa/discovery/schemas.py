@@ -15,8 +15,7 @@ from rifqa.core.schemas import (
     ZonedInstant,
     validate_range,
 )
-from rifqa.media.files import Rendition, build_signed_url
-from rifqa.media.schemas import MediaSchema
+from rifqa.media.schemas import MediaSchema, ThumbnailSchema
 from rifqa.providers.models import Category, ServiceKind
 from rifqa.providers.schemas import (
     OpeningIntervalSchema,
@@ -36,25 +35,15 @@ class SearchQuerySchema(PointQuerySchema, PageQuerySchema):
     max_price_minor = Amount(load_default=None)
 
 
-class CoverThumbnailSchema(ResponseSchema):
-    id = fields.UUID()
-    thumbnail_url = fields.String()
-    placeholder = fields.String(allow_none=True)
-
-
 class CoverThumbnail(fields.Nested):
     """The part of the cover photo that a card shows, from the card's row."""
 
     def get_value(self, obj: Any, *_args: Any, **_options: Any) -> Any:
-        return obj.cover_id and SimpleNamespace(
-            id=obj.cover_id,
-            thumbnail_url=build_signed_url(obj.cover_id, Rendition.THUMBNAIL),
-            placeholder=obj.cover_placeholder,
-        )
+        return obj.cover_id and SimpleNamespace(id=obj.cover_id, placeholder=obj.cover_placeholder)
 
 
 class ProviderCardSchema(ProviderSummarySchema):
-    cover = CoverThumbnail(CoverThumbnailSchema, allow_none=True)
+    cover = CoverThumbnail(ThumbnailSchema, allow_none=True)
     latitude = fields.Float()
     longitude = fields.Float()
     is_favorite = fields.Boolean()
@@ -75,6 +64,7 @@ class NearbyProviderSchema(ProviderCardSchema):
 
 
 class ProviderSchema(ProviderContactSchema):
+    cover = fields.Nested(MediaSchema, allow_none=True)
     user_id = fields.UUID()
     description = Localized(allow_none=True)
     hours = fields.Nested(OpeningIntervalSchema, many=True)

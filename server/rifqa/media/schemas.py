@@ -18,9 +18,14 @@ class ThumbnailUrl(fields.String):
     """The signed URL of a photo's thumbnail or a video's poster."""
 
     def get_value(self, obj: Media, *_args: Any, **_options: Any) -> Any:
-        if obj.kind == MediaKind.VOICE:
-            return None
         return build_signed_url(obj.id, Rendition.THUMBNAIL)
+
+
+class OptionalThumbnailUrl(ThumbnailUrl):
+    """Null for a voice recording."""
+
+    def get_value(self, obj: Media, *_args: Any, **_options: Any) -> Any:
+        return None if obj.kind == MediaKind.VOICE else super().get_value(obj)
 
 
 class ReadyMedia(fields.Nested):
@@ -36,7 +41,7 @@ class MediaSchema(ResponseSchema):
     id = fields.UUID()
     kind = Choice(MediaKind)
     url = MainUrl()
-    thumbnail_url = ThumbnailUrl(allow_none=True)
+    thumbnail_url = OptionalThumbnailUrl(allow_none=True)
     placeholder = fields.String(allow_none=True)
     width = fields.Integer(allow_none=True)
     height = fields.Integer(allow_none=True)
@@ -44,12 +49,20 @@ class MediaSchema(ResponseSchema):
     waveform = fields.List(fields.Integer(), allow_none=True)
 
 
+class ThumbnailSchema(ResponseSchema):
+    """What a list shows of a cover or an avatar."""
+
+    id = fields.UUID()
+    thumbnail_url = ThumbnailUrl()
+    placeholder = fields.String(allow_none=True)
+
+
 class PersonSchema(ResponseSchema):
     """A user as other users see them. `name` is null after account deletion."""
 
     id = fields.UUID()
     name = fields.String(allow_none=True)
-    avatar = fields.Nested(MediaSchema, allow_none=True)
+    avatar = fields.Nested(ThumbnailSchema, allow_none=True)
 
 
 class UploadRequestSchema(RequestSchema):

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, Text, UniqueConstraint, column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -61,6 +61,16 @@ class Order(Record):
         CheckConstraint("total_minor = subtotal_minor + delivery_fee_minor", name="total"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "provider_id", "created_at", "id"),
+        *(
+            Index(
+                f"ix_orders_{party_column}_active",
+                party_column,
+                "created_at",
+                "id",
+                postgresql_where=column("status", Text).in_(ACTIVE_STATUSES),
+            )
+            for party_column in ("owner_id", "provider_id")
+        ),
         Index(None, "status", "response_deadline"),
     )
 

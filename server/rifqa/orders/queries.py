@@ -1,14 +1,20 @@
 """Which orders a user sees."""
 
 from enum import StrEnum
+from functools import cache
 
 from sqlalchemy import ColumnElement, Select, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload, load_only, selectinload
 
 from rifqa.accounts.models import Role, User
+from rifqa.core.loaders import load_columns
 from rifqa.core.pagination import Page, paginate
+from rifqa.media.loaders import load_person, load_thumbnail
 from rifqa.orders.models import ACTIVE_STATUSES, Order, OrderItem, OrderStatus
+from rifqa.payments.models import Payment
+from rifqa.providers.loaders import load_provider_summary
 from rifqa.providers.models import Product, Provider
+from rifqa.trips.models import Trip
 
 
 class OrderTab(StrEnum):
@@ -36,6 +42,23 @@ def select_orders() -> Select[Order]:
     )
 
 
+@cache
+def select_order_cards() -> Select[Order]:
+    """Select orders with only the related columns that OrderCardSchema reads."""
+    return select(Order).options(
+        selectinload(Order.items).options(
+            load_only(OrderItem.title, OrderItem.quantity, raiseload=True),
+            load_columns(OrderItem.product, Product.category, Product.species).options(
+                load_thumbnail(Product.cover)
+            ),
+        ),
+        load_person(Order.owner),
+        load_provider_summary(Order.provider),
+        load_columns(Order.payment, Payment.status, Payment.refund_status),
+        load_columns(Order.trip, Trip.status),
+    )
+
+
 def build_visibility_filter(user: User) -> ColumnElement[bool]:
     if user.role == Role.PROVIDER:
         provider_id = (
@@ -47,7 +70,9 @@ def build_visibility_filter(user: User) -> ColumnElement[bool]:
 
 def list_orders(user: User, tab: OrderTab, cursor: str | None, limit: int) -> Page[Order]:
     return paginate(
-        select_orders().where(build_visibility_filter(user), Order.status.in_(TAB_STATUSES[tab])),
+        select_order_cards().where(
+            build_visibility_filter(user), Order.status.in_(TAB_STATUSES[tab])
+        ),
         [Order.created_at, Order.id],
         cursor=cursor,
         limit=limit,

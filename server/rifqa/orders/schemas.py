@@ -19,7 +19,7 @@ from rifqa.orders.models import OrderStatus
 from rifqa.orders.queries import OrderTab
 from rifqa.orders.quote import Availability
 from rifqa.orders.transitions import OrderAction
-from rifqa.payments.schemas import CheckoutSchema, PaymentSchema
+from rifqa.payments.schemas import CheckoutSchema, PaymentSchema, PaymentStateSchema
 from rifqa.products.schemas import ProductAppearanceSchema, ProductSchema
 from rifqa.providers.schemas import ProviderContactSchema, ProviderSummarySchema
 from rifqa.trips.models import TripStatus
@@ -91,11 +91,14 @@ class OrderQuoteSchema(OrderTotalsSchema):
     is_outside_radius = fields.Boolean()
 
 
-class OrderItemSchema(ResponseSchema):
+class OrderCardItemSchema(ResponseSchema):
     product = fields.Nested(ProductAppearanceSchema)
     title = Localized()
-    unit_price_minor = fields.Integer()
     quantity = fields.Integer()
+
+
+class OrderItemSchema(OrderCardItemSchema):
+    unit_price_minor = fields.Integer()
     total_minor = fields.Integer()
 
 
@@ -104,7 +107,9 @@ class OrderTripSchema(ResponseSchema):
     status = Choice(TripStatus)
 
 
-class OrderSchema(OrderTotalsSchema):
+class OrderCardSchema(OrderTotalsSchema):
+    """An order in its owner's or its shop's lists."""
+
     id = fields.UUID()
     number = fields.Integer()
     status = Choice(OrderStatus)
@@ -112,16 +117,22 @@ class OrderSchema(OrderTotalsSchema):
     response_deadline = Instant(allow_none=True)
     delivered_at = Instant(allow_none=True)
     district = fields.String()
-    items = fields.Nested(OrderItemSchema, many=True)
+    items = fields.Nested(OrderCardItemSchema, many=True)
     item_count = fields.Integer()
     owner = fields.Nested(PersonSchema)
-    provider = fields.Nested(ProviderContactSchema)
-    payment = fields.Nested(PaymentSchema)
+    provider = fields.Nested(ProviderSummarySchema)
+    payment = fields.Nested(PaymentStateSchema)
     trip = fields.Nested(OrderTripSchema, allow_none=True)
 
 
+class OrderSchema(OrderCardSchema):
+    items = fields.Nested(OrderItemSchema, many=True)
+    provider = fields.Nested(ProviderContactSchema)
+    payment = fields.Nested(PaymentSchema)
+
+
 class OrderViewSchema(ResponseSchema):
-    order = fields.Nested(OrderSchema)
+    order = fields.Nested(OrderCardSchema)
     allowed_actions = fields.List(Choice(OrderAction))
 
 
@@ -132,6 +143,7 @@ class OrderEventSchema(ResponseSchema):
 
 
 class OrderDetailSchema(OrderViewSchema):
+    order = fields.Nested(OrderSchema)
     address = fields.Nested(
         AddressSnapshotSchema,
         allow_none=True,

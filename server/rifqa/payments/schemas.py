@@ -25,14 +25,17 @@ class CheckoutUrl(fields.String):
         return obj.checkout_url if obj.user_id == get_current_user().id else None
 
 
-class PaymentSchema(ResponseSchema):
+class PaymentStateSchema(ResponseSchema):
+    status = Choice(PaymentStatus)
+    refund_status = Choice(RefundStatus)
+
+
+class PaymentSchema(PaymentStateSchema):
     id = fields.UUID()
     amount_minor = fields.Integer()
     method = Choice(PaymentMethod)
-    status = Choice(PaymentStatus)
     failure_reason = Choice(FailureReason, allow_none=True)
     checkout_url = CheckoutUrl(allow_none=True)
     expires_at = Instant(allow_none=True)
     is_disputed = fields.Boolean()
-    refund_status = Choice(RefundStatus)
     refund_destination = Choice(PaymentMethod, allow_none=True)

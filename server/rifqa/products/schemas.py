@@ -13,7 +13,7 @@ from rifqa.core.schemas import (
     validate_range,
 )
 from rifqa.core.species import Species
-from rifqa.media.schemas import MediaSchema
+from rifqa.media.schemas import MediaSchema, ThumbnailSchema
 from rifqa.providers.models import ProductCategory
 from rifqa.providers.schemas import ProviderSummarySchema
 
@@ -57,7 +57,7 @@ class ProductAppearanceSchema(ResponseSchema):
     id = fields.UUID()
     category = Choice(ProductCategory)
     species = Choice(Species, allow_none=True)
-    cover = fields.Nested(MediaSchema, allow_none=True)
+    cover = fields.Nested(ThumbnailSchema, allow_none=True)
 
 
 class ProductSchema(ProductAppearanceSchema):

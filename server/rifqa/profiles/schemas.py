@@ -3,7 +3,7 @@ from marshmallow import fields, validate
 from rifqa.accounts.models import Role
 from rifqa.core.localization import Language
 from rifqa.core.schemas import Choice, Instant, Localized, RequestSchema, ResponseSchema, Text
-from rifqa.media.schemas import PersonSchema
+from rifqa.media.schemas import MediaSchema, PersonSchema
 
 
 class ProfileUpdateSchema(RequestSchema):
@@ -14,6 +14,7 @@ class ProfileUpdateSchema(RequestSchema):
 
 
 class ProfileSchema(PersonSchema):
+    avatar = fields.Nested(MediaSchema, allow_none=True)
     role = Choice(Role, allow_none=True)
     phone = fields.String(allow_none=True)
     email = fields.String(allow_none=True)

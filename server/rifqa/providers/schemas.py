@@ -2,7 +2,7 @@ from marshmallow import fields
 
 from rifqa.core.schemas import Choice, Localized, ResponseSchema
 from rifqa.core.species import Species
-from rifqa.media.schemas import MediaSchema
+from rifqa.media.schemas import ThumbnailSchema
 from rifqa.providers.models import Category, ServiceKind
 
 
@@ -16,7 +16,7 @@ class ProviderSummarySchema(ResponseSchema):
     id = fields.UUID()
     name = Localized()
     category = Choice(Category)
-    cover = fields.Nested(MediaSchema, allow_none=True)
+    cover = fields.Nested(ThumbnailSchema, allow_none=True)
 
 
 class ProviderContactSchema(ProviderSummarySchema):

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from rifqa.accounts.models import Role, User
@@ -16,7 +16,7 @@ from rifqa.media.models import MediaKind
 from rifqa.media.service import attach_media
 from rifqa.providers.models import Provider, Service
 from rifqa.reels.models import Comment, Reel
-from rifqa.reels.visibility import build_visible_condition, load_author, select_visible
+from rifqa.reels.visibility import count_visible_comments, load_author, select_visible
 
 
 class ReelAction(StrEnum):
@@ -54,18 +54,8 @@ def get_reel(viewer: User, reel_id: UUID) -> ReelView:
     return build_reel_views(viewer, [reel])[0]
 
 
-def count_comments(viewer: User, reel_ids: Sequence[UUID]) -> dict[UUID, int]:
-    """Count the comments and replies that `viewer` can read. A reel with none has no key."""
-    rows = db.session.execute(
-        select(Comment.reel_id, func.count())
-        .where(Comment.reel_id.in_(reel_ids), build_visible_condition(Comment, viewer))
-        .group_by(Comment.reel_id)
-    )
-    return dict(rows.all())
-
-
 def build_reel_views(viewer: User, reels: Sequence[Reel]) -> list[ReelView]:
-    comment_counts = count_comments(viewer, [reel.id for reel in reels])
+    comment_counts = count_visible_comments(viewer, Comment.reel_id, [reel.id for reel in reels])
     provider_ids = [reel.provider.id for reel in reels if reel.provider]
     bookable_provider_ids = set(
         db.session.scalars(

@@ -21,7 +21,7 @@ class Post(Record):
 
     __abstract__ = True
 
-    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     deleted_at: Mapped[datetime | None]
     hidden_at: Mapped[datetime | None]
 
@@ -48,7 +48,7 @@ class Post(Record):
 
 class Reel(Post):
     __tablename__ = "reels"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (Index(None, "created_at", "id"), Index(None, "author_id", "created_at", "id"))
 
     # Null once the reel is deleted.
     media_id: Mapped[UUID | None] = mapped_column(
@@ -68,6 +68,13 @@ class Comment(Post):
         CheckConstraint("like_count >= 0 AND dislike_count >= 0", name="non_negative_counts"),
         Index(None, "reel_id", "created_at", "id", postgresql_where=text("parent_id IS NULL")),
         Index(None, "parent_id", "created_at", "id"),
+        Index(None, "author_id", "parent_id", "created_at"),
+        Index(
+            None,
+            "reel_id",
+            "parent_id",
+            postgresql_where=text("deleted_at IS NOT NULL OR hidden_at IS NOT NULL"),
+        ),
     )
 
     reel_id: Mapped[UUID] = mapped_column(ForeignKey("reels.id", ondelete="CASCADE"), index=True)

@@ -3,22 +3,27 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, any_, or_, select, true, union
 from sqlalchemy.orm import aliased
 
 from rifqa.accounts.models import User
 from rifqa.core.database import db, get_or_404
 from rifqa.core.pagination import Page, paginate
-from rifqa.reels.feed import count_comments
 from rifqa.reels.models import Comment, CommentVote, Reel, VoteValue
 from rifqa.reels.visibility import (
+    IDS,
+    VIEWER_ID,
     build_visible_condition,
+    count_visible_comments,
     get_visible_reel,
     load_author,
     select_visible,
 )
+
+Reply = aliased(Comment)
 
 SORT_COLUMNS = [Comment.created_at, Comment.id]
 OWN_REPLY_PREVIEW_COUNT = 3
@@ -46,7 +51,7 @@ class Thread:
     # None when the viewer may not read the top-level comment, but its replies remain.
     comment: CommentView | None
     is_deleted: bool
-    reply_count: int = 0
+    reply_count: int
     preview_replies: list[CommentView] = field(default_factory=list)
 
 
@@ -61,15 +66,34 @@ def select_comments(viewer: User) -> Select[Comment]:
     return select_visible(Comment, viewer).options(*load_author(Comment))
 
 
+@cache
+def select_thread_roots() -> Select[Comment]:
+    """Select the top-level comments that VIEWER_ID can read, or that have a readable reply."""
+    # A scalar subquery stops at the first reply. PostgreSQL may hash every comment for an EXISTS.
+    reply_id = select_first_reply_id().scalar_subquery()
+    return select(Comment).where(
+        Comment.parent_id.is_(None), or_(build_visible_condition(Comment), reply_id.is_not(None))
+    )
+
+
+def select_reply_ids() -> Select[UUID]:
+    """Select the readable replies to the Comment of the enclosing query."""
+    return (
+        select(Reply.id)
+        .where(Reply.parent_id == Comment.id, build_visible_condition(Reply))
+        .correlate(Comment)
+    )
+
+
+def select_first_reply_id() -> Select[UUID]:
+    return select_reply_ids().order_by(Reply.created_at, Reply.id).limit(1)
+
+
 def list_threads(viewer: User, reel_id: UUID, cursor: str | None, limit: int) -> ThreadPage:
     """List threads newest first. The first page also has the pinned one, at index 0."""
     reel = get_visible_reel(viewer, reel_id)
-    reply = aliased(Comment)
-    has_replies = select_visible(reply, viewer).where(reply.parent_id == Comment.id).exists()
-    select_roots = select(Comment).where(
-        Comment.reel_id == reel.id,
-        Comment.parent_id.is_(None),
-        or_(build_visible_condition(Comment, viewer), has_replies),
+    select_roots = (
+        select_thread_roots().where(Comment.reel_id == reel.id).params(viewer_id=viewer.id)
     )
     page = paginate(
         select_roots.where(Comment.id.is_distinct_from(reel.pinned_comment_id)),
@@ -80,19 +104,20 @@ def list_threads(viewer: User, reel_id: UUID, cursor: str | None, limit: int) ->
     roots = list(page.items)
     if reel.pinned_comment_id and not cursor:
         roots[:0] = db.session.scalars(select_roots.where(Comment.id == reel.pinned_comment_id))
-    comment_count = count_comments(viewer, [reel.id]).get(reel.id, 0)
+    comment_count = count_visible_comments(viewer, Comment.reel_id, [reel.id]).get(reel.id, 0)
     return ThreadPage(build_threads(viewer, reel, roots), page.next_cursor, comment_count)
 
 
 def build_threads(viewer: User, reel: Reel, roots: Sequence[Comment]) -> list[Thread]:
-    threads = {root.id: Thread(root.id, None, root.deleted_at is not None) for root in roots}
-    preview_ids = []
-    for reply_id, parent_id, reply_count in db.session.execute(
-        select_reply_previews(viewer, list(threads))
-    ):
-        preview_ids.append(reply_id)
-        threads[parent_id].reply_count = reply_count
-
+    root_ids = [root.id for root in roots]
+    reply_counts = count_visible_comments(viewer, Comment.parent_id, root_ids)
+    threads = {
+        root.id: Thread(root.id, None, root.deleted_at is not None, reply_counts.get(root.id, 0))
+        for root in roots
+    }
+    preview_ids = db.session.scalars(
+        select_preview_ids(), {"viewer_id": viewer.id, "ids": list(reply_counts)}
+    )
     comments = db.session.scalars(
         select_comments(viewer)
         .where(Comment.id.in_([*threads, *preview_ids]))
@@ -106,41 +131,25 @@ def build_threads(viewer: User, reel: Reel, roots: Sequence[Comment]) -> list[Th
     return list(threads.values())
 
 
-def select_reply_previews(viewer: User, root_ids: list[UUID]) -> Select[UUID, UUID, int]:
-    """Select each thread's first reply and the viewer's latest ones, with its reply count."""
-    replies = (
-        select(
-            Comment.id,
-            Comment.parent_id,
-            Comment.author_id,
-            func.count().over(partition_by=Comment.parent_id).label("reply_count"),
-            func.row_number()
-            .over(partition_by=Comment.parent_id, order_by=SORT_COLUMNS)
-            .label("thread_rank"),
-            func.row_number()
-            .over(
-                partition_by=[Comment.parent_id, Comment.author_id],
-                order_by=Comment.created_at.desc(),
-            )
-            .label("author_rank"),
-        )
-        .where(Comment.parent_id.in_(root_ids), build_visible_condition(Comment, viewer))
-        .subquery()
-    )
-    is_recent_own_reply = (replies.c.author_id == viewer.id) & (
-        replies.c.author_rank <= OWN_REPLY_PREVIEW_COUNT
-    )
-    return select(replies.c.id, replies.c.parent_id, replies.c.reply_count).where(
-        or_(replies.c.thread_rank == 1, is_recent_own_reply)
-    )
+@cache
+def select_preview_ids() -> Select[UUID]:
+    """Select the first reply, and the latest ones by VIEWER_ID, of each thread in IDS."""
+    previews = union(
+        select_first_reply_id(),
+        select_reply_ids()
+        .where(Reply.author_id == VIEWER_ID)
+        .order_by(Reply.created_at.desc())
+        .limit(OWN_REPLY_PREVIEW_COUNT),
+    ).lateral()
+    return select(previews.c.id).join_from(Comment, previews, true()).where(Comment.id == any_(IDS))
 
 
 def list_replies(viewer: User, root_id: UUID, cursor: str | None, limit: int) -> Page[CommentView]:
     """List a thread's replies, oldest first."""
-    root = get_or_404(select(Comment).where(Comment.id == root_id))
-    reel = get_visible_reel(viewer, root.reel_id)
+    reel_id = select(Comment.reel_id).where(Comment.id == root_id).scalar_subquery()
+    reel = get_or_404(select_visible(Reel, viewer).where(Reel.id == reel_id))
     page = paginate(
-        select_comments(viewer).where(Comment.parent_id == root.id),
+        select_comments(viewer).where(Comment.parent_id == root_id),
         SORT_COLUMNS,
         cursor=cursor,
         limit=limit,

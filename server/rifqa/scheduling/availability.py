@@ -124,6 +124,10 @@ def generate_offered_periods(criteria: SlotCriteria, start_range: Period) -> Ite
 def find_first_free_start(criteria: SlotCriteria) -> datetime | None:
     bookable = get_bookable_range()
     busy_range = Period(bookable.start, bookable.end + MAX_SLOT_DURATION)
-    busy_periods = load_busy_periods(criteria, busy_range)
-    periods = generate_offered_periods(criteria, bookable)
+    return find_free_start(criteria, load_busy_periods(criteria, busy_range))
+
+
+def find_free_start(criteria: SlotCriteria, busy_periods: BusyPeriods) -> datetime | None:
+    """Return the earliest bookable start outside `busy_periods`."""
+    periods = generate_offered_periods(criteria, get_bookable_range())
     return next((item.start for item in periods if find_free_resource(busy_periods, item)), None)

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from rifqa.core.config import get_config
 from rifqa.providers.hours import Period, convert_to_instant, list_dates
@@ -9,7 +10,7 @@ from rifqa.providers.models import Provider, ServiceKind
 from rifqa.scheduling.availability import (
     MAX_SLOT_DURATION,
     SlotCriteria,
-    find_first_free_start,
+    find_free_start,
     generate_offered_periods,
     get_bookable_range,
     load_busy_periods,
@@ -40,28 +41,36 @@ def get_availability(
     """Return `day_count` days from `from_date`, which defaults to the first free day."""
     zone, bookable = criteria.provider.zone, get_bookable_range()
     first_offered = next(generate_offered_periods(criteria, bookable), bookable)
+    search_range = get_date_range(from_date, day_count, zone) if from_date else bookable
+    busy_periods = load_busy_periods(
+        criteria, Period(search_range.start, search_range.end + get_max_duration(criteria))
+    )
     if from_date is None:
-        from_date = (find_first_free_start(criteria) or first_offered.start).astimezone(zone).date()
+        first_start = find_free_start(criteria, busy_periods) or first_offered.start
+        from_date = first_start.astimezone(zone).date()
     return Availability(
-        items=list_days(criteria, list_dates(from_date, day_count)),
+        items=list_days(criteria, busy_periods, from_date, day_count),
         min_date=first_offered.start.astimezone(zone).date(),
         max_date=bookable.end.astimezone(zone).date(),
     )
 
 
-def list_days(criteria: SlotCriteria, dates: list[date]) -> list[DayAvailability]:
+def get_date_range(from_date: date, day_count: int, zone: ZoneInfo) -> Period:
+    end_date = from_date + timedelta(days=day_count)
+    return Period(convert_to_instant(from_date, 0, zone), convert_to_instant(end_date, 0, zone))
+
+
+def get_max_duration(criteria: SlotCriteria) -> timedelta:
+    night_count = get_config().max_stay_nights if criteria.kind == ServiceKind.STAY else 0
+    return MAX_SLOT_DURATION + timedelta(days=night_count)
+
+
+def list_days(
+    criteria: SlotCriteria, busy_periods: BusyPeriods, from_date: date, day_count: int
+) -> list[DayAvailability]:
     provider, is_stay = criteria.provider, criteria.kind == ServiceKind.STAY
-    start_range = Period(
-        convert_to_instant(dates[0], 0, provider.zone),
-        convert_to_instant(dates[-1] + timedelta(days=1), 0, provider.zone),
-    )
-    max_duration = MAX_SLOT_DURATION + timedelta(
-        days=get_config().max_stay_nights if is_stay else 0
-    )
-    busy_periods = load_busy_periods(
-        criteria, Period(start_range.start, start_range.end + max_duration)
-    )
-    days = {day: DayAvailability(day) for day in dates}
+    start_range = get_date_range(from_date, day_count, provider.zone)
+    days = {day: DayAvailability(day) for day in list_dates(from_date, day_count)}
     for period in generate_offered_periods(criteria, start_range):
         if find_free_resource(busy_periods, period):
             local_start = period.start.astimezone(provider.zone)

@@ -18,6 +18,7 @@ from rifqa.providers.hours import (
 BusyPeriods = Mapping[UUID, Sequence[Period]]
 
 MAX_INSTANT = datetime.max.replace(tzinfo=UTC)
+WINDOW_DURATION = timedelta(days=7)
 
 
 def generate_slots(
@@ -32,6 +33,21 @@ def generate_slots(
     Starts are `step` apart from each interval's opening. A slot may continue into an interval
     that opens as its own closes.
     """
+    # Windows keep the generator lazy, because many callers need only the first slot.
+    window_start = start_range.start
+    while window_start < start_range.end:
+        window = Period(window_start, min(window_start + WINDOW_DURATION, start_range.end))
+        yield from generate_window_slots(hours, zone, step, duration, window)
+        window_start = window.end
+
+
+def generate_window_slots(
+    hours: Sequence[OpeningInterval],
+    zone: ZoneInfo,
+    step: timedelta,
+    duration: timedelta,
+    start_range: Period,
+) -> Iterator[Period]:
     first_date = start_range.start.astimezone(zone).date() - timedelta(days=1)
     last_date = (start_range.end + duration).astimezone(zone).date()
     periods = list_opening_periods(

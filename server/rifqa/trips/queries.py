@@ -2,17 +2,19 @@
 
 from dataclasses import dataclass
 from datetime import datetime, time
+from functools import cache
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Float, Select, cast, func, select
+from sqlalchemy import ColumnElement, Float, Select, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from rifqa.accounts.models import Role, User
 from rifqa.core.clock import get_now
 from rifqa.core.config import get_config
 from rifqa.core.database import db
 from rifqa.core.geography import compute_position, convert_arc_to_chord, convert_chord_to_arc
+from rifqa.core.loaders import load_columns
 from rifqa.core.pagination import MAX_PAGE_SIZE, Page, paginate
 from rifqa.providers.models import Provider
 from rifqa.trips.models import ACTIVE_STATUSES, Trip, TripStatus
@@ -33,11 +35,32 @@ class CourierSummary:
     today_earning_minor: int
 
 
+@cache
 def select_trips() -> Select[Trip]:
     return select(Trip).options(
         joinedload(Trip.owner, innerjoin=True).joinedload(User.avatar),
         joinedload(Trip.courier).joinedload(User.avatar),
         joinedload(Trip.provider, innerjoin=True).joinedload(Provider.cover),
+    )
+
+
+@cache
+def select_trip_cards() -> Select[Trip]:
+    """Select trips with only what TripCardSchema reads."""
+    return select(Trip).options(
+        load_only(
+            Trip.purpose,
+            Trip.status,
+            Trip.title,
+            Trip.fee_minor,
+            Trip.distance_km,
+            Trip.pickup,
+            Trip.dropoff,
+            Trip.updated_at,
+            Trip.scheduled_at,
+            raiseload=True,
+        ),
+        load_columns(Trip.provider, Provider.name, Provider.address, Provider.time_zone),
     )
 
 
@@ -51,19 +74,32 @@ def build_visibility_filter(user: User) -> ColumnElement[bool]:
 
 def list_available_trips(latitude: float, longitude: float) -> Page[AvailableTrip]:
     """Return the MAX_PAGE_SIZE nearest unassigned trips within SEARCH_RADIUS_KM."""
-    origin = func.cube(cast(list(compute_position(latitude, longitude)), ARRAY(Float)))
+    origin = list(compute_position(latitude, longitude))
+    rows = db.session.execute(select_available_trips(), {"origin": origin})
+    return Page([AvailableTrip(row[0], round(convert_chord_to_arc(row[1]), 1)) for row in rows])
+
+
+@cache
+def select_available_trips() -> Select[Trip, float]:
+    """Select trip cards with their chord distance from the parameter `origin`."""
+    origin = func.cube(cast(bindparam("origin"), ARRAY(Float)))
     chord_km = Trip.position.op("<->", return_type=Float)(origin)
-    rows = db.session.execute(
-        select_trips()
-        .add_columns(chord_km)
-        .where(
-            Trip.status == TripStatus.UNASSIGNED,
-            chord_km <= convert_arc_to_chord(SEARCH_RADIUS_KM),
-        )
-        .order_by(chord_km, Trip.created_at, Trip.id)
+    # The GiST index orders by distance alone, so ties are fetched whole and sorted outside.
+    nearest = (
+        select(Trip.id, chord_km.label("chord_km"))
+        .where(Trip.status == TripStatus.UNASSIGNED)
+        .order_by(chord_km)
+        .fetch(MAX_PAGE_SIZE, with_ties=True)
+        .subquery()
+    )
+    return (
+        select_trip_cards()
+        .add_columns(nearest.c.chord_km)
+        .join(nearest, nearest.c.id == Trip.id)
+        .where(nearest.c.chord_km <= convert_arc_to_chord(SEARCH_RADIUS_KM))
+        .order_by(nearest.c.chord_km, Trip.created_at, Trip.id)
         .limit(MAX_PAGE_SIZE)
     )
-    return Page([AvailableTrip(row[0], round(convert_chord_to_arc(row[1]), 1)) for row in rows])
 
 
 def list_assigned_trips(courier: User, cursor: str | None, limit: int) -> Page[Trip]:
@@ -78,7 +114,9 @@ def list_assigned_trips(courier: User, cursor: str | None, limit: int) -> Page[T
 
 def list_past_trips(courier: User, cursor: str | None, limit: int) -> Page[Trip]:
     return paginate(
-        select_trips().where(Trip.courier_id == courier.id, Trip.status.not_in(ACTIVE_STATUSES)),
+        select_trip_cards().where(
+            Trip.courier_id == courier.id, Trip.status.not_in(ACTIVE_STATUSES)
+        ),
         [Trip.updated_at, Trip.id],
         cursor=cursor,
         limit=limit,

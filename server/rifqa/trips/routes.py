@@ -32,7 +32,7 @@ def list_assigned_trips(query: dict[str, Any]) -> Page[service.TripView]:
 @blueprint.get("/trips/past")
 @authorize(Role.COURIER)
 @blueprint.arguments(PageQuerySchema, location="query")
-@blueprint.response(200, schemas.TripPageSchema)
+@blueprint.response(200, schemas.TripCardPageSchema)
 def list_past_trips(query: dict[str, Any]) -> Page[Trip]:
     return queries.list_past_trips(get_current_user(), **query)
 

@@ -28,13 +28,16 @@ class TripActionRequestSchema(RequestSchema):
     reason = Text(500, load_default=None)
 
 
-class TripSchema(ResponseSchema):
-    """A trip without the owner's name, exact addresses or phone numbers."""
+class TripProviderSchema(ResponseSchema):
+    name = Localized()
+    address = Localized(allow_none=True)
+
+
+class TripCardSchema(ResponseSchema):
+    """A trip in a courier's lists."""
 
     id = fields.UUID()
     purpose = Choice(TripPurpose)
-    subject_id = fields.UUID()
-    payment_id = fields.UUID()
     status = Choice(TripStatus)
     title = Localized()
     fee_minor = fields.Integer()
@@ -43,15 +46,23 @@ class TripSchema(ResponseSchema):
         allow_none=True, metadata={"description": "Null for a pickup at the provider."}
     )
     dropoff_district = fields.String()
-    created_at = Instant()
     updated_at = Instant()
     scheduled_at = ZonedInstant(allow_none=True)
+    provider = fields.Nested(TripProviderSchema)
+
+
+class TripSchema(TripCardSchema):
+    """A trip without the owner's name, exact addresses or phone numbers."""
+
+    subject_id = fields.UUID()
+    payment_id = fields.UUID()
+    created_at = Instant()
     provider = fields.Nested(ProviderContactSchema)
     courier = fields.Nested(PersonSchema, allow_none=True)
 
 
 class AvailableTripSchema(ResponseSchema):
-    trip = fields.Nested(TripSchema)
+    trip = fields.Nested(TripCardSchema)
     pickup_distance_km = fields.Float()
 
 
@@ -99,6 +110,6 @@ class CourierSummarySchema(ResponseSchema):
     today_earning_minor = fields.Integer()
 
 
-TripPageSchema = build_page_schema(TripSchema)
+TripCardPageSchema = build_page_schema(TripCardSchema)
 TripViewPageSchema = build_page_schema(TripViewSchema)
 AvailableTripPageSchema = build_page_schema(AvailableTripSchema)

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { OrderActionRequest, OrderView } from '@/api/generated';
+import type { OrderActionRequest, OrderDetail } from '@/api/generated';
 import { useOrderAction } from '@/api/orders';
 import { Button } from '@/components/Button';
 import { askConfirmation } from '@/components/Dialog';
@@ -12,7 +12,7 @@ import { RefundChoiceSheet } from '../bookings/components/RefundChoiceSheet';
 import { ShopCancellationSheet } from './components/ShopCancellationSheet';
 
 /** The owner's or the shop's Cancel. Renders nothing when neither is allowed. */
-export function CancelOrderButton({ order, allowedActions }: OrderView) {
+export function CancelOrderButton({ order, allowedActions }: Pick<OrderDetail, 'order' | 'allowedActions'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutateAsync, isPending } = useOrderAction();
   const isShop = allowedActions.includes('cancel_by_provider');

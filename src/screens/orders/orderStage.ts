@@ -1,15 +1,15 @@
-import type { Order, OrderDetail, OrderEvent } from '@/api/generated';
+import type { OrderCard, OrderDetail, OrderEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatRelativeDateTime } from '@/format/dates';
 import { joinLines } from '@/format/lines';
 import { t } from '@/i18n';
 
 /** An order's status, refined by those of its payment and trip. */
-export type OrderStage = Order['status'] | 'under_review' | 'delivery_failed';
+export type OrderStage = OrderCard['status'] | 'under_review' | 'delivery_failed';
 
 const SUCCESSFUL_ACTIONS = ['pay', 'accept', 'pick_up', 'deliver'] as const;
 
-export function getOrderStage({ status, payment, trip }: Order): OrderStage {
+export function getOrderStage({ status, payment, trip }: OrderCard): OrderStage {
   if (status === 'awaiting_payment' && payment.status === 'under_review') return 'under_review';
   return trip?.status === 'failed' ? 'delivery_failed' : status;
 }

@@ -2,7 +2,7 @@ import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Trip, TripActionRequest, TripView } from '@/api/generated';
+import type { TripCard, TripActionRequest, TripView } from '@/api/generated';
 import { useTripAction } from '@/api/trips';
 import { useIsOnline } from '@/api/useIsOnline';
 import { Button } from '@/components/Button';
@@ -24,7 +24,7 @@ type ImmediateAction = Extract<
 >;
 
 /** Returns a builder of each action's button props. Deliver and Release ask for confirmation. */
-function useActionButtonProps(trip: Trip) {
+function useActionButtonProps(trip: TripCard) {
   const { mutateAsync: performAction, isPending, variables } = useTripAction();
   const amount = formatMoney(trip.feeMinor);
 
@@ -54,7 +54,7 @@ function useActionButtonProps(trip: Trip) {
   });
 }
 
-export function TakeButton({ trip }: { trip: Trip }) {
+export function TakeButton({ trip }: { trip: TripCard }) {
   const getButtonProps = useActionButtonProps(trip);
   const isOnline = useIsOnline();
   return (

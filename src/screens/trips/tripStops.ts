@@ -1,4 +1,4 @@
-import type { AddressSnapshot, Trip, TripContacts } from '@/api/generated';
+import type { AddressSnapshot, Trip, TripCard, TripContacts } from '@/api/generated';
 import type { Point } from '@/format/geography';
 import { joinLines } from '@/format/lines';
 
@@ -26,12 +26,12 @@ function describeOwnerStop(
   };
 }
 
-function describeProviderStop({ provider }: Trip) {
-  const { name, address, phone } = provider;
-  return { title: name, detail: address, note: null, point: provider, phone };
+function describeProviderStop({ provider }: Trip | TripCard) {
+  const contact = 'phone' in provider ? provider : null;
+  return { title: provider.name, detail: provider.address, note: null, point: contact, phone: contact?.phone ?? null };
 }
 
-export function listStops(trip: Trip, contacts: TripContacts | null): [Stop, Stop] {
+export function listStops(trip: Trip | TripCard, contacts: TripContacts | null): [Stop, Stop] {
   const pickup =
     trip.pickupDistrict === null
       ? describeProviderStop(trip)

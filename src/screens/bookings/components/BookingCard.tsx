@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { Booking } from '@/api/generated';
+import type { BookingCard as BookingCardData } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { ProviderCover } from '@/components/ProviderCover';
 import { Text } from '@/components/Text';
@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { BookingStatusPill } from './BookingStatusPill';
 
 /** A booking in its owner's lists. It opens the booking. */
-export function BookingCard({ booking }: { booking: Booking }) {
+export function BookingCard({ booking }: { booking: BookingCardData }) {
   const navigation = useNavigation();
   const { refundStatus } = booking.payment;
   return (

@@ -1,4 +1,4 @@
-import type { Booking } from '@/api/generated';
+import type { BookingCard } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import type { Tone } from '@/components/tones';
@@ -17,7 +17,7 @@ const APPEARANCES: Record<DisplayStatus, { tone: Tone; icon: IconName }> = {
   no_show: { tone: 'neutral', icon: 'remove-circle' },
 };
 
-export function BookingStatusPill({ booking }: { booking: Booking }) {
+export function BookingStatusPill({ booking }: { booking: BookingCard }) {
   const status = getDisplayStatus(booking);
   return <Pill label={t(`bookings.statuses.${status}`)} {...APPEARANCES[status]} />;
 }

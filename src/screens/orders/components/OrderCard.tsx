@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import type { Order } from '@/api/generated';
+import type { OrderCard as OrderCardData } from '@/api/generated';
 import { useProfile } from '@/api/profile';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
@@ -16,7 +16,7 @@ import { ProductPicture } from '../../shop/components/ProductPicture';
 import { OrderStatusPill } from './OrderStatusPill';
 
 /** An order in a list, as its owner or its shop sees it. `children` follow the tappable part. */
-export function OrderCard({ order, children }: PropsWithChildren<{ order: Order }>) {
+export function OrderCard({ order, children }: PropsWithChildren<{ order: OrderCardData }>) {
   const navigation = useNavigation();
   const isShop = useProfile().role === 'provider';
   const [firstItem] = order.items;

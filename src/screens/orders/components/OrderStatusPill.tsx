@@ -1,4 +1,4 @@
-import type { Order } from '@/api/generated';
+import type { OrderCard } from '@/api/generated';
 import { Pill } from '@/components/Pill';
 import type { Tone } from '@/components/tones';
 import { t } from '@/i18n';
@@ -16,7 +16,7 @@ const STAGE_TONES: Record<OrderStage, Tone> = {
   cancelled: 'danger',
 };
 
-export function OrderStatusPill({ order }: { order: Order }) {
+export function OrderStatusPill({ order }: { order: OrderCard }) {
   const stage = getOrderStage(order);
   return <Pill tone={STAGE_TONES[stage]} label={t(`orders.stages.${stage}`)} />;
 }

@@ -1,4 +1,4 @@
-import type { Booking } from '@/api/generated';
+import type { BookingCard } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { type PagedQuery, usePagedItems } from '@/components/PagedList';
@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { EmptySection } from './EmptySection';
 
 interface VisitSectionProps {
-  query: PagedQuery<Booking>;
+  query: PagedQuery<BookingCard>;
   onOpen: (bookingId: string) => void;
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Trip } from '@/api/generated';
+import type { TripCard } from '@/api/generated';
 import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import { formatRelativeDateTime } from '@/format/dates';
@@ -8,7 +8,7 @@ import { formatPrice } from '@/format/money';
 import { t } from '@/i18n';
 
 /** Returns when the pickup is due or, for a trip that has ended, when it ended. */
-function describeTime({ status, scheduledAt, updatedAt }: Trip): string {
+function describeTime({ status, scheduledAt, updatedAt }: TripCard): string {
   if (status === 'unassigned' || status === 'assigned') {
     return scheduledAt
       ? t('trips.pickupAt', { time: formatRelativeDateTime(scheduledAt) })
@@ -18,7 +18,7 @@ function describeTime({ status, scheduledAt, updatedAt }: Trip): string {
 }
 
 /** What is carried and when. `showsFee` adds the courier's earning. */
-export function TripHeading({ trip, showsFee }: { trip: Trip; showsFee: boolean }) {
+export function TripHeading({ trip, showsFee }: { trip: TripCard; showsFee: boolean }) {
   const isPayable = trip.status !== 'failed' && trip.status !== 'cancelled';
   return (
     <View className="flex-row items-center gap-3">
