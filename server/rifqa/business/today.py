@@ -62,9 +62,14 @@ def get_today(user: User) -> Today:
     provider = get_own_provider(user)
     figures = db.session.execute(select_figures(provider)).one()
     sections: dict[str, list[Booking]] = {"requests": [], "upcoming": [], "overdue": []}
-    for booking, section in db.session.execute(
-        select_section_bookings(), {"provider_id": provider.id, "now": get_now()}
-    ):
+    parameters = {
+        "provider_id": provider.id,
+        "now": get_now(),
+        "requests_limit": MAX_REQUEST_COUNT,
+        "upcoming_limit": MAX_UPCOMING_COUNT,
+        "overdue_limit": MAX_OVERDUE_COUNT,
+    }
+    for booking, section in db.session.execute(select_section_bookings(), parameters):
         sections[section].append(booking)
     return Today(**figures._asdict() | sections)
 
@@ -100,7 +105,7 @@ def select_figures(provider: Provider) -> Select[int, int, int, int]:
 
 @cache
 def select_section_bookings() -> Select[Booking, str]:
-    """Select each listed booking with its field of Today. Takes `provider_id` and `now`."""
+    """Select each listed booking with the name of its field in Today."""
     now = bindparam("now", type_=Booking.end_at.type)
     is_confirmed = Booking.status == BookingStatus.CONFIRMED
     is_upcoming = is_confirmed & (Booking.end_at > now)
@@ -109,9 +114,9 @@ def select_section_bookings() -> Select[Booking, str]:
     is_checked_in = (Booking.kind == ServiceKind.STAY) & (Booking.start_at <= now)
     next_event_at = case((is_checked_in, Booking.end_at), else_=Booking.start_at)
     entries = union_all(
-        select_section("requests", IS_PENDING, Booking.response_deadline, MAX_REQUEST_COUNT),
-        select_section("upcoming", is_upcoming, next_event_at, MAX_UPCOMING_COUNT),
-        select_section("overdue", is_overdue, Booking.end_at, MAX_OVERDUE_COUNT),
+        select_section("requests", IS_PENDING, Booking.response_deadline),
+        select_section("upcoming", is_upcoming, next_event_at),
+        select_section("overdue", is_overdue, Booking.end_at),
     ).subquery()
     return (
         select_bookings()
@@ -122,11 +127,11 @@ def select_section_bookings() -> Select[Booking, str]:
 
 
 def select_section(
-    name: str, condition: ColumnElement[bool], sort_key: Any, limit: int
+    name: str, condition: ColumnElement[bool], sort_key: Any
 ) -> Select[UUID, str, datetime]:
     return (
         select(Booking.id, literal(name).label("section"), sort_key.label("sort_at"))
         .where(Booking.provider_id == bindparam("provider_id"), condition)
         .order_by(sort_key, Booking.id)
-        .limit(limit)
+        .limit(bindparam(f"{name}_limit"))
     )

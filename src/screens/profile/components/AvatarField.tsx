@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { Media, Person } from '@/api/generated';
+import type { Media, Profile } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -17,7 +17,7 @@ import { useUploadQueue } from '../../media/useUploadQueue';
 const AVATAR_SIZE = 120;
 
 interface AvatarFieldProps {
-  person: Person;
+  person: Profile;
   value: Media | null;
   onChange: (avatar: Media | null) => void;
   onBusyChange: (isBusy: boolean) => void;
