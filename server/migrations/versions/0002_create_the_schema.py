@@ -105,6 +105,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("role = 'courier'"),
     )
+    op.create_index(
+        op.f("ix_users_id"),
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -734,7 +741,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reels")),
         sa.UniqueConstraint("media_id", name=op.f("uq_reels_media_id")),
     )
-    op.create_index(op.f("ix_reels_author_id"), "reels", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_reels_author_id_created_at_id"),
+        "reels",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_reels_created_at_id"), "reels", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_reels_pinned_comment_id"), "reels", ["pinned_comment_id"], unique=False
@@ -763,7 +775,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
     )
-    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_author_id_parent_id_created_at"),
+        "comments",
+        ["author_id", "parent_id", "created_at"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_comments_parent_id_created_at_id"),
         "comments",
@@ -777,6 +794,13 @@ def upgrade() -> None:
         ["reel_id", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_comments_reel_id_parent_id"),
+        "comments",
+        ["reel_id", "parent_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL OR hidden_at IS NOT NULL"),
     )
     op.create_table(
         "conversations",
@@ -1259,10 +1283,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("trip_id", name=op.f("uq_orders_trip_id")),
     )
     op.create_index(
+        "ix_orders_owner_id_active",
+        "orders",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('awaiting_payment', 'placed', 'preparing', 'out_for_delivery')"
+        ),
+    )
+    op.create_index(
         op.f("ix_orders_owner_id_created_at_id"),
         "orders",
         ["owner_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_orders_provider_id_active",
+        "orders",
+        ["provider_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('awaiting_payment', 'placed', 'preparing', 'out_for_delivery')"
+        ),
     )
     op.create_index(
         op.f("ix_orders_provider_id_created_at_id"),
@@ -1424,16 +1466,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
     )
     op.create_index(
+        "ix_bookings_owner_id_active",
+        "bookings",
+        ["owner_id", "start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('awaiting_payment', 'pending', 'confirmed')"),
+    )
+    op.create_index(
         op.f("ix_bookings_owner_id_start_at_id"),
         "bookings",
         ["owner_id", "start_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_bookings_pet_id"), "bookings", ["pet_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_pet_id_start_at_id"),
+        "bookings",
+        ["pet_id", "start_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_bookings_provider_id_start_at_id"),
         "bookings",
         ["provider_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_provider_id_status_end_at"),
+        "bookings",
+        ["provider_id", "status", "end_at"],
         unique=False,
     )
     op.create_index(
@@ -1488,9 +1548,15 @@ def downgrade() -> None:
     op.drop_table("order_items")
     op.drop_index(op.f("ix_bookings_status_response_deadline"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_status_end_at"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_provider_id_status_end_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_provider_id_start_at_id"), table_name="bookings")
-    op.drop_index(op.f("ix_bookings_pet_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_pet_id_start_at_id"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_owner_id_start_at_id"), table_name="bookings")
+    op.drop_index(
+        "ix_bookings_owner_id_active",
+        table_name="bookings",
+        postgresql_where=sa.text("status IN ('awaiting_payment', 'pending', 'confirmed')"),
+    )
     op.drop_table("bookings")
     op.drop_index(op.f("ix_time_off_provider_id_end_at"), table_name="time_off")
     op.drop_table("time_off")
@@ -1498,7 +1564,21 @@ def downgrade() -> None:
     op.drop_table("reservations")
     op.drop_index(op.f("ix_orders_status_response_deadline"), table_name="orders")
     op.drop_index(op.f("ix_orders_provider_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_provider_id_active",
+        table_name="orders",
+        postgresql_where=sa.text(
+            "status IN ('awaiting_payment', 'placed', 'preparing', 'out_for_delivery')"
+        ),
+    )
     op.drop_index(op.f("ix_orders_owner_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        "ix_orders_owner_id_active",
+        table_name="orders",
+        postgresql_where=sa.text(
+            "status IN ('awaiting_payment', 'placed', 'preparing', 'out_for_delivery')"
+        ),
+    )
     op.drop_table("orders")
     op.drop_index(
         op.f("ix_messages_recipient_id_conversation_id"),
@@ -1549,17 +1629,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_owner_id_last_message_at_id"), table_name="conversations")
     op.drop_table("conversations")
     op.drop_index(
+        op.f("ix_comments_reel_id_parent_id"),
+        table_name="comments",
+        postgresql_where=sa.text("deleted_at IS NOT NULL OR hidden_at IS NOT NULL"),
+    )
+    op.drop_index(
         op.f("ix_comments_reel_id_created_at_id"),
         table_name="comments",
         postgresql_where=sa.text("parent_id IS NULL"),
     )
     op.drop_index(op.f("ix_comments_reel_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_parent_id_created_at_id"), table_name="comments")
-    op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_id_parent_id_created_at"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_reels_pinned_comment_id"), table_name="reels")
     op.drop_index(op.f("ix_reels_created_at_id"), table_name="reels")
-    op.drop_index(op.f("ix_reels_author_id"), table_name="reels")
+    op.drop_index(op.f("ix_reels_author_id_created_at_id"), table_name="reels")
     op.drop_table("reels")
     op.drop_index(
         op.f("ix_providers_search_text"),
@@ -1632,6 +1717,11 @@ def downgrade() -> None:
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_addresses_owner_id"), table_name="addresses")
     op.drop_table("addresses")
+    op.drop_index(
+        op.f("ix_users_id"),
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL OR deleted_at IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_users_created_at_id"),
         table_name="users",

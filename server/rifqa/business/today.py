@@ -1,5 +1,6 @@
 """A provider's first screen: the requests to answer, the next bookings and the day's figures."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -60,8 +61,8 @@ class Today:
 
 def get_today(user: User) -> Today:
     provider = get_own_provider(user)
-    figures = db.session.execute(select_figures(provider)).one()
-    sections: dict[str, list[Booking]] = {"requests": [], "upcoming": [], "overdue": []}
+    figures: dict[str, Any] = db.session.execute(select_figures(provider)).one()._asdict()
+    sections: dict[str, list[Booking]] = defaultdict(list)
     parameters = {
         "provider_id": provider.id,
         "now": get_now(),
@@ -71,7 +72,12 @@ def get_today(user: User) -> Today:
     }
     for booking, section in db.session.execute(select_section_bookings(), parameters):
         sections[section].append(booking)
-    return Today(**figures._asdict() | sections)
+    return Today(
+        **figures,
+        requests=sections["requests"],
+        upcoming=sections["upcoming"],
+        overdue=sections["overdue"],
+    )
 
 
 def select_figures(provider: Provider) -> Select[int, int, int, int]:

@@ -1,3 +1,5 @@
+from functools import cache
+
 from sqlalchemy.orm import Load
 
 from rifqa.accounts.models import User
@@ -10,6 +12,7 @@ def load_thumbnail(relationship: Attribute) -> Load:
     return load_columns(relationship, Media.placeholder)
 
 
+@cache
 def load_person(relationship: Attribute) -> Load:
     """Load the user that PersonSchema serialises."""
     return load_columns(relationship, User.name).options(load_thumbnail(User.avatar))

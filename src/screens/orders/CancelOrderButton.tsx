@@ -12,7 +12,10 @@ import { RefundChoiceSheet } from '../bookings/components/RefundChoiceSheet';
 import { ShopCancellationSheet } from './components/ShopCancellationSheet';
 
 /** The owner's or the shop's Cancel. Renders nothing when neither is allowed. */
-export function CancelOrderButton({ order, allowedActions }: Pick<OrderDetail, 'order' | 'allowedActions'>) {
+export function CancelOrderButton({
+  order,
+  allowedActions,
+}: Pick<OrderDetail, 'order' | 'allowedActions'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutateAsync, isPending } = useOrderAction();
   const isShop = allowedActions.includes('cancel_by_provider');

@@ -28,7 +28,13 @@ function describeOwnerStop(
 
 function describeProviderStop({ provider }: Trip | TripCard) {
   const contact = 'phone' in provider ? provider : null;
-  return { title: provider.name, detail: provider.address, note: null, point: contact, phone: contact?.phone ?? null };
+  return {
+    title: provider.name,
+    detail: provider.address,
+    note: null,
+    point: contact,
+    phone: contact?.phone ?? null,
+  };
 }
 
 export function listStops(trip: Trip | TripCard, contacts: TripContacts | null): [Stop, Stop] {
