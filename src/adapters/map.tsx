@@ -6,7 +6,7 @@ import NativeMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { KM_PER_DEGREE, type Point } from '@/format/geography';
 import { useColors, useScheme } from '@/theme/useColors';
 
-export interface MapPin extends Point {
+interface MapPin extends Point {
   id: string;
   label: string;
   color?: string;

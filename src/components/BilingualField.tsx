@@ -7,7 +7,7 @@ import { Field, type FieldProps, getInputClasses } from './Field';
 import { Input } from './Input';
 import { Text } from './Text';
 
-export type BilingualText = Record<Language, string>;
+type BilingualText = Record<Language, string>;
 
 const TEXT_STYLES = {
   ar: { textAlign: 'right', writingDirection: 'rtl' },

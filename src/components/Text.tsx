@@ -22,9 +22,9 @@ const FONT_CLASSES: Partial<Record<TextVariant, string>> = {
 // Native Text mirrors left and right in a right-to-left layout.
 const ALIGN_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: keyof typeof ALIGN_CLASSES;

@@ -41,7 +41,7 @@ export const common: Arabic<typeof english> = {
   yesterday: 'أمس',
   now: 'الآن',
   dateAndTime: '%{date}، %{time}',
-  amount: '%{number} %{currency}',
+  amount: '%{number}\u00a0%{currency}',
   kilometres: '%{number}\u00a0كم',
   kilograms: '%{number}\u00a0كجم',
   shortMinutes: '%{count} د',

@@ -91,7 +91,7 @@ function FilledCart({ providerId }: { providerId: string }) {
       footer={
         quoteQuery.data && (
           <>
-            <PaymentMethodPicker checkout={checkout} />
+            {!payButtonProps.disabledReason && <PaymentMethodPicker checkout={checkout} />}
             <Button {...payButtonProps} />
           </>
         )

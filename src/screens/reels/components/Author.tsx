@@ -4,7 +4,7 @@ import { ProviderCover } from '@/components/ProviderCover';
 import { getPersonName } from '@/format/text';
 
 /** A user, who appears as their listing when they have one. */
-export type Authored = Pick<Reel, 'author' | 'provider'>;
+type Authored = Pick<Reel, 'author' | 'provider'>;
 
 export function getAuthorName({ author, provider }: Authored): string {
   return provider?.name ?? getPersonName(author);
