@@ -2,7 +2,8 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 
 import { getFieldErrors } from '@/api/errors';
-import { showErrorToast } from '@/components/Toast';
+import { showErrorToast, showToast } from '@/components/Toast';
+import { t } from '@/i18n';
 
 const MAX_VISIBLE_FIELD_COUNT = 3;
 
@@ -40,8 +41,10 @@ export function useApiForm<Values extends object>({
         const names = Object.keys(errors);
         const isShownInline =
           names.length > 0 && names.every((name) => name in formApi.state.fieldMeta);
-        if (!isShownInline || Object.keys(value).length > MAX_VISIBLE_FIELD_COUNT)
-          showErrorToast(error);
+        if (!isShownInline) showErrorToast(error);
+        else if (Object.keys(value).length > MAX_VISIBLE_FIELD_COUNT) {
+          showToast(t('common.errors.invalid_input'), 'error');
+        }
       }
     },
   });
