@@ -14,6 +14,7 @@ SELECT_CARDS = select(
     Provider.latitude,
     Provider.longitude,
     Provider.time_zone,
+    Provider.is_verified,
     Provider.rating_average,
     Provider.rating_count,
     Provider.starting_price_minor,

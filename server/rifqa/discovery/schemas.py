@@ -46,6 +46,7 @@ class ProviderCardSchema(ProviderSummarySchema):
     cover = CoverThumbnail(ThumbnailSchema, allow_none=True)
     latitude = fields.Float()
     longitude = fields.Float()
+    is_verified = fields.Boolean()
     is_favorite = fields.Boolean()
     rating_average = fields.Float(allow_none=True)
     rating_count = fields.Integer()

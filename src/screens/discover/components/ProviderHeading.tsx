@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import type { ProviderDetail } from '@/api/generated';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { countDaysFromToday, formatRelativeDateTime, formatTime } from '@/format/dates';
 import { t } from '@/i18n';
 
 import { ProviderFacts } from './ProviderFacts';
+import { VerifiedMark } from './VerifiedMark';
 
 function formatOpeningState({ isOpen, nextChangeAt }: ProviderDetail): string {
   if (!nextChangeAt) return t(isOpen ? 'discover.openAllDay' : 'discover.closed');
@@ -31,11 +31,7 @@ export function ProviderHeading({
         <Text role="heading" variant="title" className="shrink">
           {provider.name}
         </Text>
-        {provider.isVerified && (
-          <View accessible role="img" aria-label={t('discover.verified')}>
-            <Icon name="checkmark-circle" color="link" />
-          </View>
-        )}
+        {provider.isVerified && <VerifiedMark size={20} />}
       </View>
       <ProviderFacts provider={provider} distanceKm={distanceKm}>
         <Text isStrong color={isOpen ? 'link' : 'secondaryText'}>

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 
 import { FavoriteButton } from './FavoriteButton';
 import { ProviderFacts } from './ProviderFacts';
+import { VerifiedMark } from './VerifiedMark';
 
 function formatNextAvailable({ nextAvailableAt, nextAvailableKind }: ProviderCard): string | null {
   // A cached card can hold a time that has passed.
@@ -39,9 +40,12 @@ export const ProviderListCard = memo(function ProviderListCard({
       <Card className="flex-row gap-3 p-3" onPress={() => onOpen(provider.id)}>
         <ProviderCover provider={provider} size={84} />
         <View className="flex-1 gap-0.5">
-          <Text variant="cardTitle" numberOfLines={2} className="me-7">
-            {provider.name}
-          </Text>
+          <View className="me-7 flex-row items-center gap-1">
+            <Text variant="cardTitle" numberOfLines={2} className="shrink">
+              {provider.name}
+            </Text>
+            {provider.isVerified && <VerifiedMark size={16} />}
+          </View>
           <ProviderFacts provider={provider} distanceKm={provider.distanceKm} />
           <View className="mt-auto flex-row flex-wrap items-center gap-1 pt-1.5">
             {nextAvailable && <Pill icon="time-outline" label={nextAvailable} />}
