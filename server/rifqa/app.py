@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+import pydantic_core
 from flask import Flask
 from flask_migrate import Migrate
 from sqlalchemy import make_url
@@ -109,6 +110,7 @@ def configure_database(app: Flask, config: Config) -> None:
         SQLALCHEMY_DATABASE_URI=make_url(config.database_url).set(drivername="postgresql+psycopg"),
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            "json_deserializer": pydantic_core.from_json,
             "pool_size": config.database_pool_size,
             "max_overflow": DATABASE_POOL_OVERFLOW,
             # Parameters include codes and message text, which must stay out of logs.

@@ -1,7 +1,7 @@
 """Bearer-token authentication and role checks for routes."""
 
 from collections.abc import Callable
-from functools import wraps
+from functools import lru_cache, wraps
 from typing import Any, cast
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from jwt import PyJWTError
 from rifqa.accounts.models import Role, User
 from rifqa.accounts.service import find_session_user
 from rifqa.core.api import ViewT, document_operation
+from rifqa.core.clock import get_now
 from rifqa.core.errors import ForbiddenError, UnauthorizedError
 
 
@@ -20,14 +21,23 @@ def configure_tokens(app: Flask) -> None:
     flask_jwt_extended.JWTManager(app)
 
 
-def authenticate(token: str | None) -> tuple[UUID, User]:
-    """Return the session id and the user of `token`, or raise UnauthorizedError."""
+@lru_cache(maxsize=4096)
+def verify_token(token: str) -> tuple[UUID, int]:
+    """Return the session id and the expiry timestamp. Cached: a token's claims never change."""
     try:
-        session_id = UUID(flask_jwt_extended.decode_token(token or "")["sub"])
+        claims = flask_jwt_extended.decode_token(token)
     except (PyJWTError, JWTExtendedException):
         raise UnauthorizedError(
             "invalid_token", "The token is missing, malformed or expired."
         ) from None
+    return UUID(claims["sub"]), claims["exp"]
+
+
+def authenticate(token: str | None) -> tuple[UUID, User]:
+    """Return the session id and the user of `token`, or raise UnauthorizedError."""
+    session_id, expires_at = verify_token(token or "")
+    if expires_at <= get_now().timestamp():
+        raise UnauthorizedError("invalid_token", "The token has expired.")
     user = find_session_user(session_id)
     if user is None:
         raise UnauthorizedError("invalid_token", "The token's session was revoked.")

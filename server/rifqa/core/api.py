@@ -5,6 +5,7 @@ from typing import Any, TypeVar, cast
 
 import flask_smorest
 from flask import Flask, Request, Response
+from flask.json.provider import DefaultJSONProvider
 from flask_smorest import Blueprint
 from marshmallow import Schema
 
@@ -30,6 +31,7 @@ def load_json_body(request: Request, schema: Schema) -> Any:
 
 def configure_api(app: Flask) -> None:
     app.config.update(API_TITLE="Rifqa", API_VERSION="1.0.0", OPENAPI_VERSION="3.1.0")
+    cast(DefaultJSONProvider, app.json).sort_keys = False
     api = Api(app)
     api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
     app.extensions["api"] = api

@@ -1,7 +1,6 @@
 """Base schemas and fields. A validation message is an error code, optionally `code:limit`."""
 
 import re
-from collections.abc import Mapping
 from datetime import UTC, date, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -42,7 +41,7 @@ class ResponseSchema(Schema):
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
         """Skip marshmallow's `obj[attr]` attempt, which raises for every field of an SQL row."""
-        if "." in attr or isinstance(obj, Mapping):
+        if "." in attr or isinstance(obj, dict):
             return super().get_attribute(obj, attr, default)
         return getattr(obj, attr, default)
 

@@ -157,5 +157,12 @@ def test_session_expires_after_ninety_days(owner_client, clock):
     assert get_error(owner_client.get("/me")) == (401, "invalid_token")
 
 
+def test_token_in_use_also_expires(owner_client, clock):
+    owner_client.get("/me")
+    clock.shift(timedelta(days=90, seconds=1))
+
+    assert get_error(owner_client.get("/me")) == (401, "invalid_token")
+
+
 def test_malformed_token_is_unauthorized(anonymous_client):
     assert anonymous_client.get("/me", headers={"Authorization": "Bearer a.b"}).status_code == 401
