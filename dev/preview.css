@@ -60,3 +60,8 @@ textarea:placeholder-shown {
 textarea {
   field-sizing: content;
 }
+
+/* A browser clips an input's text to its line box, which cuts the dots below Arabic letters. */
+html[dir='rtl'] input {
+  line-height: 25px;
+}
