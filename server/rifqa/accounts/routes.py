@@ -6,13 +6,13 @@ from rifqa.accounts import codes, service
 from rifqa.accounts.authorization import authorize, get_current_session_id
 from rifqa.accounts.schemas import (
     CodeRequestSchema,
-    CodeVerificationSchema,
     SentCodeSchema,
     SessionSchema,
+    SignInSchema,
 )
 from rifqa.core.api import allow_anonymous
 from rifqa.core.config import get_config
-from rifqa.core.localization import get_request_language
+from rifqa.core.localization import Language, get_request_language
 from rifqa.core.rate_limits import limiter
 
 blueprint = Blueprint("auth", __name__)
@@ -32,10 +32,10 @@ def request_code(identifier: str) -> dict[str, Any]:
 @blueprint.post("/auth/verify")
 @limiter.limit(lambda: get_config().verify_code_rate_limit)
 @allow_anonymous
-@blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
+@blueprint.arguments(SignInSchema, as_kwargs=True)
 @blueprint.response(200, SessionSchema)
-def verify_code(identifier: str, code: str) -> service.SignInResult:
-    return service.sign_in(identifier, code, get_request_language())
+def verify_code(identifier: str, code: str, language: Language | None) -> service.SignInResult:
+    return service.sign_in(identifier, code, language)
 
 
 @blueprint.post("/auth/sign-out")

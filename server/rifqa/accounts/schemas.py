@@ -1,7 +1,8 @@
 from marshmallow import fields
 
 from rifqa.accounts.identifiers import Identifier
-from rifqa.core.schemas import RequestSchema, ResponseSchema, Text
+from rifqa.core.localization import Language
+from rifqa.core.schemas import Choice, RequestSchema, ResponseSchema, Text
 
 
 class CodeRequestSchema(RequestSchema):
@@ -10,6 +11,10 @@ class CodeRequestSchema(RequestSchema):
 
 class CodeVerificationSchema(CodeRequestSchema):
     code = Text(20, required=True)
+
+
+class SignInSchema(CodeVerificationSchema):
+    language = Choice(Language, load_default=None)
 
 
 class SentCodeSchema(ResponseSchema):

@@ -12,7 +12,7 @@ from rifqa.accounts.models import User, UserSession
 from rifqa.core.config import get_config
 from rifqa.core.database import commit, db, insert_row
 from rifqa.core.errors import ForbiddenError, UnauthorizedError
-from rifqa.core.localization import Language
+from rifqa.core.localization import Language, get_request_language
 from rifqa.core.realtime import close_sockets
 
 # Built once, because every request runs it.
@@ -27,11 +27,13 @@ class SignInResult:
     user: User
 
 
-def sign_in(identifier: str, code: str, language: Language) -> SignInResult:
+def sign_in(identifier: str, code: str, language: Language | None) -> SignInResult:
+    """Start a session. `language`, the app's, becomes that of the user's e-mail and SMS."""
     consume_code(identifier, code)
-    user = find_user(identifier) or create_user(identifier, language)
+    user = find_user(identifier) or create_user(identifier, get_request_language())
     if user.suspended_at:
         raise ForbiddenError("account_suspended", "A moderator suspended this account.")
+    user.language = language or user.language
     token = create_session(user)
     commit()
     return SignInResult(token, user)

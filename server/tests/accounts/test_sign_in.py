@@ -63,6 +63,14 @@ def test_code_in_arabic_digits_signs_in(request_code, verify_code):
     assert verify_code(code).status_code == 200
 
 
+def test_sign_in_stores_the_apps_language(owner, owner_client, request_code, anonymous_client):
+    body = {"identifier": owner.email, "code": request_code(owner.email), "language": "ar"}
+
+    anonymous_client.post("/auth/verify", body)
+
+    assert owner_client.get("/me").json["language"] == "ar"
+
+
 def test_code_is_single_use(request_code, verify_code):
     code = request_code()
     verify_code(code)

@@ -1,7 +1,7 @@
 import { useRequestCode, useSignIn } from '@/api/auth';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CodeForm } from './components/CodeForm';
@@ -16,7 +16,9 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         <CodeForm
           identifier={identifier}
           resendAfterSeconds={resendAfterSeconds}
-          onVerify={(code) => signIn.mutateAsync({ body: { identifier, code } })}
+          onVerify={(code) =>
+            signIn.mutateAsync({ body: { identifier, code, language: getLanguage() } })
+          }
           onResend={() => requestCode.mutateAsync({ body: { identifier } })}
         />
       </ScreenScroll>
