@@ -17,7 +17,7 @@ function listMissingPrerequisites(): string[] {
     .filter((program) => spawnSync(program, ['-version']).error)
     .map((program) => `${program} is not on PATH.`);
   if (!existsSync('server/.venv')) {
-    missing.push('The server packages are not installed. Run: poetry -C server install');
+    missing.push('The server packages are not installed. Run: cd server && poetry install');
   }
   return missing;
 }

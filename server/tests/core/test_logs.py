@@ -16,7 +16,13 @@ def read_log(caplog):
     """A function that returns the lines logged so far, in the production format."""
     caplog.set_level(logging.INFO)
     caplog.handler.setFormatter(JsonFormatter())
-    return lambda: [json.loads(line) for line in caplog.text.splitlines()]
+
+    def read_entries():
+        # The chat tests' Werkzeug server logs from its own thread as their sockets close.
+        entries = map(json.loads, caplog.text.splitlines())
+        return [entry for entry in entries if entry["logger"] != "werkzeug"]
+
+    return read_entries
 
 
 def test_request_line_has_the_id_of_the_response_header(owner_client, read_log):

@@ -25,7 +25,7 @@ def build_documented_command(marker, **option_values):
     program, *arguments = shlex.split(next(line for line in script.splitlines() if marker in line))
     for name, value in option_values.items():
         arguments[arguments.index(f"--{name}") + 1] = str(value)
-    return [str(Path(sys.executable).with_name(program)), *arguments]
+    return [sys.executable, "-m", program, *arguments]
 
 
 class Deployment:
