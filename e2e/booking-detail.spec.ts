@@ -15,6 +15,7 @@ import {
   createOwnerWithPet,
   findPayButton,
   getFormPath,
+  getUpcomingBooking,
   listBookings,
   payByCard,
 } from './support/bookings';
@@ -43,7 +44,7 @@ test('AC-04 a booking 48 h away is cancelled and refunded', async ({ openApp }) 
 
 test('AC-05 a booking 10 h away shows its deadline and no cancel button', async ({ openApp }) => {
   const { owner, path } = await arrangeBooking({ startInHours: 10 });
-  const [{ cancelDeadline }] = await listBookings(owner);
+  const { cancelDeadline } = await getUpcomingBooking(owner);
 
   const page = await openApp(owner, path);
 
@@ -59,9 +60,9 @@ test('AC-06 the job confirms a payment under review', async ({ openApp }) => {
   await chooseSlot(checkoutPage, 3);
   await payByCard(checkoutPage, 'pending');
   await expect(findText(checkoutPage, /^Under review$/)).toBeVisible();
+  const { id, payment } = await getUpcomingBooking(owner);
   // Opening a booking also queries the processor, whereas the list does not.
   await checkoutPage.close();
-  const [{ id, payment }] = await listBookings(owner);
 
   await callControl(`/charges/${payment.id}`, { status: 'captured' });
   await enqueueJob('review_payments');

@@ -7,6 +7,7 @@ import {
   findPayButton,
   findSlots,
   getFormPath,
+  getUpcomingBooking,
   listBookings,
   payByCard,
 } from './support/bookings';
@@ -44,7 +45,7 @@ test('Home to a paid booking takes 4 taps with the wallet', async ({ openApp }) 
   await findPayButton(page).click();
 
   await expect(findText(page, 'Request sent')).toBeVisible();
-  const [{ payment }] = await listBookings(owner);
+  const { payment } = await getUpcomingBooking(owner);
   expect(payment).toMatchObject({ method: 'wallet', status: 'succeeded' });
 });
 

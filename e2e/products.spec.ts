@@ -16,7 +16,10 @@ test('a shop adds a product with a photo', async ({ openApp }) => {
 
   await expect(findText(page, '12 in stock')).toBeVisible();
   const [product] = (await callApi(shop, 'GET', '/business/products')).items;
-  expect(product).toMatchObject({ priceMinor: 3550, cover: { kind: 'photo' } });
+  expect(product).toMatchObject({
+    priceMinor: 3550,
+    cover: { thumbnailUrl: expect.stringContaining('/thumbnail.jpg') },
+  });
 });
 
 test('a stock edit is questioned when a sale happened meanwhile', async ({ openApp }) => {

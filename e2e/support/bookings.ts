@@ -58,6 +58,12 @@ export async function listBookings(owner, tab = 'upcoming') {
   return items.map((item) => item.booking);
 }
 
+/** Returns the whole first upcoming booking; the list holds only its card. */
+export async function getUpcomingBooking(owner) {
+  const [{ id }] = await listBookings(owner);
+  return (await callApi(owner, 'GET', `/bookings/${id}`)).booking;
+}
+
 export function performBookingAction(user, bookingId, action) {
   return callApi(user, 'POST', `/bookings/${bookingId}/actions`, { action });
 }
