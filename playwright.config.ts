@@ -7,11 +7,17 @@ import { API_PORT, PREVIEW_URL } from './e2e/support/addresses';
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
+// Chromium scales text only when it emulates a phone.
+const LARGE_TEXT_ON_SMALL_PHONE = {
+  viewport: { width: 360, height: 740 },
+  isMobile: true,
+  fontScale: 1.3,
+};
 const SCREENSHOT_VARIANTS = {
   'en-light': { language: 'en', colorScheme: 'light' },
   'ar-light': { language: 'ar', colorScheme: 'light' },
-  'en-dark': { language: 'en', colorScheme: 'dark' },
-  'ar-dark-360': { language: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 740 } },
+  'en-dark-large': { language: 'en', colorScheme: 'dark', ...LARGE_TEXT_ON_SMALL_PHONE },
+  'ar-dark-large': { language: 'ar', colorScheme: 'dark', ...LARGE_TEXT_ON_SMALL_PHONE },
 };
 
 export default defineConfig({

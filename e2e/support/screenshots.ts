@@ -4,17 +4,21 @@ import { t } from '@/i18n';
 
 import { API_URL } from './addresses';
 import { expect, findText, setOffline, test as base } from './test';
+import { scaleText } from './textSize';
 
 const PHONE_INSETS = { top: 44, bottom: 20 };
 
 export const test = base.extend({
-  openApp: async ({ openApp }, use) => {
+  fontScale: [1, { option: true }],
+
+  openApp: async ({ openApp, fontScale }, use) => {
     await use((user, path, { beforeLoad, ...options } = {}) =>
       openApp(user, path, {
         ...options,
         beforeLoad: async (page) => {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+          if (fontScale !== 1) await page.addInitScript(scaleText, fontScale);
           await beforeLoad?.(page);
         },
       }),
