@@ -1,12 +1,9 @@
 import { useState } from 'react';
 
 import { useProfile, useUpdateProfile } from '@/api/profile';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { TextField } from '@/components/TextField';
+import { FormScreen } from '@/forms/FormScreen';
 import { useApiForm } from '@/forms/useApiForm';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -16,46 +13,32 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [isUploading, setIsUploading] = useState(false);
-  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+  const { form, bindField, ...formState } = useApiForm({
     defaultValues: { name: profile.name ?? '', avatar: profile.avatar },
     onSubmit: async ({ name, avatar }) => {
       await updateProfile.mutateAsync({ body: { name, avatarId: avatar?.id ?? null } });
       navigation.goBack();
     },
   });
-  useDiscardGuard(hasUnsavedChanges || isUploading);
 
   return (
-    <Screen
-      title={t('profile.edit')}
-      offlineMessage={t('common.offlineAction')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={isSubmitting}
-          disabledReason={isUploading && t('media.waitForUploads')}
-          onPress={submit}
-        />
-      }
-    >
-      <ScreenScroll>
-        <form.Field name="avatar">
-          {(field) => (
-            <AvatarField person={profile} onBusyChange={setIsUploading} {...bindField(field)} />
-          )}
-        </form.Field>
-        <form.Field name="name">
-          {(field) => (
-            <TextField
-              label={t('auth.nameLabel')}
-              hint={t('profile.nameHint')}
-              autoComplete="name"
-              autoCapitalize="words"
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-      </ScreenScroll>
-    </Screen>
+    <FormScreen title={t('profile.edit')} formState={formState} isUploading={isUploading}>
+      <form.Field name="avatar">
+        {(field) => (
+          <AvatarField person={profile} onBusyChange={setIsUploading} {...bindField(field)} />
+        )}
+      </form.Field>
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            label={t('auth.nameLabel')}
+            hint={t('profile.nameHint')}
+            autoComplete="name"
+            autoCapitalize="words"
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+    </FormScreen>
   );
 }

@@ -1,18 +1,15 @@
 import { useState } from 'react';
 
 import type { Pet, PetRequest } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Field } from '@/components/Field';
 import { Illustration } from '@/components/Illustration';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { TextField } from '@/components/TextField';
 import { formatIsoDate } from '@/format/dates';
 import { parseNumber } from '@/format/numbers';
+import { FormScreen } from '@/forms/FormScreen';
 import { useApiForm } from '@/forms/useApiForm';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 import { ALL_SPECIES, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
@@ -28,7 +25,7 @@ interface PetFormProps {
 
 export function PetForm({ title, pet, onSave }: PetFormProps) {
   const [isUploading, setIsUploading] = useState(false);
-  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+  const { form, bindField, ...formState } = useApiForm({
     defaultValues: {
       name: pet?.name ?? '',
       species: pet?.species ?? 'cat',
@@ -45,90 +42,76 @@ export function PetForm({ title, pet, onSave }: PetFormProps) {
         weightKg: parseNumber(values.weightKg, 'weightKg'),
       }),
   });
-  useDiscardGuard(hasUnsavedChanges || isUploading);
 
   return (
-    <Screen
-      title={title}
-      offlineMessage={t('common.offlineAction')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={isSubmitting}
-          disabledReason={isUploading && t('media.waitForUploads')}
-          onPress={submit}
-        />
-      }
-    >
-      <ScreenScroll>
-        <form.Field name="name">
-          {(field) => <TextField label={t('pets.name')} {...bindField(field)} />}
-        </form.Field>
-        <form.Field name="species">
-          {(field) => (
-            <Field label={t('pets.species')}>
-              <ChipGroup>
-                {ALL_SPECIES.map((species) => (
-                  <Chip
-                    key={species}
-                    label={t(`common.species.${species}`)}
-                    leading={<Illustration name={SPECIES_ILLUSTRATIONS[species]} size={22} />}
-                    isSelected={field.state.value === species}
-                    onPress={() => field.handleChange(species)}
-                  />
-                ))}
-              </ChipGroup>
-            </Field>
-          )}
-        </form.Field>
-        <form.Field name="gallery">
-          {(field) => (
-            <MediaGalleryField
-              label={t('pets.gallery')}
-              isOptional
-              kinds={['photo', 'video']}
-              maxCount={MAX_MEDIA_COUNT}
-              onBusyChange={setIsUploading}
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="breed">
-          {(field) => <TextField label={t('pets.breed')} isOptional {...bindField(field)} />}
-        </form.Field>
-        <form.Field name="birthDate">
-          {(field) => (
-            <DateField
-              label={t('pets.birthDate')}
-              isOptional
-              maximumDate={formatIsoDate(new Date())}
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="weightKg">
-          {(field) => (
-            <TextField
-              label={t('pets.weight')}
-              isOptional
-              unit={t('pets.weightUnit')}
-              keyboardType="decimal-pad"
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="notes">
-          {(field) => (
-            <TextField
-              label={t('pets.notes')}
-              hint={t('pets.notesHint')}
-              isOptional
-              multiline
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-      </ScreenScroll>
-    </Screen>
+    <FormScreen title={title} formState={formState} isUploading={isUploading}>
+      <form.Field name="name">
+        {(field) => <TextField label={t('pets.name')} {...bindField(field)} />}
+      </form.Field>
+      <form.Field name="species">
+        {(field) => (
+          <Field label={t('pets.species')}>
+            <ChipGroup>
+              {ALL_SPECIES.map((species) => (
+                <Chip
+                  key={species}
+                  label={t(`common.species.${species}`)}
+                  leading={<Illustration name={SPECIES_ILLUSTRATIONS[species]} size={22} />}
+                  isSelected={field.state.value === species}
+                  onPress={() => field.handleChange(species)}
+                />
+              ))}
+            </ChipGroup>
+          </Field>
+        )}
+      </form.Field>
+      <form.Field name="gallery">
+        {(field) => (
+          <MediaGalleryField
+            label={t('pets.gallery')}
+            isOptional
+            kinds={['photo', 'video']}
+            maxCount={MAX_MEDIA_COUNT}
+            onBusyChange={setIsUploading}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="breed">
+        {(field) => <TextField label={t('pets.breed')} isOptional {...bindField(field)} />}
+      </form.Field>
+      <form.Field name="birthDate">
+        {(field) => (
+          <DateField
+            label={t('pets.birthDate')}
+            isOptional
+            maximumDate={formatIsoDate(new Date())}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="weightKg">
+        {(field) => (
+          <TextField
+            label={t('pets.weight')}
+            isOptional
+            unit={t('pets.weightUnit')}
+            keyboardType="decimal-pad"
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="notes">
+        {(field) => (
+          <TextField
+            label={t('pets.notes')}
+            hint={t('pets.notesHint')}
+            isOptional
+            multiline
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+    </FormScreen>
   );
 }

@@ -6,12 +6,10 @@ import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
 import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { TextField } from '@/components/TextField';
 import { formatIsoDate, parseTime } from '@/format/dates';
+import { FormScreen } from '@/forms/FormScreen';
 import { useApiForm } from '@/forms/useApiForm';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 import type { Species } from '@/theme/illustrations';
 
@@ -40,7 +38,7 @@ export function VaccinationForm({
   onSave,
   onDelete,
 }: VaccinationFormProps) {
-  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+  const { form, bindField, ...formState } = useApiForm({
     defaultValues: {
       name: vaccination?.name ?? '',
       givenOn: vaccination?.givenOn ?? null,
@@ -48,79 +46,72 @@ export function VaccinationForm({
     },
     onSubmit: onSave,
   });
-  useDiscardGuard(hasUnsavedChanges && !isDeleting);
   const today = formatIsoDate(new Date());
   const computeDueDate = (monthCount: number) =>
     formatIsoDate(addMonths(parseTime(form.getFieldValue('givenOn') ?? today), monthCount));
 
   return (
-    <Screen
-      title={title}
-      offlineMessage={t('common.offlineAction')}
-      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submit} />}
-    >
-      <ScreenScroll>
-        <form.Field name="name">
-          {(field) => (
-            <View className="gap-1">
-              <TextField label={t('pets.vaccinations.name')} {...bindField(field)} />
-              <ChipGroup>
-                {listCommonVaccines(species).map((name) => (
-                  <Chip
-                    key={name}
-                    label={name}
-                    isSelected={field.state.value === name}
-                    onPress={() => bindField(field).onChange(name)}
-                  />
-                ))}
-              </ChipGroup>
-            </View>
-          )}
-        </form.Field>
-        <form.Field name="givenOn">
-          {(field) => (
-            <View className="gap-1">
-              <DateField
-                label={t('pets.vaccinations.givenOn')}
-                isOptional
-                maximumDate={today}
-                {...bindField(field)}
-              />
-              <ChipGroup>
+    <FormScreen title={title} formState={formState} isDeleted={isDeleting}>
+      <form.Field name="name">
+        {(field) => (
+          <View className="gap-1">
+            <TextField label={t('pets.vaccinations.name')} {...bindField(field)} />
+            <ChipGroup>
+              {listCommonVaccines(species).map((name) => (
                 <Chip
-                  label={t('pets.vaccinations.givenToday')}
-                  onPress={() => bindField(field).onChange(today)}
+                  key={name}
+                  label={name}
+                  isSelected={field.state.value === name}
+                  onPress={() => bindField(field).onChange(name)}
                 />
-              </ChipGroup>
-            </View>
-          )}
-        </form.Field>
-        <form.Field name="dueOn">
-          {(field) => (
-            <View className="gap-1">
-              <DateField label={t('pets.vaccinations.dueOn')} isOptional {...bindField(field)} />
-              <ChipGroup>
-                {INTERVALS.map(({ monthCount, labelKey }) => (
-                  <Chip
-                    key={monthCount}
-                    label={t(labelKey)}
-                    onPress={() => bindField(field).onChange(computeDueDate(monthCount))}
-                  />
-                ))}
-              </ChipGroup>
-            </View>
-          )}
-        </form.Field>
-        <Notice tone="info" icon="notifications-outline" message={t('pets.vaccinations.dueHint')} />
-        {vaccination && (
-          <Button
-            variant="dangerText"
-            label={t('pets.vaccinations.delete')}
-            isLoading={isDeleting}
-            onPress={onDelete}
-          />
+              ))}
+            </ChipGroup>
+          </View>
         )}
-      </ScreenScroll>
-    </Screen>
+      </form.Field>
+      <form.Field name="givenOn">
+        {(field) => (
+          <View className="gap-1">
+            <DateField
+              label={t('pets.vaccinations.givenOn')}
+              isOptional
+              maximumDate={today}
+              {...bindField(field)}
+            />
+            <ChipGroup>
+              <Chip
+                label={t('pets.vaccinations.givenToday')}
+                onPress={() => bindField(field).onChange(today)}
+              />
+            </ChipGroup>
+          </View>
+        )}
+      </form.Field>
+      <form.Field name="dueOn">
+        {(field) => (
+          <View className="gap-1">
+            <DateField label={t('pets.vaccinations.dueOn')} isOptional {...bindField(field)} />
+            <ChipGroup>
+              {INTERVALS.map(({ monthCount, labelKey }) => (
+                <Chip
+                  key={monthCount}
+                  label={t(labelKey)}
+                  onPress={() => bindField(field).onChange(computeDueDate(monthCount))}
+                />
+              ))}
+            </ChipGroup>
+          </View>
+        )}
+      </form.Field>
+      <Notice tone="info" icon="notifications-outline" message={t('pets.vaccinations.dueHint')} />
+      {vaccination && (
+        <Button
+          variant="dangerText"
+          label={t('pets.vaccinations.delete')}
+          isLoading={isDeleting}
+          onPress={onDelete}
+        />
+      )}
+    </FormScreen>
   );
 }

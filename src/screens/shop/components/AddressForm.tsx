@@ -2,13 +2,10 @@ import type { PropsWithChildren } from 'react';
 
 import { InputError } from '@/api/errors';
 import type { Address, AddressRequest } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { TextField } from '@/components/TextField';
+import { FormScreen } from '@/forms/FormScreen';
 import { useApiForm } from '@/forms/useApiForm';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 
 import { PointField } from '../../discover/components/PointField';
@@ -33,7 +30,7 @@ export function AddressForm({
   onSave,
   children,
 }: AddressFormProps) {
-  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+  const { form, bindField, ...formState } = useApiForm({
     defaultValues: {
       label: address?.label ?? 'home',
       point: address ? { latitude: address.latitude, longitude: address.longitude } : null,
@@ -47,67 +44,60 @@ export function AddressForm({
       return onSave({ ...values, ...point });
     },
   });
-  useDiscardGuard(hasUnsavedChanges && !isDeleted);
 
   return (
-    <Screen
+    <FormScreen
       title={title}
-      offlineMessage={t('common.offlineAction')}
-      footer={<Button label={t('shop.addresses.save')} isLoading={isSubmitting} onPress={submit} />}
+      formState={formState}
+      submitLabel={t('shop.addresses.save')}
+      isDeleted={isDeleted}
     >
-      <ScreenScroll>
-        <form.Field name="label">
-          {(field) => (
-            <ChipGroup>
-              {LABELS.map((label) => (
-                <Chip
-                  key={label}
-                  icon={ADDRESS_ICONS[label]}
-                  label={t(`shop.addresses.labels.${label}`)}
-                  isSelected={field.state.value === label}
-                  onPress={() => field.handleChange(label)}
-                />
-              ))}
-            </ChipGroup>
-          )}
-        </form.Field>
-        <form.Field name="point">{(field) => <PointField {...bindField(field)} />}</form.Field>
-        <form.Field name="district">
-          {(field) => <TextField label={t('shop.addresses.district')} {...bindField(field)} />}
-        </form.Field>
-        <form.Field name="building">
-          {(field) => (
-            <TextField
-              label={t('shop.addresses.building')}
-              autoComplete="street-address"
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="phone">
-          {(field) => (
-            <TextField
-              label={t('shop.addresses.phone')}
-              hint={t('shop.addresses.phoneHint')}
-              keyboardType="phone-pad"
-              autoComplete="tel"
-              isLeftToRight
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="note">
-          {(field) => (
-            <TextField
-              label={t('shop.addresses.note')}
-              isOptional
-              multiline
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        {children}
-      </ScreenScroll>
-    </Screen>
+      <form.Field name="label">
+        {(field) => (
+          <ChipGroup>
+            {LABELS.map((label) => (
+              <Chip
+                key={label}
+                icon={ADDRESS_ICONS[label]}
+                label={t(`shop.addresses.labels.${label}`)}
+                isSelected={field.state.value === label}
+                onPress={() => field.handleChange(label)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </form.Field>
+      <form.Field name="point">{(field) => <PointField {...bindField(field)} />}</form.Field>
+      <form.Field name="district">
+        {(field) => <TextField label={t('shop.addresses.district')} {...bindField(field)} />}
+      </form.Field>
+      <form.Field name="building">
+        {(field) => (
+          <TextField
+            label={t('shop.addresses.building')}
+            autoComplete="street-address"
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="phone">
+        {(field) => (
+          <TextField
+            label={t('shop.addresses.phone')}
+            hint={t('shop.addresses.phoneHint')}
+            keyboardType="phone-pad"
+            autoComplete="tel"
+            isLeftToRight
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="note">
+        {(field) => (
+          <TextField label={t('shop.addresses.note')} isOptional multiline {...bindField(field)} />
+        )}
+      </form.Field>
+      {children}
+    </FormScreen>
   );
 }

@@ -3,18 +3,15 @@ import { View } from 'react-native';
 
 import type { OwnProduct, ProductRequest } from '@/api/generated';
 import { BilingualField } from '@/components/BilingualField';
-import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { Illustration } from '@/components/Illustration';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { getCurrencyLabel } from '@/format/money';
+import { FormScreen } from '@/forms/FormScreen';
 import { useApiForm } from '@/forms/useApiForm';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 import { ALL_SPECIES, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
@@ -35,129 +32,121 @@ interface ProductFormProps extends PropsWithChildren {
 
 export function ProductForm({ title, ownProduct, isDeleted, onSave, children }: ProductFormProps) {
   const [isUploading, setIsUploading] = useState(false);
-  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
+  const { form, bindField, ...formState } = useApiForm({
     defaultValues: buildFormValues(ownProduct),
     onSubmit: (values) => onSave(buildProductRequest(values)),
   });
-  useDiscardGuard((hasUnsavedChanges || isUploading) && !isDeleted);
 
   return (
-    <Screen
+    <FormScreen
       title={title}
-      offlineMessage={t('common.offlineAction')}
-      footer={
-        <Button
-          label={t('shop.editor.save')}
-          isLoading={isSubmitting}
-          disabledReason={isUploading && t('media.waitForUploads')}
-          onPress={submit}
-        />
-      }
+      formState={formState}
+      submitLabel={t('shop.editor.save')}
+      isUploading={isUploading}
+      isDeleted={isDeleted}
     >
-      <ScreenScroll>
-        <form.Field name="mediaIds">
-          {(field) => (
-            <MediaGalleryField
-              label={t('shop.editor.photos')}
-              hint={t('shop.editor.photosHint')}
-              kinds={['photo']}
-              maxCount={MAX_PHOTO_COUNT}
-              onBusyChange={setIsUploading}
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="title">
-          {(field) => (
-            <BilingualField label={t('shop.editor.name')} maxLength={80} {...bindField(field)} />
-          )}
-        </form.Field>
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <form.Field name="priceMinor">
-              {(field) => (
-                <TextField
-                  label={t('shop.editor.price')}
-                  hint={t('shop.editor.priceHint')}
-                  unit={getCurrencyLabel()}
-                  keyboardType="decimal-pad"
-                  {...bindField(field)}
-                />
-              )}
-            </form.Field>
-          </View>
-          <View className="flex-1">
-            <form.Field name="stock">
-              {(field) => (
-                <TextField
-                  label={t('shop.editor.stock')}
-                  hint={t('shop.editor.stockHint')}
-                  keyboardType="number-pad"
-                  {...bindField(field)}
-                />
-              )}
-            </form.Field>
-          </View>
-        </View>
-        <form.Field name="category">
-          {(field) => (
-            <Field label={t('shop.editor.category')}>
-              <ChipGroup>
-                {PRODUCT_CATEGORIES.map((category) => (
-                  <CategoryChip
-                    key={category}
-                    category={category}
-                    isSelected={field.state.value === category}
-                    onPress={() => field.handleChange(category)}
-                  />
-                ))}
-              </ChipGroup>
-            </Field>
-          )}
-        </form.Field>
-        <form.Field name="species">
-          {(field) => (
-            <Field label={t('shop.editor.species')}>
-              <ChipGroup>
-                {[null, ...ALL_SPECIES].map((species) => (
-                  <Chip
-                    key={species ?? 'any'}
-                    label={species ? t(`common.species.${species}`) : t('shop.editor.anySpecies')}
-                    leading={
-                      species && <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={20} />
-                    }
-                    isSelected={field.state.value === species}
-                    onPress={() => field.handleChange(species)}
-                  />
-                ))}
-              </ChipGroup>
-            </Field>
-          )}
-        </form.Field>
-        <form.Field name="description">
-          {(field) => (
-            <BilingualField
-              label={t('shop.editor.description')}
-              maxLength={1000}
-              isOptional
-              multiline
-              {...bindField(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="isActive">
-          {(field) => (
-            <RowCard>
-              <SwitchRow
-                title={t('shop.editor.active')}
-                subtitle={t('shop.editor.activeHint')}
+      <form.Field name="mediaIds">
+        {(field) => (
+          <MediaGalleryField
+            label={t('shop.editor.photos')}
+            hint={t('shop.editor.photosHint')}
+            kinds={['photo']}
+            maxCount={MAX_PHOTO_COUNT}
+            onBusyChange={setIsUploading}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="title">
+        {(field) => (
+          <BilingualField label={t('shop.editor.name')} maxLength={80} {...bindField(field)} />
+        )}
+      </form.Field>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <form.Field name="priceMinor">
+            {(field) => (
+              <TextField
+                label={t('shop.editor.price')}
+                hint={t('shop.editor.priceHint')}
+                unit={getCurrencyLabel()}
+                keyboardType="decimal-pad"
                 {...bindField(field)}
               />
-            </RowCard>
-          )}
-        </form.Field>
-        {children}
-      </ScreenScroll>
-    </Screen>
+            )}
+          </form.Field>
+        </View>
+        <View className="flex-1">
+          <form.Field name="stock">
+            {(field) => (
+              <TextField
+                label={t('shop.editor.stock')}
+                hint={t('shop.editor.stockHint')}
+                keyboardType="number-pad"
+                {...bindField(field)}
+              />
+            )}
+          </form.Field>
+        </View>
+      </View>
+      <form.Field name="category">
+        {(field) => (
+          <Field label={t('shop.editor.category')}>
+            <ChipGroup>
+              {PRODUCT_CATEGORIES.map((category) => (
+                <CategoryChip
+                  key={category}
+                  category={category}
+                  isSelected={field.state.value === category}
+                  onPress={() => field.handleChange(category)}
+                />
+              ))}
+            </ChipGroup>
+          </Field>
+        )}
+      </form.Field>
+      <form.Field name="species">
+        {(field) => (
+          <Field label={t('shop.editor.species')}>
+            <ChipGroup>
+              {[null, ...ALL_SPECIES].map((species) => (
+                <Chip
+                  key={species ?? 'any'}
+                  label={species ? t(`common.species.${species}`) : t('shop.editor.anySpecies')}
+                  leading={
+                    species && <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={20} />
+                  }
+                  isSelected={field.state.value === species}
+                  onPress={() => field.handleChange(species)}
+                />
+              ))}
+            </ChipGroup>
+          </Field>
+        )}
+      </form.Field>
+      <form.Field name="description">
+        {(field) => (
+          <BilingualField
+            label={t('shop.editor.description')}
+            maxLength={1000}
+            isOptional
+            multiline
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <form.Field name="isActive">
+        {(field) => (
+          <RowCard>
+            <SwitchRow
+              title={t('shop.editor.active')}
+              subtitle={t('shop.editor.activeHint')}
+              {...bindField(field)}
+            />
+          </RowCard>
+        )}
+      </form.Field>
+      {children}
+    </FormScreen>
   );
 }
