@@ -33,9 +33,9 @@ test.each(['abc', '-5', '1e3', '1.2.3'])('%s is not an amount', (text) => {
 test('a three-decimal currency shows three decimals', () => {
   setCurrency('KWD', 3);
 
-  expect(formatMoney(11750)).toBe('KWD 11.750');
+  expect(formatMoney(11750)).toBe('KWD\u00a011.750');
 });
 
 test('a price omits only zero decimals', () => {
-  expect([formatPrice(12000), formatPrice(1990)]).toEqual(['SAR 120', 'SAR 19.90']);
+  expect([formatPrice(12000), formatPrice(1990)]).toEqual(['SAR\u00a0120', 'SAR\u00a019.90']);
 });

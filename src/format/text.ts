@@ -1,22 +1,23 @@
-import { isRightToLeft, t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
+import { applyDirection, isolateLeftToRight, isolateText } from '@/i18n/bidi';
 
-const LEFT_TO_RIGHT_MARK = '\u200e';
-const RIGHT_TO_LEFT_MARK = '\u200f';
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_ISOLATE = '\u2069';
+export { isolateLeftToRight };
 
-/** Keeps a phone number, code or IBAN in order inside Arabic text. */
-export function isolateLeftToRight(text: string): string {
-  return LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE;
+type OptionalText = string | null | undefined | false;
+
+function joinIsolated(parts: OptionalText[], separator: string): string {
+  const isolatedParts = parts.flatMap((part) => (part ? [isolateText(part)] : []));
+  return applyDirection(isolatedParts.join(separator), getLanguage());
 }
 
 /** Joins the non-empty `parts` in the interface's direction, whichever script each one has. */
-export function joinFacts(parts: (string | null | undefined | false)[]): string {
-  const isolatedParts = parts
-    .filter(Boolean)
-    .map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE);
-  return (isRightToLeft() ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK) + isolatedParts.join(' · ');
+export function joinFacts(parts: OptionalText[]): string {
+  return joinIsolated(parts, ' · ');
+}
+
+/** Like `joinFacts`, with each part on its own line. */
+export function joinLines(parts: OptionalText[]): string {
+  return joinIsolated(parts, '\n');
 }
 
 /** Formats an e-mail address or an E.164 number, grouping a Saudi mobile number. */

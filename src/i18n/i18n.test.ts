@@ -1,4 +1,4 @@
-import { formatIdentifier } from '@/format/text';
+import { formatIdentifier, joinLines } from '@/format/text';
 
 import { setLanguage, t } from '.';
 
@@ -19,4 +19,20 @@ test('a phone number is isolated left to right', () => {
 
 test('a value that looks like a placeholder stays text', () => {
   expect(t('pets.deleteTitle', { name: '$& %{name}' })).toContain('$& %{name}');
+});
+
+test('an English value is isolated, and does not set the direction of an Arabic sentence', () => {
+  const text = t('reports.blocked', { name: 'Sam Jr.' });
+
+  expect(text).toMatch(/^\u200f.*\u2068Sam Jr\.\u2069/);
+});
+
+test('an Arabic value in an Arabic sentence gets no direction controls', () => {
+  expect(t('reports.blocked', { name: 'نورة' })).not.toMatch(/[\u200f\u2068]/);
+});
+
+test('each line of an English reason keeps its own direction inside an Arabic line', () => {
+  expect(joinLines([null, 'Closed.\nSorry!'])).toBe(
+    '\u200f\u2068Closed.\u2069\n\u200f\u2068Sorry!\u2069',
+  );
 });

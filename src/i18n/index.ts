@@ -2,6 +2,7 @@ import { I18n } from 'i18n-js';
 import { ar as selectArabicPlural } from 'make-plural/plurals';
 
 import { ar } from './ar';
+import { applyDirection, hasOppositeLetters, isolateText } from './bidi';
 import { en } from './en';
 import type { TextPath } from './types';
 
@@ -25,9 +26,19 @@ export function isRightToLeft(): boolean {
   return getLanguage() === 'ar';
 }
 
-/** Returns the text of `key`. Call it while rendering, not at module scope. */
-export function t(key: TextKey, values?: TextValues): string {
-  return i18n.t(key, values);
+/**
+ * Returns the text of `key`. Call it while rendering, not at module scope. A value in the other
+ * script, such as an English name in Arabic, keeps its own direction inside the sentence.
+ */
+export function t(key: TextKey, values: TextValues = {}): string {
+  const language = getLanguage();
+  const isolatedEntries = Object.entries(values).flatMap(([name, value]) =>
+    typeof value === 'string' && hasOppositeLetters(value, language)
+      ? [[name, isolateText(value)]]
+      : [],
+  );
+  const text = i18n.t(key, { ...values, ...Object.fromEntries(isolatedEntries) });
+  return isolatedEntries.length > 0 ? applyDirection(text, language) : text;
 }
 
 /** Returns the text of a server `code` from the `group` section of whichever area defines it. */

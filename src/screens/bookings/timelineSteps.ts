@@ -1,6 +1,7 @@
 import type { BookingDetail, BookingEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatDateTime, formatRelativeDateTime } from '@/format/dates';
+import { joinLines } from '@/format/text';
 import { t } from '@/i18n';
 
 import { isActive } from './bookingStatus';
@@ -29,7 +30,7 @@ function buildPastStep({ action, reason, createdAt }: BookingEvent): TimelineSte
   const typedReason = action === 'fail_payment' ? null : reason;
   return {
     title: t(`bookings.timeline.events.${action}`),
-    detail: [formatRelativeDateTime(createdAt), typedReason].filter(Boolean).join('\n'),
+    detail: joinLines([formatRelativeDateTime(createdAt), typedReason]),
     state: SUCCESSFUL_ACTIONS.includes(action) ? 'done' : 'failed',
   };
 }

@@ -1,7 +1,7 @@
 import type { OrderCard, OrderDetail, OrderEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatRelativeDateTime } from '@/format/dates';
-import { joinLines } from '@/format/lines';
+import { joinLines } from '@/format/text';
 import { t } from '@/i18n';
 
 /** An order's status, refined by those of its payment and trip. */

@@ -1,6 +1,6 @@
 import type { AddressSnapshot, Trip, TripCard, TripContacts } from '@/api/generated';
 import type { Point } from '@/format/geography';
-import { joinLines } from '@/format/lines';
+import { joinLines } from '@/format/text';
 
 export interface Stop {
   kind: 'pickup' | 'dropoff';

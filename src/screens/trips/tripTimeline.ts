@@ -1,7 +1,7 @@
 import type { Trip, TripDetail } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatRelativeDateTime } from '@/format/dates';
-import { joinLines } from '@/format/lines';
+import { joinLines } from '@/format/text';
 import { t } from '@/i18n';
 
 const REMAINING_STEPS = {
