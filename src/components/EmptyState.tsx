@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IllustrationName } from '@/theme/illustrations';
 
@@ -7,6 +7,9 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
+
+// The regular layout needs this window height, at the default text size, to show its button.
+const MIN_REGULAR_HEIGHT = 780;
 
 export interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
@@ -25,17 +28,23 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const pictureSize = isCompact ? 84 : 144;
   return (
-    <Card className="gap-2 p-6">
-      <View className="my-3 h-36 w-36 items-center justify-center self-center rounded-full bg-selected">
-        <Illustration name={illustration} size={96} />
+    <Card className={isCompact ? 'gap-1 p-4' : 'gap-2 px-6 pb-6 pt-8'}>
+      <View
+        className="mb-2 items-center justify-center self-center rounded-full bg-selected"
+        style={{ width: pictureSize, height: pictureSize }}
+      >
+        <Illustration name={illustration} size={(pictureSize * 2) / 3} />
         {accent && (
           <View className="absolute -end-2 top-0">
-            <Illustration name={accent} size={48} />
+            <Illustration name={accent} size={pictureSize / 3} />
           </View>
         )}
       </View>
-      <Text role="heading" variant="header" align="center">
+      <Text role="heading" variant={isCompact ? 'cardTitle' : 'header'} align="center">
         {title}
       </Text>
       {message ? (
@@ -43,7 +52,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} className="mt-3" />}
+      {action && <Button {...action} className="mt-2" />}
       {children}
     </Card>
   );

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import { t } from '@/i18n';
 
+import { Button } from './Button';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { Row } from './Row';
 import { DetailSkeleton } from './Skeleton';
 
 /** The part of a react-query result that the loading and error states need. */
@@ -15,36 +18,48 @@ export interface QueryState {
   refetch: () => Promise<unknown>;
 }
 
+interface QueryFallbackProps {
+  query: QueryState;
+  skeleton?: ReactNode;
+  /** Shows a failure as one row, for a section among others. */
+  isInline?: boolean;
+}
+
 /** What a query without data shows: the skeleton, or the reason and Retry. */
 export function QueryFallback({
   query,
   skeleton = <DetailSkeleton />,
-}: {
-  query: QueryState;
-  skeleton?: ReactNode;
-}) {
+  isInline = false,
+}: QueryFallbackProps) {
   if (!query.error && !query.isPaused) return skeleton;
-  if (query.error && getErrorCode(query.error) === 'not_found') {
+  const code = query.error ? getErrorCode(query.error) : 'network';
+  const message = query.error ? getErrorMessage(query.error) : t('common.errors.network');
+  const retry = { label: t('common.retry'), isLoading: query.isFetching, onPress: query.refetch };
+
+  if (isInline) {
     return (
-      <EmptyState
-        illustration="magnifier"
-        title={t('common.notFoundTitle')}
-        message={getErrorMessage(query.error)}
-      />
+      <Card className="px-3">
+        <Row
+          icon={code === 'network' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          tone="warning"
+          title={t('common.loadFailed')}
+          trailing={<Button variant="outline" size="small" {...retry} />}
+        />
+      </Card>
+    );
+  }
+  if (code === 'not_found') {
+    return (
+      <EmptyState illustration="magnifier" title={t('common.notFoundTitle')} message={message} />
     );
   }
   return (
     <EmptyState
       illustration="cat"
-      accent="plug"
+      accent={code === 'network' ? 'plug' : 'yarn'}
       title={t('common.loadFailed')}
-      message={query.error ? getErrorMessage(query.error) : t('common.errors.network')}
-      action={{
-        label: t('common.retry'),
-        variant: 'outline',
-        isLoading: query.isFetching,
-        onPress: query.refetch,
-      }}
+      message={message}
+      action={{ variant: 'outline', ...retry }}
     />
   );
 }

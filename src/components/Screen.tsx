@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/api/useIsOnline';
 import { t } from '@/i18n';
 
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Notice } from './Notice';
 import { Text } from './Text';
 
 interface ScreenProps extends PropsWithChildren {
@@ -73,7 +73,7 @@ function TitleRow({ title, isTab, action }: { title: string; isTab: boolean; act
         variant={isTab ? 'title' : 'header'}
         align={isTab ? 'start' : 'center'}
         color="onHeader"
-        numberOfLines={1}
+        numberOfLines={2}
         className="flex-1"
       >
         {title}
@@ -86,8 +86,14 @@ function TitleRow({ title, isTab, action }: { title: string; isTab: boolean; act
 export function OfflineBanner({ message }: { message?: string }) {
   if (useIsOnline()) return null;
   return (
-    <View className="px-4 pt-4">
-      <Notice icon="cloud-offline-outline" message={message ?? t('common.offline')} />
+    <View
+      role="alert"
+      className="flex-row items-center justify-center gap-2 rounded-t-3xl bg-warning-fill px-4 py-2"
+    >
+      <Icon name="cloud-offline-outline" size={16} color="warning" />
+      <Text variant="caption" color="warning" className="shrink">
+        {message ?? t('common.offline')}
+      </Text>
     </View>
   );
 }

@@ -13,7 +13,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-surface px-1 pt-2"
+      className="flex-row border-t border-border bg-surface pt-2"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       {state.routes.map((route, index) => {
@@ -49,7 +49,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               color={isSelected ? 'link' : 'secondaryText'}
               isStrong={isSelected}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.1}
             >
               {t(`common.tabs.${name}`)}
             </Text>
