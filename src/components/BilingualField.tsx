@@ -55,11 +55,11 @@ export function BilingualField({
             className={`min-h-7 min-w-9 justify-center rounded-lg bg-selected px-1 ${multiline ? 'mt-2.5 self-start' : ''}`}
           >
             <Text variant="caption" color="link" isStrong align="center">
-              {t(`business.languageTags.${language}`)}
+              {t(`common.languageTags.${language}`)}
             </Text>
           </View>
           <Input
-            label={t(`business.inLanguage.${language}`, { label: fieldProps.label })}
+            label={t(`common.inLanguage.${language}`, { label: fieldProps.label })}
             value={value[language]}
             maxLength={maxLength}
             multiline={multiline}

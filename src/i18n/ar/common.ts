@@ -17,6 +17,8 @@ export const common: Arabic<typeof english> = {
   loading: 'جارٍ التحميل',
   loadingMore: 'جارٍ تحميل المزيد',
   optional: '%{label} (اختياري)',
+  languageTags: { ar: 'ع', en: 'EN' },
+  inLanguage: { ar: '%{label} بالعربية', en: '%{label} بالإنجليزية' },
   call: 'اتصال',
   directions: 'الاتجاهات',
   message: 'مراسلة',

@@ -14,6 +14,8 @@ export const common = {
   loading: 'Loading',
   loadingMore: 'Loading more',
   optional: '%{label} (optional)',
+  languageTags: { ar: 'ع', en: 'EN' },
+  inLanguage: { ar: '%{label} in Arabic', en: '%{label} in English' },
   call: 'Call',
   directions: 'Directions',
   message: 'Message',

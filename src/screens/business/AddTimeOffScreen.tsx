@@ -8,7 +8,7 @@ import { TimeOffForm } from './forms/TimeOffForm';
 import { useEditResult } from './useEditResult';
 
 export function AddTimeOffScreen({ route }: ScreenProps<'AddTimeOff'>) {
-  const title = t('business.timeOff.add');
+  const title = t('timeOff.add');
   const date = route.params?.date;
   const resourcesQuery = useResources();
   const createTimeOff = useCreateTimeOff();

@@ -25,7 +25,7 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
   const updateListing = useUpdateListing();
   const createService = useCreateService();
   const business = businessQuery.data;
-  const title = t('business.setup.title');
+  const title = t('setup.title');
   if (business === undefined) return <PendingScreen title={title} query={businessQuery} />;
   if (business && route.params?.step === 'summary') return <SetupSummary business={business} />;
 
@@ -34,7 +34,7 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
   const frame = {
     title,
     header: <StepHeader step={step} />,
-    submitLabel: t(step === 'offer' ? 'business.setup.publish' : 'common.continue'),
+    submitLabel: t(step === 'offer' ? 'setup.publish' : 'common.continue'),
     onPrevious: previousStep && (() => navigation.replace('BusinessSetup', { step: previousStep })),
   };
 
@@ -70,14 +70,14 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
   if (business.productCount > 0) return <SetupSummary business={business} />;
   return (
     <EditorScreen
-      frame={{ ...frame, submitLabel: t('business.setup.addProduct') }}
-      submit={() => navigation.navigate('ManageProducts')}
+      frame={{ ...frame, submitLabel: t('setup.addProduct') }}
+      submit={() => navigation.navigate('AddProduct')}
     >
       <EmptyState
         illustration="bags"
         accent="cannedFood"
-        title={t('business.setup.firstProductTitle')}
-        message={t('business.setup.firstProductMessage')}
+        title={t('setup.firstProductTitle')}
+        message={t('setup.firstProductMessage')}
       />
     </EditorScreen>
   );
@@ -90,10 +90,10 @@ function StepHeader({ step }: { step: FormStep }) {
       <StepBar variant="header" stepCount={FORM_STEPS.length} filledCount={number} />
       <View>
         <Text variant="caption" color="onHeader">
-          {t('business.setup.stepNumber', { number, total: FORM_STEPS.length })}
+          {t('setup.stepNumber', { number, total: FORM_STEPS.length })}
         </Text>
         <Text role="heading" variant="title" color="onHeader">
-          {t(`business.setup.steps.${step}`)}
+          {t(`setup.steps.${step}`)}
         </Text>
       </View>
     </View>

@@ -19,7 +19,7 @@ export function CalendarScreen() {
   return (
     <BusinessGate
       title={t('common.tabs.Calendar')}
-      promise={{ illustration: 'calendar', message: t('business.calendar.invitation') }}
+      promise={{ illustration: 'calendar', message: t('calendar.invitation') }}
     >
       {(business) => <Calendar business={business} />}
     </BusinessGate>
@@ -52,7 +52,7 @@ function Calendar({ business }: { business: Business }) {
             <IconButton
               icon="add"
               variant="header"
-              label={t('business.timeOff.add')}
+              label={t('timeOff.add')}
               onPress={() => navigation.navigate('AddTimeOff', { date })}
             />
           }
@@ -74,7 +74,7 @@ function Calendar({ business }: { business: Business }) {
       )}
       {isPickerOpen && (
         <DatePicker
-          title={t('business.calendar.chooseDate')}
+          title={t('calendar.chooseDate')}
           value={date}
           onSelect={setChosenDate}
           onClose={() => setIsPickerOpen(false)}

@@ -30,21 +30,21 @@ function ListingEditor({ title, Form }: { title: string; Form: ComponentType<Lis
 }
 
 export function EditListingScreen() {
-  return <ListingEditor title={t('business.details.title')} Form={DetailsForm} />;
+  return <ListingEditor title={t('listing.details.title')} Form={DetailsForm} />;
 }
 
 export function EditLocationScreen() {
-  return <ListingEditor title={t('business.location.title')} Form={LocationForm} />;
+  return <ListingEditor title={t('listing.location.title')} Form={LocationForm} />;
 }
 
 export function EditGalleryScreen() {
-  return <ListingEditor title={t('business.gallery.title')} Form={GalleryForm} />;
+  return <ListingEditor title={t('listing.gallery.title')} Form={GalleryForm} />;
 }
 
 export function EditHoursScreen() {
-  return <ListingEditor title={t('business.hours.title')} Form={HoursForm} />;
+  return <ListingEditor title={t('listing.hours.title')} Form={HoursForm} />;
 }
 
 export function BookingSettingsScreen() {
-  return <ListingEditor title={t('business.settings.title')} Form={BookingSettingsForm} />;
+  return <ListingEditor title={t('listing.settings.title')} Form={BookingSettingsForm} />;
 }

@@ -18,14 +18,14 @@ import { useEditResult } from './useEditResult';
 
 function suggestRoomName(number: number) {
   return {
-    ar: t('business.team.roomName', { number, locale: 'ar' }),
-    en: t('business.team.roomName', { number, locale: 'en' }),
+    ar: t('team.roomName', { number, locale: 'ar' }),
+    en: t('team.roomName', { number, locale: 'en' }),
   };
 }
 
 export function AddResourceScreen({ route }: ScreenProps<'AddResource'>) {
   const kind = route.params?.kind === 'room' ? 'room' : 'staff';
-  const title = t(`business.team.${kind}.add`);
+  const title = t(`team.${kind}.add`);
   const createResource = useCreateResource();
   const { finishEdit } = useEditResult();
   return (
@@ -54,16 +54,16 @@ export function EditResourceScreen({ route }: ScreenProps<'EditResource'>) {
   const { finishEdit, resultScreen } = useEditResult();
   if (resultScreen) return resultScreen;
   if (!resourcesQuery.data) {
-    return <PendingScreen title={t('business.team.title')} query={resourcesQuery} />;
+    return <PendingScreen title={t('team.title')} query={resourcesQuery} />;
   }
   const resource = resourcesQuery.data.items.find(({ id }) => id === path.id);
-  if (!resource) return <MissingRecordScreen title={t('business.team.title')} />;
+  if (!resource) return <MissingRecordScreen title={t('team.title')} />;
   const name = selectTranslation(resource.name);
 
   const confirmRemoval = async () => {
     const isConfirmed = await askConfirmation({
-      title: t('business.team.removeTitle', { name }),
-      message: t('business.team.removeMessage'),
+      title: t('team.removeTitle', { name }),
+      message: t('team.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
@@ -81,7 +81,7 @@ export function EditResourceScreen({ route }: ScreenProps<'EditResource'>) {
         >
           <Button
             variant="dangerText"
-            label={t(`business.team.${resource.kind}.remove`)}
+            label={t(`team.${resource.kind}.remove`)}
             isLoading={removeResource.isPending}
             onPress={confirmRemoval}
           />

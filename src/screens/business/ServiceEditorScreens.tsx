@@ -17,7 +17,7 @@ import { getDefaultServiceKind, ServiceForm } from './forms/ServiceForm';
 import { useEditResult } from './useEditResult';
 
 export function AddServiceScreen() {
-  const title = t('business.service.add');
+  const title = t('services.add');
   const createService = useCreateService();
   const { finishEdit } = useEditResult();
   return (
@@ -34,7 +34,7 @@ export function AddServiceScreen() {
 }
 
 export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
-  const title = t('business.service.edit');
+  const title = t('services.edit');
   const path = { id: route.params.id };
   const servicesQuery = useOwnServices();
   const updateService = useUpdateService();
@@ -46,8 +46,8 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
 
   const confirmDeletion = async () => {
     const isConfirmed = await askConfirmation({
-      title: t('business.service.deleteTitle', { name: selectTranslation(service.title) }),
-      message: t('business.service.deleteMessage'),
+      title: t('services.deleteTitle', { name: selectTranslation(service.title) }),
+      message: t('services.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -62,7 +62,7 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
     >
       <Button
         variant="dangerText"
-        label={t('business.service.delete')}
+        label={t('services.delete')}
         isLoading={deleteService.isPending}
         onPress={confirmDeletion}
       />

@@ -28,11 +28,11 @@ export function ServicesScreen() {
   const servicesQuery = useOwnServices();
   return (
     <Screen
-      title={t('business.service.title')}
+      title={t('services.title')}
       footer={
         <Button
           icon="add"
-          label={t('business.service.add')}
+          label={t('services.add')}
           onPress={() => navigation.navigate('AddService')}
         />
       }
@@ -44,8 +44,8 @@ export function ServicesScreen() {
               <EmptyState
                 illustration="clipboard"
                 accent="paws"
-                title={t('business.service.emptyTitle')}
-                message={t('business.service.emptyMessage')}
+                title={t('services.emptyTitle')}
+                message={t('services.emptyMessage')}
               />
             )}
             {services.map((service) => (
@@ -78,10 +78,8 @@ function ServiceCard({ service, onPress }: { service: OwnService; onPress: () =>
         </View>
         <Text variant="caption" color="secondaryText">
           {joinFacts([
-            t(`business.service.kinds.${kind}`),
-            kind === 'stay'
-              ? t('business.service.perNight')
-              : formatDuration(service.durationMinutes),
+            t(`services.kinds.${kind}`),
+            kind === 'stay' ? t('services.perNight') : formatDuration(service.durationMinutes),
           ])}
         </Text>
         <View className="min-h-6 flex-row flex-wrap items-center gap-1">
@@ -89,10 +87,8 @@ function ServiceCard({ service, onPress }: { service: OwnService; onPress: () =>
             <Illustration key={species} name={SPECIES_ILLUSTRATIONS[species]} size={20} />
           ))}
           <View className="ms-auto flex-row gap-1">
-            {service.isPremiumEligible && (
-              <Pill tone="warning" label={t('business.service.premiumTag')} />
-            )}
-            {!isActive && <Pill tone="neutral" label={t('business.service.hiddenTag')} />}
+            {service.isPremiumEligible && <Pill tone="warning" label={t('services.premiumTag')} />}
+            {!isActive && <Pill tone="neutral" label={t('services.hiddenTag')} />}
           </View>
         </View>
       </View>

@@ -21,16 +21,16 @@ export function TeamScreen() {
   const navigation = useNavigation();
   const resourcesQuery = useResources();
   return (
-    <Screen title={t('business.team.title')}>
+    <Screen title={t('team.title')}>
       <QueryView query={resourcesQuery} skeleton={<ListSkeleton pictureClassName="h-10 w-10" />}>
         {({ items }) => (
           <ScreenScroll className="gap-6 p-4" onRefresh={resourcesQuery.refetch}>
             {(['staff', 'room'] as const).map((kind) => {
               const resources = items.filter((resource) => resource.kind === kind);
               return (
-                <Section key={kind} title={t(`business.team.${kind}.title`)}>
+                <Section key={kind} title={t(`team.${kind}.title`)}>
                   <Text color="secondaryText" className="-mt-2">
-                    {t(`business.team.${kind}.description`)}
+                    {t(`team.${kind}.description`)}
                   </Text>
                   {resources.length > 0 && (
                     <RowCard>
@@ -47,7 +47,7 @@ export function TeamScreen() {
                     variant="outline"
                     size="small"
                     icon="add"
-                    label={t(`business.team.${kind}.add`)}
+                    label={t(`team.${kind}.add`)}
                     onPress={() => navigation.navigate('AddResource', { kind })}
                   />
                 </Section>
@@ -69,8 +69,8 @@ function ResourceRow({ resource, onPress }: { resource: OwnResource; onPress: ()
       title={name}
       subtitle={
         resource.hours
-          ? t('business.team.shiftDays', { count: countOpenDays(resource.hours) })
-          : t('business.team.followsOpeningHours')
+          ? t('team.shiftDays', { count: countOpenDays(resource.hours) })
+          : t('team.followsOpeningHours')
       }
       onPress={onPress}
     />

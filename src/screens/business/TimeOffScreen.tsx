@@ -26,11 +26,11 @@ export function TimeOffScreen() {
   const confirmRemoval = useTimeOffRemoval();
   return (
     <Screen
-      title={t('business.timeOff.title')}
+      title={t('timeOff.title')}
       footer={
         <Button
           icon="add"
-          label={t('business.timeOff.add')}
+          label={t('timeOff.add')}
           onPress={() => navigation.navigate('AddTimeOff')}
         />
       }
@@ -41,8 +41,8 @@ export function TimeOffScreen() {
           <EmptyState
             illustration="calendar"
             accent="clock"
-            title={t('business.timeOff.emptyTitle')}
-            message={t('business.timeOff.emptyMessage')}
+            title={t('timeOff.emptyTitle')}
+            message={t('timeOff.emptyMessage')}
           />
         }
         renderItem={(timeOff) => (
@@ -51,13 +51,13 @@ export function TimeOffScreen() {
               icon={SCOPE_ICONS[timeOff.resource?.kind ?? 'business']}
               title={formatTimeOff(timeOff)}
               subtitle={joinFacts([
-                timeOff.resource?.name ?? t('business.timeOff.everyone'),
+                timeOff.resource?.name ?? t('timeOff.everyone'),
                 timeOff.reason,
               ])}
               trailing={
                 <IconButton
                   icon="trash-outline"
-                  label={`${t('business.timeOff.remove')}: ${formatTimeOff(timeOff)}`}
+                  label={`${t('timeOff.remove')}: ${formatTimeOff(timeOff)}`}
                   onPress={() => confirmRemoval(timeOff)}
                 />
               }

@@ -67,20 +67,20 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
   return (
     <>
       {(takesBookings || requestCount > 0) && (
-        <Section title={t('business.today.requests')} badgeCount={requestCount}>
+        <Section title={t('today.requests')} badgeCount={requestCount}>
           {requests.map((booking) => (
             <ActionCard key={booking.id} booking={booking} actions={actions} onOpen={openBooking} />
           ))}
           {requestCount > requests.length && (
             <Text color="secondaryText" align="center">
-              {t('business.today.moreRequests')}
+              {t('today.moreRequests')}
             </Text>
           )}
           {requestCount === 0 && (
             <IdleCard
               illustration="check"
-              title={t('business.today.noRequestsTitle')}
-              message={t('business.today.noRequestsMessage')}
+              title={t('today.noRequestsTitle')}
+              message={t('today.noRequestsMessage')}
             />
           )}
         </Section>
@@ -89,7 +89,7 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
       {!takesBookings && business.productCount > 0 && <NoOrders />}
       {(takesBookings || upcoming.length > 0) && (
         <Section
-          title={t('business.today.upcoming')}
+          title={t('today.upcoming')}
           action={
             <Button
               variant="text"
@@ -108,14 +108,14 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
           ) : (
             <IdleCard
               illustration="calendar"
-              title={t('business.today.noUpcomingTitle')}
-              message={t('business.today.noUpcomingMessage')}
+              title={t('today.noUpcomingTitle')}
+              message={t('today.noUpcomingMessage')}
             />
           )}
         </Section>
       )}
       {overdue.length > 0 && (
-        <Section title={t('business.today.overdue')}>
+        <Section title={t('today.overdue')}>
           {overdue.map((booking) => (
             <ActionCard key={booking.id} booking={booking} actions={actions} onOpen={openBooking} />
           ))}
@@ -132,8 +132,8 @@ function NoOrders() {
     <EmptyState
       illustration="package"
       accent="check"
-      title={t('business.today.noRequestsTitle')}
-      message={t('business.today.noOrdersMessage')}
+      title={t('today.noRequestsTitle')}
+      message={t('today.noOrdersMessage')}
     />
   );
 }

@@ -10,12 +10,12 @@ export function useTimeOffRemoval() {
   const deleteTimeOff = useDeleteTimeOff();
   return async (timeOff: TimeOff) => {
     const isConfirmed = await askConfirmation({
-      title: t('business.timeOff.removeTitle'),
-      message: t('business.timeOff.removeMessage', {
-        name: timeOff.resource?.name ?? t('business.timeOff.everyone'),
+      title: t('timeOff.removeTitle'),
+      message: t('timeOff.removeMessage', {
+        name: timeOff.resource?.name ?? t('timeOff.everyone'),
         range: formatTimeOff(timeOff),
       }),
-      confirmLabel: t('business.timeOff.remove'),
+      confirmLabel: t('timeOff.remove'),
     });
     if (isConfirmed) deleteTimeOff.mutate({ path: { id: timeOff.id } });
   };

@@ -44,43 +44,43 @@ export function BlockTimeSheet({ target, hasColleagues, onBlocked, onClose }: Bl
     );
 
   return (
-    <Sheet title={t(`business.block.titles.${resource.kind}`)} onClose={onClose}>
+    <Sheet title={t(`calendar.block.titles.${resource.kind}`)} onClose={onClose}>
       <Row
         icon="lock-closed-outline"
         title={option.rangeText}
         subtitle={joinFacts([
-          resourceId ? resource.name : t('business.timeOff.everyone'),
+          resourceId ? resource.name : t('timeOff.everyone'),
           resource.kind === 'staff' && formatDate(target.date),
         ])}
       />
       <ChipField
-        label={t('business.block.duration')}
+        label={t('calendar.block.duration')}
         options={options.map(({ label }, index) => ({ label, value: index }))}
         value={optionIndex}
         onChange={setOptionIndex}
       />
       {hasColleagues && (
         <ChipField
-          label={t('business.timeOff.scope')}
+          label={t('timeOff.scope')}
           options={[
             { value: resource.id, label: resource.name },
-            { value: null, label: t('business.timeOff.everyone') },
+            { value: null, label: t('timeOff.everyone') },
           ]}
           value={resourceId}
           onChange={setResourceId}
         />
       )}
       <ChipField
-        label={t('business.timeOff.reason')}
+        label={t('timeOff.reason')}
         isOptional
         options={REASONS[resource.kind]
-          .map((key) => t(`business.block.reasons.${key}`))
+          .map((key) => t(`calendar.block.reasons.${key}`))
           .map((label) => ({ label, value: label }))}
         value={reason}
         onChange={(value) => setReason(value === reason ? null : value)}
       />
       <Button
-        label={t('business.block.confirm')}
+        label={t('calendar.block.confirm')}
         isLoading={createTimeOff.isPending}
         disabledReason={!isOnline && t('common.offlineAction')}
         onPress={blockTime}

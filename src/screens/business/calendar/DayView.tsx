@@ -52,7 +52,7 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
   function finishBlocking(result: EditResult) {
     setBlockTarget(null);
     if (result.affectedBookingCount > 0) setEditResult(result);
-    else showToast(t('business.block.done'));
+    else showToast(t('calendar.block.done'));
   }
 
   return (
@@ -63,8 +63,8 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
             value={kind}
             onChange={onKindChange}
             options={[
-              { value: 'room', label: t('business.team.room.title') },
-              { value: 'staff', label: t('business.team.staff.title') },
+              { value: 'room', label: t('team.room.title') },
+              { value: 'staff', label: t('team.staff.title') },
             ]}
           />
         </View>
@@ -105,7 +105,7 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
           <Button
             variant="text"
             size="small"
-            label={t('business.calendar.openBooking')}
+            label={t('calendar.openBooking')}
             onPress={() => openBookingDetail(booking.id)}
           />
         </Sheet>

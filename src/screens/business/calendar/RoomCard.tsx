@@ -32,7 +32,7 @@ function describeStayDay({ startAt, endAt, nightCount }: Booking, date: string):
   const nightIndex = countDaysBetween(formatIsoDate(parseTime(startAt)), date);
   if (nightIndex === 0) return `${t('business.checkIn')} ${formatTime(startAt)}`;
   if (nightIndex === nightCount) return `${t('business.checkOut')} ${formatTime(endAt)}`;
-  return t('business.calendar.nightNumber', { number: nightIndex + 1, total: nightCount });
+  return t('calendar.nightNumber', { number: nightIndex + 1, total: nightCount });
 }
 
 interface RoomCardProps {
@@ -52,14 +52,14 @@ export function RoomCard({ room, date, isPast, ...handlers }: RoomCardProps) {
         <Text role="heading" variant="cardTitle" className="shrink">
           {room.resource.name}
         </Text>
-        <Pill tone={NIGHT_STYLES[state].tone} label={t(`business.calendar.nights.${state}`)} />
+        <Pill tone={NIGHT_STYLES[state].tone} label={t(`calendar.nights.${state}`)} />
         {state === 'free' && !isPast && (
           <Button
             variant="text"
             size="small"
             className="ms-auto"
-            label={t('business.block.confirm')}
-            accessibilityLabel={t('business.block.room', { name: room.resource.name })}
+            label={t('calendar.block.confirm')}
+            accessibilityLabel={t('calendar.block.room', { name: room.resource.name })}
             onPress={handlers.onBlock}
           />
         )}
@@ -82,7 +82,7 @@ export function RoomCard({ room, date, isPast, ...handlers }: RoomCardProps) {
           key={timeOff.id}
           icon="lock-closed-outline"
           tone="warning"
-          title={timeOff.reason ?? t('business.calendar.blocked')}
+          title={timeOff.reason ?? t('calendar.blocked')}
           subtitle={formatTimeOff(timeOff)}
           onPress={() => handlers.onTimeOffPress(timeOff)}
         />

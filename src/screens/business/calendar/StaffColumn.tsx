@@ -59,7 +59,7 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
       {listFreeCells(rows, column, elapsedMinutes).map((cell) => (
         <Touchable
           key={cell.startMinute}
-          label={t('business.block.cell', {
+          label={t('calendar.block.cell', {
             time: formatMinuteOfDay(cell.startMinute),
             name: column.resource.name,
           })}
@@ -101,7 +101,7 @@ interface BlockProps<Entry> {
 }
 
 function TimeOffBlock({ rows, entry, onPress }: BlockProps<CalendarTimeOff>) {
-  const title = entry.timeOff.reason ?? t('business.calendar.blocked');
+  const title = entry.timeOff.reason ?? t('calendar.blocked');
   return (
     <Touchable
       label={`${title}: ${formatMinuteRange(entry.minutes)}`}

@@ -40,10 +40,10 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
         <EmptyState
           illustration="blackCat"
           accent="clock"
-          title={t('business.calendar.closedTitle')}
-          message={t('business.calendar.closedMessage')}
+          title={t('calendar.closedTitle')}
+          message={t('calendar.closedMessage')}
           action={{
-            label: t('business.calendar.editHours'),
+            label: t('calendar.editHours'),
             variant: 'outline',
             onPress: () => navigation.navigate('EditHours'),
           }}
@@ -59,7 +59,7 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
             <IconButton
               icon="people"
               variant="tinted"
-              label={t('business.calendar.moreStaff')}
+              label={t('calendar.moreStaff')}
               badgeCount={columns.length - pageColumns.length}
               onPress={() => setPageIndex(pageIndex + 1)}
             />
@@ -115,9 +115,7 @@ function ColumnHeading({ column, isFocused, onPress }: ColumnHeadingProps) {
         numberOfLines={1}
         color={isFocused ? 'onButton' : 'secondaryText'}
       >
-        {isOff
-          ? t('business.team.dayOff')
-          : t('business.calendar.bookingCount', { count: column.bookings.length })}
+        {isOff ? t('team.dayOff') : t('calendar.bookingCount', { count: column.bookings.length })}
       </Text>
     </Touchable>
   );

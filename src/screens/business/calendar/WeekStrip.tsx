@@ -36,7 +36,7 @@ export function WeekStrip({
     <>
       <View className="flex-row items-center gap-1.5">
         <Touchable
-          label={t('business.calendar.chooseDate')}
+          label={t('calendar.chooseDate')}
           onPress={onOpenPicker}
           className="min-h-11 flex-1 flex-row items-center gap-1"
         >
@@ -58,13 +58,13 @@ export function WeekStrip({
         <IconButton
           icon="chevron-back"
           variant="header"
-          label={t('business.calendar.previousWeek')}
+          label={t('calendar.previousWeek')}
           onPress={() => onChange(shiftDate(date, -7))}
         />
         <IconButton
           icon="chevron-forward"
           variant="header"
-          label={t('business.calendar.nextWeek')}
+          label={t('calendar.nextWeek')}
           onPress={() => onChange(shiftDate(date, 7))}
         />
         {action}
@@ -103,7 +103,7 @@ function DayTile({ date, summary, isSelected, isToday, onPress }: DayTileProps) 
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${formatDate(date)}: ${t('business.calendar.bookingCount', { count: bookingCount })}`}
+      label={`${formatDate(date)}: ${t('calendar.bookingCount', { count: bookingCount })}`}
       onPress={onPress}
       className={`flex-1 items-center rounded-2xl py-2 ${isSelected ? 'bg-white' : restingFill}`}
     >

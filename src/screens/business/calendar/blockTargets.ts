@@ -40,7 +40,7 @@ export function buildStaffTarget(
   const options = [...new Set([cell.endMinute, ...longerEnds, closingMinute])].map((endMinute) => ({
     label:
       endMinute === closingMinute
-        ? t('business.block.restOfDay')
+        ? t('calendar.block.restOfDay')
         : formatDuration(endMinute - startMinute),
     rangeText: formatMinuteRange({ startMinute, endMinute }),
     range: { startDate: date, startMinute, endDate: date, endMinute },

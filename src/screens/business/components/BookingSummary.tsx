@@ -44,13 +44,13 @@ export function BookingSummary({ booking }: { booking: Booking }) {
       {note ? (
         <View className="rounded-xl bg-screen px-3 py-2">
           <Text color="secondaryText" numberOfLines={4}>
-            {t('business.today.note', { note: joinFacts([note]) })}
+            {t('today.note', { note: joinFacts([note]) })}
           </Text>
         </View>
       ) : null}
       {booking.status === 'pending' && responseDeadline ? (
         <Text variant="caption" color="warning" isStrong>
-          {t('business.today.answerBy', { time: formatDateTime(responseDeadline) })}
+          {t('today.answerBy', { time: formatDateTime(responseDeadline) })}
         </Text>
       ) : null}
     </View>

@@ -30,10 +30,10 @@ export function BusinessGate({ title, headerAction, promise, children }: Busines
           <EmptyState
             illustration={promise?.illustration ?? 'store'}
             accent="sparkles"
-            title={t('business.setup.title')}
-            message={promise?.message ?? t('business.setup.invitation')}
+            title={t('setup.title')}
+            message={promise?.message ?? t('setup.invitation')}
             action={{
-              label: t('business.setup.start'),
+              label: t('setup.start'),
               onPress: () => navigation.navigate('BusinessSetup'),
             }}
           />

@@ -23,7 +23,7 @@ export function BusinessMenu({ business }: { business: Business }) {
         <RowCard>
           <Row
             icon="paw-outline"
-            title={t('business.service.title')}
+            title={t('services.title')}
             subtitle={describeCount(
               business.serviceCount,
               t('business.menu.serviceCount', { count: business.serviceCount }),
@@ -51,7 +51,7 @@ export function BusinessMenu({ business }: { business: Business }) {
         <RowCard>
           <Row
             icon="time-outline"
-            title={t('business.hours.title')}
+            title={t('listing.hours.title')}
             subtitle={describeCount(
               openDayCount,
               t('business.menu.openDays', { count: openDayCount }),
@@ -60,7 +60,7 @@ export function BusinessMenu({ business }: { business: Business }) {
           />
           <Row
             icon="people-outline"
-            title={t('business.team.title')}
+            title={t('team.title')}
             subtitle={joinFacts([
               t('business.menu.staffCount', { count: staffCount }),
               roomCount > 0 && t('business.menu.roomCount', { count: roomCount }),
@@ -69,13 +69,13 @@ export function BusinessMenu({ business }: { business: Business }) {
           />
           <Row
             icon="calendar-clear-outline"
-            title={t('business.timeOff.title')}
+            title={t('timeOff.title')}
             subtitle={t('business.menu.timeOffHint')}
             onPress={() => navigation.navigate('TimeOff')}
           />
           <Row
             icon="options-outline"
-            title={t('business.settings.title')}
+            title={t('listing.settings.title')}
             subtitle={t('business.menu.bookingSettingsHint')}
             onPress={() => navigation.navigate('BookingSettings')}
           />
@@ -85,13 +85,13 @@ export function BusinessMenu({ business }: { business: Business }) {
         <RowCard>
           <Row
             icon="storefront-outline"
-            title={t('business.details.title')}
+            title={t('listing.details.title')}
             subtitle={t('business.menu.detailsHint')}
             onPress={() => navigation.navigate('EditListing')}
           />
           <Row
             icon="location-outline"
-            title={t('business.location.title')}
+            title={t('listing.location.title')}
             subtitle={
               listing.address ? selectTranslation(listing.address) : t('business.menu.noneYet')
             }
@@ -99,7 +99,7 @@ export function BusinessMenu({ business }: { business: Business }) {
           />
           <Row
             icon="images-outline"
-            title={t('business.gallery.title')}
+            title={t('listing.gallery.title')}
             subtitle={describeCount(
               business.gallery.length,
               t('business.menu.photoCount', { count: business.gallery.length }),

@@ -35,7 +35,7 @@ function Checklist({ business }: { business: Business }) {
   return (
     <Card className="gap-2 p-4 pb-1">
       <Text role="heading" variant="cardTitle">
-        {t('business.checklist.title', { count: missingCount })}
+        {t('setup.checklist.title', { count: missingCount })}
       </Text>
       <StepBar stepCount={REQUIREMENTS.length} filledCount={REQUIREMENTS.length - missingCount} />
       <View>
@@ -44,14 +44,14 @@ function Checklist({ business }: { business: Business }) {
             <Row
               key={step}
               leading={<Icon name="ellipse-outline" size={26} color="placeholder" />}
-              title={t(`business.checklist.${step}`)}
+              title={t(`setup.checklist.${step}`)}
               onPress={() => navigation.navigate('BusinessSetup', { step })}
             />
           ) : (
             <Row
               key={step}
               leading={<Icon name="checkmark-circle" size={26} color="link" />}
-              title={t(`business.checklist.${step}`)}
+              title={t(`setup.checklist.${step}`)}
               trailing={<Text color="link">{t('common.done')}</Text>}
             />
           ),

@@ -17,7 +17,7 @@ export function SetupSummary({ business }: { business: Business }) {
   const { listing } = business;
   return (
     <Screen
-      title={t('business.setup.title')}
+      title={t('setup.title')}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <ScreenScroll>
@@ -26,22 +26,22 @@ export function SetupSummary({ business }: { business: Business }) {
           <>
             <EmptyState
               illustration="party"
-              title={t('business.setup.liveTitle')}
-              message={t('business.setup.liveMessage', { name: selectTranslation(listing.name) })}
+              title={t('setup.liveTitle')}
+              message={t('setup.liveMessage', { name: selectTranslation(listing.name) })}
             />
             <RowCard>
               {listing.category !== 'shop' && (
                 <Row
                   icon="people-outline"
-                  title={t('business.team.title')}
-                  subtitle={t('business.setup.teamHint')}
+                  title={t('team.title')}
+                  subtitle={t('setup.teamHint')}
                   onPress={() => navigation.navigate('Team')}
                 />
               )}
               <Row
                 icon="eye-outline"
                 title={t('business.menu.preview')}
-                subtitle={t('business.setup.previewHint')}
+                subtitle={t('setup.previewHint')}
                 onPress={() => navigation.navigate('Provider', { id: listing.id })}
               />
             </RowCard>

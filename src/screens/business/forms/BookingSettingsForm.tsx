@@ -37,13 +37,13 @@ export function BookingSettingsForm({ business: { listing }, frame, onSave }: Li
 
   return (
     <EditorScreen frame={frame} {...formState}>
-      <Section title={t('business.settings.visits')}>
+      <Section title={t('listing.settings.visits')}>
         <Card>
           <form.Field name="slotMinutes">
             {(field) => (
               <ChipField
-                label={t('business.settings.slotLength')}
-                hint={t('business.settings.slotLengthHint')}
+                label={t('listing.settings.slotLength')}
+                hint={t('listing.settings.slotLengthHint')}
                 options={slotOptions}
                 {...bindField(field)}
               />
@@ -51,7 +51,7 @@ export function BookingSettingsForm({ business: { listing }, frame, onSave }: Li
           </form.Field>
         </Card>
       </Section>
-      <Section title={t('business.settings.stays')}>
+      <Section title={t('listing.settings.stays')}>
         <Card className="flex-row gap-3 p-4">
           <View className="flex-1">
             <form.Field name="checkInMinute">
@@ -65,14 +65,14 @@ export function BookingSettingsForm({ business: { listing }, frame, onSave }: Li
           </View>
         </Card>
       </Section>
-      <Section title={t('business.settings.orders')}>
+      <Section title={t('listing.settings.orders')}>
         <Card>
           <form.Field name="deliveryRadiusKm">
             {(field) => (
               <TextField
-                label={t('business.settings.deliveryRadius')}
-                hint={t('business.settings.deliveryRadiusHint')}
-                unit={t('business.settings.kilometres')}
+                label={t('listing.settings.deliveryRadius')}
+                hint={t('listing.settings.deliveryRadiusHint')}
+                unit={t('listing.settings.kilometres')}
                 keyboardType="number-pad"
                 {...bindField(field)}
               />

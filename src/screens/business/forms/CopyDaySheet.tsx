@@ -28,7 +28,7 @@ export function CopyDaySheet({ sourceWeekday, openWeekdays, onCopy, onClose }: C
 
   return (
     <Sheet
-      title={t('business.hours.copyTitle', { day: formatWeekday(sourceWeekday) })}
+      title={t('listing.hours.copyTitle', { day: formatWeekday(sourceWeekday) })}
       onClose={onClose}
     >
       <ChipGroup>
@@ -44,8 +44,8 @@ export function CopyDaySheet({ sourceWeekday, openWeekdays, onCopy, onClose }: C
         ))}
       </ChipGroup>
       <Button
-        label={t('business.hours.copyConfirm')}
-        disabledReason={weekdays.length === 0 && t('business.hours.chooseDays')}
+        label={t('listing.hours.copyConfirm')}
+        disabledReason={weekdays.length === 0 && t('listing.hours.chooseDays')}
         onPress={() => {
           onClose();
           onCopy(weekdays);

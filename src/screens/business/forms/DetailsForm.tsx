@@ -39,7 +39,7 @@ export function DetailsForm({ business, frame, onSave }: DetailsFormProps) {
       <form.Field name="category">
         {(field) => (
           <ChipField
-            label={t('business.details.category')}
+            label={t('listing.details.category')}
             options={categoryOptions}
             {...bindField(field)}
           />
@@ -48,8 +48,8 @@ export function DetailsForm({ business, frame, onSave }: DetailsFormProps) {
       <form.Field name="name">
         {(field) => (
           <BilingualField
-            label={t('business.details.name')}
-            hint={t('business.details.nameHint')}
+            label={t('listing.details.name')}
+            hint={t('listing.details.nameHint')}
             maxLength={60}
             {...bindField(field)}
           />
@@ -58,8 +58,8 @@ export function DetailsForm({ business, frame, onSave }: DetailsFormProps) {
       <form.Field name="phone">
         {(field) => (
           <TextField
-            label={t('business.details.phone')}
-            hint={t('business.details.phoneHint')}
+            label={t('listing.details.phone')}
+            hint={t('listing.details.phoneHint')}
             isOptional
             isLeftToRight
             keyboardType="phone-pad"
@@ -71,7 +71,7 @@ export function DetailsForm({ business, frame, onSave }: DetailsFormProps) {
       <form.Field name="description">
         {(field) => (
           <BilingualField
-            label={t('business.details.description')}
+            label={t('listing.details.description')}
             isOptional
             multiline
             maxLength={1000}

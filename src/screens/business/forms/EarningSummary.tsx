@@ -34,24 +34,24 @@ export function EarningSummary({ kind, priceText, isPremiumEligible }: EarningSu
     <View className="gap-2 rounded-2xl bg-selected p-4">
       {quote.courierShareMinor > 0 && (
         <ValueRow
-          label={t('business.earning.courierShare')}
+          label={t('services.earning.courierShare')}
           value={formatSignedMoney(-quote.courierShareMinor)}
         />
       )}
       <ValueRow
         isTotal
         valueColor="link"
-        label={t(kind === 'stay' ? 'business.earning.perNight' : 'business.earning.perBooking')}
+        label={t(kind === 'stay' ? 'services.earning.perNight' : 'services.earning.perBooking')}
         value={formatMoney(quote.earningMinor)}
       />
       {isPremiumEligible && (
         <ValueRow
-          label={t('business.earning.premium', { percent: quote.premiumDiscountPercent })}
+          label={t('services.earning.premium', { percent: quote.premiumDiscountPercent })}
           value={formatMoney(quote.premiumEarningMinor)}
         />
       )}
       <Text variant="caption" color="secondaryText">
-        {t('business.earning.feeNote', { fee: formatMoney(quote.ownerFeeMinor) })}
+        {t('services.earning.feeNote', { fee: formatMoney(quote.ownerFeeMinor) })}
       </Text>
     </View>
   );

@@ -47,11 +47,7 @@ export function EditorScreen({
       footer={
         <View className="flex-row gap-2">
           {frame.onPrevious && (
-            <Button
-              variant="outline"
-              label={t('business.setup.previous')}
-              onPress={frame.onPrevious}
-            />
+            <Button variant="outline" label={t('setup.previous')} onPress={frame.onPrevious} />
           )}
           <Button
             className="flex-1"

@@ -25,8 +25,8 @@ export function GalleryForm({ business, frame, onSave }: ListingFormProps) {
       <form.Field name="gallery">
         {(field) => (
           <MediaGalleryField
-            label={t('business.gallery.title')}
-            hint={t('business.gallery.hint', { limit: MAX_PHOTO_COUNT })}
+            label={t('listing.gallery.title')}
+            hint={t('listing.gallery.hint', { limit: MAX_PHOTO_COUNT })}
             isOptional
             kinds={['photo']}
             maxCount={MAX_PHOTO_COUNT}
@@ -35,7 +35,7 @@ export function GalleryForm({ business, frame, onSave }: ListingFormProps) {
           />
         )}
       </form.Field>
-      <Notice tone="success" icon="bulb-outline" message={t('business.gallery.tip')} />
+      <Notice tone="success" icon="bulb-outline" message={t('listing.gallery.tip')} />
     </EditorScreen>
   );
 }

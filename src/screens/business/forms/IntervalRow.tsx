@@ -22,8 +22,8 @@ interface IntervalRowProps {
 }
 
 function getNote(interval: OpeningInterval): string | undefined {
-  if (isAllDay(interval)) return t('business.hours.allDay');
-  return endsNextDay(interval) ? t('business.hours.endsNextDay') : undefined;
+  if (isAllDay(interval)) return t('listing.hours.allDay');
+  return endsNextDay(interval) ? t('listing.hours.endsNextDay') : undefined;
 }
 
 export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRowProps) {
@@ -34,7 +34,7 @@ export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRow
 
   const renderTime = (bound: Bound) => (
     <Touchable
-      label={`${t(`business.hours.${bound}`, { day })}: ${formatMinuteOfDay(interval[bound])}`}
+      label={`${t(`listing.hours.${bound}`, { day })}: ${formatMinuteOfDay(interval[bound])}`}
       onPress={() => setEditedBound(bound)}
       className={`min-h-11 flex-1 justify-center rounded-xl border-[1.5px] bg-input ${error ? 'border-danger' : 'border-border'}`}
     >
@@ -56,7 +56,7 @@ export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRow
           <IconButton
             icon="close"
             className="-mx-1"
-            label={t('business.hours.removeInterval', {
+            label={t('listing.hours.removeInterval', {
               day,
               range: formatMinuteRange({
                 startMinute: interval.openMinute,
@@ -78,7 +78,7 @@ export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRow
       ) : null}
       {editedBound && (
         <TimePicker
-          title={t(`business.hours.${editedBound}`, { day })}
+          title={t(`listing.hours.${editedBound}`, { day })}
           value={interval[editedBound]}
           onSelect={(minute) => onChange({ ...interval, [editedBound]: minute })}
           onClose={() => setEditedBound(null)}

@@ -39,8 +39,8 @@ export function LocationForm({ business: { listing }, frame, onSave }: ListingFo
       <form.Field name="address">
         {(field) => (
           <BilingualField
-            label={t('business.location.address')}
-            hint={t('business.location.addressHint')}
+            label={t('listing.location.address')}
+            hint={t('listing.location.addressHint')}
             maxLength={200}
             {...bindField(field)}
           />
@@ -66,15 +66,15 @@ function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
   return (
     <>
       <SelectField
-        label={t('business.location.timeZone')}
-        hint={t('business.location.timeZoneHint')}
-        placeholder={t('business.location.nearestCity')}
+        label={t('listing.location.timeZone')}
+        hint={t('listing.location.timeZoneHint')}
+        placeholder={t('listing.location.nearestCity')}
         valueText={value ? isolateLeftToRight(value.replaceAll('_', ' ')) : null}
         error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('business.location.chooseTimeZone')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('listing.location.chooseTimeZone')} onClose={() => setIsOpen(false)}>
           <CitySearch
             onSelect={(city) => {
               setIsOpen(false);

@@ -38,8 +38,8 @@ export function ResourceForm({
       <form.Field name="name">
         {(field) => (
           <BilingualField
-            label={t('business.team.name')}
-            hint={t(`business.team.${kind}.nameHint`)}
+            label={t('team.name')}
+            hint={t(`team.${kind}.nameHint`)}
             maxLength={60}
             {...bindField(field)}
           />
@@ -53,8 +53,8 @@ export function ResourceForm({
               <>
                 <RowCard>
                   <SwitchRow
-                    title={t('business.team.ownShifts')}
-                    subtitle={t('business.team.ownShiftsHint')}
+                    title={t('team.ownShifts')}
+                    subtitle={t('team.ownShiftsHint')}
                     value={shifts !== null}
                     onChange={(hasShifts) => onChange(hasShifts ? initialShifts : null)}
                   />
@@ -65,7 +65,7 @@ export function ResourceForm({
                     onChange={onChange}
                     error={error}
                     fieldErrors={fieldErrors}
-                    closedLabel={t('business.team.dayOff')}
+                    closedLabel={t('team.dayOff')}
                   />
                 )}
               </>

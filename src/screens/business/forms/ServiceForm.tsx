@@ -40,7 +40,7 @@ export function getDefaultServiceKind(category: Category): ServiceKind {
 }
 
 function formatCancelWindow(hours: number): string {
-  if (hours === 0) return t('business.service.untilStart');
+  if (hours === 0) return t('services.untilStart');
   const isWholeDays = hours > 24 && hours % 24 === 0;
   return isWholeDays
     ? t('common.days', { count: hours / 24 })
@@ -82,11 +82,11 @@ export function ServiceForm({
         <form.Field name="kind">
           {(field) => (
             <ChipField
-              label={t('business.service.kind')}
-              hint={t(`business.service.kindHints.${kind}`)}
+              label={t('services.kind')}
+              hint={t(`services.kindHints.${kind}`)}
               options={KINDS.map((value) => ({
                 value,
-                label: t(`business.service.kinds.${value}`),
+                label: t(`services.kinds.${value}`),
               }))}
               {...bindField(field)}
             />
@@ -95,14 +95,14 @@ export function ServiceForm({
       )}
       <form.Field name="title">
         {(field) => (
-          <BilingualField label={t('business.service.name')} maxLength={60} {...bindField(field)} />
+          <BilingualField label={t('services.name')} maxLength={60} {...bindField(field)} />
         )}
       </form.Field>
       <form.Field name="priceMinor">
         {(field) => (
           <TextField
-            label={t(kind === 'stay' ? 'business.service.nightlyPrice' : 'business.service.price')}
-            hint={t('business.service.priceHint')}
+            label={t(kind === 'stay' ? 'services.nightlyPrice' : 'services.price')}
+            hint={t('services.priceHint')}
             unit={getCurrencyLabel()}
             keyboardType="decimal-pad"
             {...bindField(field)}
@@ -114,8 +114,8 @@ export function ServiceForm({
         <form.Field name="durationMinutes">
           {(field) => (
             <TextField
-              label={t('business.service.duration')}
-              unit={t('business.service.durationUnit')}
+              label={t('services.duration')}
+              unit={t('services.durationUnit')}
               keyboardType="number-pad"
               {...bindField(field)}
             />
@@ -126,8 +126,8 @@ export function ServiceForm({
       <form.Field name="cancelWindowHours">
         {(field) => (
           <ChipField
-            label={t('business.service.cancelWindow')}
-            hint={t('business.service.cancelWindowHint')}
+            label={t('services.cancelWindow')}
+            hint={t('services.cancelWindowHint')}
             options={includeStoredValue(CANCEL_WINDOW_HOURS, storedWindowHours).map((value) => ({
               value,
               label: formatCancelWindow(value),
@@ -140,8 +140,8 @@ export function ServiceForm({
         <form.Field name="isPremiumEligible">
           {(field) => (
             <SwitchRow
-              title={t('business.service.premium')}
-              subtitle={t('business.service.premiumHint')}
+              title={t('services.premium')}
+              subtitle={t('services.premiumHint')}
               {...bindField(field)}
             />
           )}
@@ -150,8 +150,8 @@ export function ServiceForm({
           <form.Field name="isActive">
             {(field) => (
               <SwitchRow
-                title={t('business.service.active')}
-                subtitle={t('business.service.activeHint')}
+                title={t('services.active')}
+                subtitle={t('services.activeHint')}
                 {...bindField(field)}
               />
             )}

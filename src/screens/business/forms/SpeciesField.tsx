@@ -18,7 +18,7 @@ export function SpeciesField({ value, onChange, error }: SpeciesFieldProps) {
       ),
     );
   return (
-    <Field label={t('business.service.species')} error={error}>
+    <Field label={t('services.species')} error={error}>
       <ChipGroup>
         {ALL_SPECIES.map((species) => (
           <Chip

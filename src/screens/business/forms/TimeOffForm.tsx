@@ -37,7 +37,7 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
   });
   const { isWholeDays, startDate, endDate } = useStore(form.store, (state) => state.values);
   const resourceOptions = [
-    { value: null, label: t('business.timeOff.everyone') },
+    { value: null, label: t('timeOff.everyone') },
     ...resources.map(({ id, name }) => ({ value: id, label: selectTranslation(name) })),
   ];
 
@@ -47,24 +47,20 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
   }
 
   return (
-    <EditorScreen frame={{ title: t('business.timeOff.add') }} {...formState}>
+    <EditorScreen frame={{ title: t('timeOff.add') }} {...formState}>
       <form.Field name="resourceId">
         {(field) => (
-          <ChipField
-            label={t('business.timeOff.scope')}
-            options={resourceOptions}
-            {...bindField(field)}
-          />
+          <ChipField label={t('timeOff.scope')} options={resourceOptions} {...bindField(field)} />
         )}
       </form.Field>
       <Card className="gap-3 px-4 pb-4 pt-1">
         <form.Field name="isWholeDays">
-          {(field) => <SwitchRow title={t('business.timeOff.wholeDays')} {...bindField(field)} />}
+          {(field) => <SwitchRow title={t('timeOff.wholeDays')} {...bindField(field)} />}
         </form.Field>
         <form.Field name="startDate">
           {(field) => (
             <DateField
-              label={t('business.timeOff.firstDay')}
+              label={t('timeOff.firstDay')}
               minimumDate={today}
               {...bindField(field)}
               onChange={(date) => date && changeStartDate(date)}
@@ -74,7 +70,7 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
         <form.Field name="endDate">
           {(field) => (
             <DateField
-              label={t('business.timeOff.lastDay')}
+              label={t('timeOff.lastDay')}
               minimumDate={startDate}
               {...bindField(field)}
               onChange={(date) => date && bindField(field).onChange(date)}
@@ -85,12 +81,12 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
           <View className="flex-row gap-3">
             <View className="flex-1">
               <form.Field name="startMinute">
-                {(field) => <TimeField label={t('business.timeOff.from')} {...bindField(field)} />}
+                {(field) => <TimeField label={t('timeOff.from')} {...bindField(field)} />}
               </form.Field>
             </View>
             <View className="flex-1">
               <form.Field name="endMinute">
-                {(field) => <TimeField label={t('business.timeOff.until')} {...bindField(field)} />}
+                {(field) => <TimeField label={t('timeOff.until')} {...bindField(field)} />}
               </form.Field>
             </View>
           </View>
@@ -99,8 +95,8 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
       <form.Field name="reason">
         {(field) => (
           <TextField
-            label={t('business.timeOff.reason')}
-            hint={t('business.timeOff.reasonHint')}
+            label={t('timeOff.reason')}
+            hint={t('timeOff.reasonHint')}
             isOptional
             {...bindField(field)}
           />

@@ -38,7 +38,7 @@ export function WeeklyHoursField({
   onChange,
   error,
   fieldErrors,
-  closedLabel = t('business.hours.closed'),
+  closedLabel = t('listing.hours.closed'),
 }: WeeklyHoursFieldProps) {
   const [copiedWeekday, setCopiedWeekday] = useState<number | null>(null);
   // An edit shifts the indexes, so it hides the errors of the last submission.
@@ -58,8 +58,8 @@ export function WeeklyHoursField({
         variant="text"
         size="small"
         icon={icon}
-        label={t(`business.hours.${name}`)}
-        accessibilityLabel={`${day}: ${t(`business.hours.${name}`)}`}
+        label={t(`listing.hours.${name}`)}
+        accessibilityLabel={`${day}: ${t(`listing.hours.${name}`)}`}
         onPress={onPress}
       />
     );

@@ -12,9 +12,9 @@ import { NotificationBell } from '@/screens/notifications/components/Notificatio
 import type { Category } from '@/theme/illustrations';
 
 const COUNT_LABELS: Partial<Record<Category, TextKey>> = {
-  boarding: 'business.today.guests',
-  transport: 'business.today.rides',
-  shop: 'business.today.orders',
+  boarding: 'today.guests',
+  transport: 'today.rides',
+  shop: 'today.orders',
 };
 
 export function TodayHeader({ business, today }: { business: Business; today?: Today }) {
@@ -34,15 +34,15 @@ export function TodayHeader({ business, today }: { business: Business; today?: T
       </View>
       <View className="flex-row gap-2">
         <StatTile
-          label={t(COUNT_LABELS[category] ?? 'business.today.visits')}
+          label={t(COUNT_LABELS[category] ?? 'today.visits')}
           value={today && formatNumber(category === 'shop' ? today.orderCount : today.bookingCount)}
         />
         <StatTile
-          label={t('business.today.recentEarnings')}
+          label={t('today.recentEarnings')}
           value={today && formatPrice(today.recentEarningMinor)}
         />
         <StatTile
-          label={t('business.today.rating')}
+          label={t('today.rating')}
           value={ratingAverage === null ? t('discover.new') : formatNumber(ratingAverage, 1)}
         />
       </View>

@@ -1,0 +1,60 @@
+import type { listing as english } from '../en/listing';
+import type { Arabic } from '../types';
+
+export const listing: Arabic<typeof english> = {
+  details: {
+    title: 'بيانات النشاط',
+    category: 'الفئة',
+    name: 'اسم النشاط',
+    nameHint: 'تكفي لغة واحدة، وباللغتين يقرؤه كل عميل بلغته.',
+    phone: 'الهاتف',
+    phoneHint: 'يتصل العملاء بهذا الرقم من صفحتك.',
+    description: 'نبذة',
+  },
+  location: {
+    title: 'الموقع',
+    address: 'العنوان',
+    addressHint: 'الشارع والحي، كما تصفهما لزائر.',
+    timeZone: 'المنطقة الزمنية',
+    timeZoneHint: 'تُعرض ساعات عملك وحجوزاتك بهذا التوقيت.',
+    nearestCity: 'حسب أقرب مدينة',
+    chooseTimeZone: 'اختر توقيت مدينة',
+  },
+  gallery: {
+    title: 'الصور',
+    hint: 'حتى %{limit} صور. الأولى هي غلافك في نتائج البحث.',
+    tip: 'صوّر المدخل والغرف وفريقك أثناء العمل، في إضاءة جيدة.',
+  },
+  hours: {
+    title: 'ساعات العمل',
+    closed: 'مغلق',
+    allDay: 'مفتوح 24 ساعة',
+    endsNextDay: 'تنتهي في اليوم التالي',
+    openMinute: '%{day}، من',
+    closeMinute: '%{day}، إلى',
+    addInterval: 'فترة أخرى',
+    setAllDay: '24 ساعة',
+    removeInterval: 'إزالة فترة %{day}، %{range}',
+    copy: 'نسخ',
+    copyTitle: 'نسخ ساعات %{day} إلى',
+    copyConfirm: 'نسخ الساعات',
+    chooseDays: 'اختر يومًا واحدًا على الأقل.',
+  },
+  settings: {
+    title: 'إعدادات الحجز',
+    visits: 'الزيارات والرحلات',
+    slotLength: 'الفاصل بين المواعيد',
+    slotLengthHint: 'المدة بين أوقات البدء التي يختار منها العميل.',
+    stays: 'الإقامة',
+    orders: 'طلبات المنتجات',
+    deliveryRadius: 'نطاق التوصيل',
+    deliveryRadiusHint: 'لا يمكن الطلب منك من خارج هذا النطاق.',
+    kilometres: 'كم',
+  },
+  fieldErrors: {
+    no_point: 'ضع الدبوس على الخريطة، أو استخدم موقعك أو اختر مدينة.',
+    no_open_day: 'فعّل يومًا واحدًا على الأقل.',
+    overlapping_hours: 'تبدأ هذه الفترة قبل انتهاء التي تسبقها.',
+    check_out_after_check_in: 'يجب ألا تتأخر ساعة المغادرة عن ساعة الوصول.',
+  },
+};

@@ -1,0 +1,51 @@
+import type { services as english } from '../en/services';
+import type { Arabic } from '../types';
+
+export const services: Arabic<typeof english> = {
+  title: 'الخدمات',
+  add: 'إضافة خدمة',
+  edit: 'تعديل الخدمة',
+  emptyTitle: 'لا خدمات بعد',
+  emptyMessage: 'أضف ما يمكن حجزه لديك: فحص أو استحمام أو مبيت أو رحلة.',
+  kind: 'النوع',
+  kinds: { visit: 'زيارة', stay: 'إقامة', transport: 'نقل' },
+  kindHints: {
+    visit: 'موعد مع أحد أفراد فريقك.',
+    stay: 'ليلة أو أكثر في إحدى غرفك.',
+    transport: 'رحلة للأليف مع أحد مندوبي رفقة.',
+  },
+  name: 'اسم الخدمة',
+  price: 'السعر',
+  nightlyPrice: 'سعر الليلة',
+  priceHint: 'شامل الضريبة.',
+  perNight: 'لليلة',
+  duration: 'المدة',
+  durationUnit: 'دقيقة',
+  species: 'الحيوانات التي تستقبلها',
+  cancelWindow: 'مهلة الإلغاء',
+  cancelWindowHint: 'يسترد العميل كامل المبلغ إذا ألغى قبل الموعد بهذه المدة.',
+  untilStart: 'بلا مهلة',
+  premium: 'تقديم خصم بريميوم',
+  premiumHint: 'يدفع أعضاء بريميوم أقل، ويُحتسب الخصم من أرباحك',
+  premiumTag: 'بريميوم',
+  active: 'متاحة للحجز',
+  activeHint: 'عطّلها لإخفائها عن العملاء',
+  hiddenTag: 'مخفية',
+  delete: 'حذف الخدمة',
+  deleteTitle: 'حذف %{name}؟',
+  deleteMessage: 'لن يتمكن العملاء من حجزها. تبقى الحجوزات الحالية كما هي.',
+  earning: {
+    perBooking: 'أرباحك',
+    perNight: 'أرباحك عن الليلة',
+    premium: 'من عضو بريميوم (خصم %{percent}%)',
+    courierShare: 'حصة المندوب',
+    feeNote: 'لا تقتطع رفقة عمولة منك. يدفع العميل رسوم خدمة إضافية قدرها %{fee}.',
+  },
+  errors: {
+    too_many_services: 'الحد الأقصى لعدد الخدمات %{limit}. احذف إحداها أولًا.',
+  },
+  fieldErrors: {
+    no_species: 'اختر نوعًا واحدًا على الأقل.',
+    below_transport_minimum: 'أقل سعر للرحلة %{limit}، لتغطية حصة المندوب.',
+  },
+};

@@ -1,0 +1,31 @@
+export const team = {
+  title: 'Staff and rooms',
+  name: 'Name',
+  roomName: 'Room %{number}',
+  ownShifts: 'Works their own shifts',
+  ownShiftsHint: 'Otherwise they can be booked whenever you are open',
+  dayOff: 'Day off',
+  followsOpeningHours: 'Whenever you are open',
+  shiftDays: { one: 'Own shifts, 1 day a week', other: 'Own shifts, %{count} days a week' },
+  removeTitle: 'Remove %{name}?',
+  removeMessage: 'No new bookings will go there. Existing bookings stay, and we’ll list them.',
+  staff: {
+    title: 'Staff',
+    description: 'Each person takes one visit at a time.',
+    nameHint: 'Owners see this name when they choose who to book.',
+    add: 'Add a staff member',
+    remove: 'Remove from the team',
+  },
+  room: {
+    title: 'Rooms',
+    description: 'For overnight stays. Each room holds one pet at a time.',
+    nameHint: 'It appears on your calendar and on the booking.',
+    add: 'Add a room',
+    remove: 'Remove room',
+  },
+  errors: {
+    too_many_resources: 'You can have at most %{limit} staff members and rooms.',
+    last_staff_member: 'Keep at least one staff member. You can rename this one instead.',
+    last_room: 'Your stays need a room. Add another, or hide your stay services first.',
+  },
+};

@@ -1,0 +1,23 @@
+export const timeOff = {
+  title: 'Time off',
+  add: 'Add time off',
+  emptyTitle: 'No time off planned',
+  emptyMessage: 'Block a holiday or a few hours, for one person, one room or everyone.',
+  scope: 'Applies to',
+  everyone: 'Whole business',
+  wholeDays: 'Whole days',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  from: 'From',
+  until: 'Until',
+  reason: 'Reason',
+  reasonHint: 'Only you see this.',
+  remove: 'Unblock',
+  removeTitle: 'Unblock this time?',
+  removeMessage: '%{name}: %{range}. Owners will be able to book it again.',
+  fieldErrors: {
+    end_before_start: 'The end must be after the start.',
+    time_has_passed: 'This time has already passed.',
+    time_off_too_long: 'Block at most %{limit} days at a time.',
+  },
+};
