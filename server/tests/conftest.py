@@ -21,6 +21,7 @@ from rifqa.app import create_app
 from rifqa.core.rate_limits import limiter
 from rifqa.core.tasks import celery
 from tests.support.api import ApiClient
+from tests.support.bookings import create_provider_client
 from tests.support.database import delete_all_rows
 from tests.support.network import find_free_port
 
@@ -116,3 +117,14 @@ def owner():
 @pytest.fixture
 def owner_client(owner):
     return ApiClient(owner)
+
+
+@pytest.fixture
+def service():
+    """A 200.00, 30-minute visit at an always-open clinic with one staff member."""
+    return factories.create_service()
+
+
+@pytest.fixture
+def provider_client(service):
+    return create_provider_client(service)

@@ -2,22 +2,10 @@
 
 import pytest
 
-from dev import factories
 from tests.support.bookings import (
     create_confirmed_booking,
     create_paid_booking,
-    create_provider_client,
 )
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()
-
-
-@pytest.fixture
-def provider_client(service):
-    return create_provider_client(service)
 
 
 @pytest.fixture

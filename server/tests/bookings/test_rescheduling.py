@@ -129,13 +129,13 @@ def test_availability_counts_the_own_slot_as_free(owner_client, confirmed_bookin
 
 
 def test_reschedule_and_checkout_race_for_one_slot(owner_client, service, confirmed_booking):
-    rival = ApiClient(factories.create_user())
-    request = build_booking_request(rival, service, NEW_START_AT)
+    other_client = ApiClient(factories.create_user())
+    request = build_booking_request(other_client, service, NEW_START_AT)
 
     responses = run_concurrently(
         [
             partial(reschedule_booking, owner_client, confirmed_booking, NEW_START_AT),
-            partial(rival.post, "/bookings", request),
+            partial(other_client.post, "/bookings", request),
         ]
     )
 

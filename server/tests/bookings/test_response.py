@@ -7,51 +7,44 @@ from rifqa.payments.refunds import process_refunds
 from tests.support.api import get_error, run_job
 from tests.support.bookings import (
     create_paid_booking,
-    create_provider_client,
     get_booking,
     perform_action,
     request_booking,
 )
 
 
-def test_provider_does_not_see_an_unpaid_booking(owner_client, service):
+def test_provider_does_not_see_an_unpaid_booking(owner_client, provider_client, service):
     booking = request_booking(owner_client, service).json["booking"]
 
-    response = create_provider_client(service).get(f"/bookings/{booking['id']}")
+    response = provider_client.get(f"/bookings/{booking['id']}")
 
     assert response.status_code == 404
 
 
-def test_provider_accepts_a_request(owner_client, service, charges):
-    booking = create_paid_booking(owner_client, service, charges)
+def test_provider_accepts_a_request(owner_client, provider_client, pending_booking):
+    perform_action(provider_client, pending_booking, "accept")
 
-    perform_action(create_provider_client(service), booking, "accept")
-
-    assert get_booking(owner_client, booking)["status"] == "confirmed"
+    assert get_booking(owner_client, pending_booking)["status"] == "confirmed"
 
 
-def test_owner_cannot_accept(owner_client, service, charges):
-    booking = create_paid_booking(owner_client, service, charges)
+def test_owner_cannot_accept(owner_client, pending_booking):
+    response = perform_action(owner_client, pending_booking, "accept")
 
-    assert get_error(perform_action(owner_client, booking, "accept")) == (409, "action_not_allowed")
+    assert get_error(response) == (409, "action_not_allowed")
 
 
-def test_decline_refunds_the_card_in_full(owner_client, service, charges):
-    booking = create_paid_booking(owner_client, service, charges)
-
-    perform_action(create_provider_client(service), booking, "decline")
+def test_decline_refunds_the_card_in_full(owner_client, provider_client, pending_booking, charges):
+    perform_action(provider_client, pending_booking, "decline")
     run_job(process_refunds)
 
-    assert get_booking(owner_client, booking)["payment"]["refundStatus"] == "refunded"
+    assert get_booking(owner_client, pending_booking)["payment"]["refundStatus"] == "refunded"
     assert [(charge["status"], charge["amount_minor"]) for charge in charges.list_all()] == [
         ("refunded", 20_500)
     ]
 
 
-def test_decline_releases_the_slot(owner_client, service, charges):
-    booking = create_paid_booking(owner_client, service, charges)
-
-    perform_action(create_provider_client(service), booking, "decline")
+def test_decline_releases_the_slot(owner_client, provider_client, service, pending_booking):
+    perform_action(provider_client, pending_booking, "decline")
 
     assert request_booking(owner_client, service).status_code == 201
 
@@ -68,6 +61,7 @@ def test_decline_releases_the_slot(owner_client, service, charges):
 def test_unanswered_request_is_declined_at_its_deadline(
     owner_client, service, charges, clock, start_at, job_time, expected_status
 ):
+    clock.move_to(datetime.fromisoformat("2027-01-10T18:00+03:00"))
     booking = create_paid_booking(owner_client, service, charges, f"{start_at}:00+03:00")
     clock.move_to(datetime.fromisoformat(f"{job_time}+03:00"))
 

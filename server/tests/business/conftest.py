@@ -8,12 +8,6 @@ from tests.support.bookings import create_provider_client
 
 
 @pytest.fixture
-def service():
-    """A 30-minute visit at an always-open clinic with one staff member."""
-    return factories.create_service()
-
-
-@pytest.fixture
 def client(service):
     return create_provider_client(service)
 

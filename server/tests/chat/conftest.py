@@ -3,8 +3,6 @@ from threading import Thread
 import pytest
 from werkzeug.serving import make_server
 
-from dev import factories
-from tests.support.bookings import create_provider_client
 from tests.support.sockets import SocketClient
 
 
@@ -28,16 +26,6 @@ def connect_socket(socket_port):
     yield connect
     for socket in sockets:
         socket.close()
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()
-
-
-@pytest.fixture
-def provider_client(service):
-    return create_provider_client(service)
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from rifqa.disputes.resolution import refund_dispute, reject_dispute
 from rifqa.payments.models import Payment
 from rifqa.payments.refunds import process_refunds
 from tests.support.api import ApiClient, get_error, run_concurrently, run_job
-from tests.support.bookings import create_provider_client, perform_action
+from tests.support.bookings import perform_action
 from tests.support.database import count_rows, reload_row
 from tests.support.money import (
     buy_premium,
@@ -27,16 +27,6 @@ from tests.support.orders import create_shop_client
 
 JUST_INSIDE_WINDOW = timedelta(hours=72, seconds=-1)
 FOUR_DAYS = timedelta(days=4)
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()
-
-
-@pytest.fixture
-def provider_client(service):
-    return create_provider_client(service)
 
 
 @pytest.fixture

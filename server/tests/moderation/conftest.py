@@ -14,8 +14,3 @@ def console():
 @pytest.fixture
 def pet(owner):
     return factories.create_pet(owner)
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()

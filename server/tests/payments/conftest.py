@@ -1,6 +1,5 @@
 import pytest
 
-from dev import factories
 from tests.support.processor import FaultyProcessor, start_failing_servers
 
 
@@ -15,8 +14,3 @@ def processor(adapters, failing_clients, monkeypatch):
     faulty_processor = FaultyProcessor(adapters.payment_processor, failing_clients)
     monkeypatch.setattr(adapters, "payment_processor", faulty_processor)
     return faulty_processor
-
-
-@pytest.fixture
-def service():
-    return factories.create_service()

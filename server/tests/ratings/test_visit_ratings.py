@@ -14,11 +14,6 @@ from tests.support.money import create_past_booking, list_notification_titles, r
 
 
 @pytest.fixture
-def service():
-    return factories.create_service()
-
-
-@pytest.fixture
 def booking(charges, owner, service):
     return create_past_booking(charges, owner, service)
 
