@@ -94,7 +94,7 @@ def seed_bookings() -> None:
     seed_clinic(seeder, clinic)
     seed_boarding_house(seeder, boarding_house)
     for index, provider in enumerate(providers):
-        # `seed_deliveries` adds the rides, and every ninth provider stays "New".
+        # `seed_rides` adds the rides, and every ninth provider stays "New".
         if provider.category != Category.TRANSPORT and index % 9 != 8:
             for days_ago in seeder.random.sample(range(5, 50), k=3):
                 seeder.add_booking(provider, get_now() - days_ago * DAY)

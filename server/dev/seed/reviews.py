@@ -7,6 +7,7 @@ from uuid import UUID
 
 import time_machine
 
+from dev.seed.orders import mark_notifications_read
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.queries import select_bookings
@@ -111,6 +112,7 @@ def seed_reviews() -> None:
     cutoff = get_now() - MIN_AGE
     seed_visit_ratings(random, cutoff)
     seed_trip_ratings(random, cutoff)
+    mark_notifications_read(before=cutoff + RATING_DELAY)
 
 
 def choose_stars(random: Random) -> int:

@@ -10,6 +10,7 @@ from dev.seed.pets import seed_pets
 from dev.seed.products import seed_products
 from dev.seed.providers import seed_providers
 from dev.seed.reels import seed_reels
+from dev.seed.rides import seed_rides
 
 
 def seed_database() -> None:
@@ -22,6 +23,7 @@ def seed_database() -> None:
     seed_business()
     seed_orders()
     seed_deliveries()
+    seed_rides()
     seed_money()
     seed_chat()
     seed_reels()
