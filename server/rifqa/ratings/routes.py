@@ -51,7 +51,7 @@ def rate_visit(body: dict[str, Any], id: UUID) -> visits.VisitRating:
 
 
 @blueprint.get("/trips/<uuid:id>/rating")
-@authorize(Role.OWNER)
+@authorize(Role.OWNER, Role.PROVIDER)
 @blueprint.response(200, schemas.TripRatingSchema)
 def get_trip_rating(id: UUID) -> trips.TripRating:
     return trips.get_trip_rating(get_current_user(), id)

@@ -1,6 +1,6 @@
 """The owner's ratings of a delivered trip and of its courier."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,10 +9,13 @@ from rifqa.accounts.models import User
 from rifqa.core.database import commit, db, get_or_404, lock_row
 from rifqa.core.errors import ConflictError
 from rifqa.core.realtime import publish_change
+from rifqa.notifications.service import notify
 from rifqa.providers.models import Provider
 from rifqa.ratings.models import Rating, RatingTarget
+from rifqa.ratings.notifications import ORDER_REVIEWED
 from rifqa.ratings.reviews import refresh_provider_average
 from rifqa.trips.models import Trip, TripPurpose, TripStatus
+from rifqa.trips.queries import build_visibility_filter
 
 
 @dataclass(frozen=True)
@@ -24,12 +27,19 @@ class TripRating:
     is_shop_review: bool
 
 
-def get_own_trip(owner: User, trip_id: UUID) -> Trip:
-    return get_or_404(select(Trip).where(Trip.id == trip_id, Trip.owner_id == owner.id))
+def get_visible_trip(user: User, trip_id: UUID) -> Trip:
+    return get_or_404(select(Trip).where(Trip.id == trip_id, build_visibility_filter(user)))
 
 
-def get_trip_rating(owner: User, trip_id: UUID) -> TripRating:
-    return load_trip_rating(get_own_trip(owner, trip_id))
+def get_trip_rating(user: User, trip_id: UUID) -> TripRating:
+    """Return both ratings to the owner, and only the public review to the provider."""
+    trip = get_visible_trip(user, trip_id)
+    state = load_trip_rating(trip)
+    if user.id == trip.owner_id:
+        return state
+    rating = state.trip_rating
+    review = rating if rating and state.is_shop_review and not rating.hidden_at else None
+    return replace(state, trip_rating=review, courier_rating=None, can_rate=False)
 
 
 def load_trip_rating(trip: Trip) -> TripRating:
@@ -49,8 +59,8 @@ def rate_trip(
     owner: User, trip_id: UUID, trip_stars: int, courier_stars: int, text: str | None
 ) -> TripRating:
     """Save both ratings in one transaction. Neither can be repeated or edited."""
-    trip = get_own_trip(owner, trip_id)
-    lock_row(Provider, trip.provider_id)
+    trip = get_visible_trip(owner, trip_id)
+    provider = lock_row(Provider, trip.provider_id)
     current = load_trip_rating(trip)
     if current.trip_rating:
         raise ConflictError("already_rated", f"Trip {trip.id} already has a rating.")
@@ -74,7 +84,8 @@ def rate_trip(
     )
     db.session.add_all([trip_rating, courier_rating])
     if current.is_shop_review:
-        refresh_provider_average(trip.provider_id)
+        refresh_provider_average(provider.id)
+        notify(provider.user_id, ORDER_REVIEWED, trip.subject_id, stars=str(trip_stars))
     publish_change(trip.courier_id, "ratings")
     commit()
     return load_trip_rating(trip)

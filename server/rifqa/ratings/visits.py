@@ -11,9 +11,10 @@ from rifqa.bookings.queries import build_visibility_filter
 from rifqa.core.clock import get_now
 from rifqa.core.database import commit, db, get_or_404, insert_row, lock_row
 from rifqa.core.errors import ConflictError
+from rifqa.notifications.service import notify
 from rifqa.providers.models import Provider
 from rifqa.ratings.models import Rating, RatingTarget
-from rifqa.ratings.notifications import notify_new_review
+from rifqa.ratings.notifications import VISIT_REVIEWED
 from rifqa.ratings.reviews import refresh_provider_average
 
 
@@ -68,7 +69,9 @@ def rate_visit(owner: User, booking_id: UUID, stars: int, text: str | None) -> V
                 text=text,
             )
         )
-        notify_new_review(provider, rating)
+        notify(
+            provider.user_id, VISIT_REVIEWED, booking.id, service=booking.title, stars=str(stars)
+        )
     elif (rating.stars, rating.text) != (stars, text):
         rating.stars, rating.text, rating.edited_at = stars, text, get_now()
     refresh_provider_average(provider.id)

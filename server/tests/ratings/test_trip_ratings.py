@@ -5,8 +5,11 @@ import pytest
 from dev import factories, shop_factories
 from rifqa.providers.models import Provider
 from rifqa.ratings.models import Rating
+from rifqa.ratings.reviews import hide_review
 from tests.support.api import ApiClient, get_error, run_concurrently
 from tests.support.database import count_rows, reload_row
+from tests.support.money import run_and_commit
+from tests.support.orders import create_shop_client
 
 
 @pytest.fixture
@@ -29,6 +32,32 @@ def test_trip_stars_count_toward_the_shop(owner_client, order):
 
     shop = reload_row(Provider, order.provider_id)
     assert (shop.rating_average, shop.rating_count) == (4, 1)
+
+
+def test_shop_is_notified_with_a_link_to_the_order(owner_client, order):
+    rate_trip(owner_client, order, trip_stars=4)
+
+    notifications = create_shop_client(order.provider_id).get("/notifications").json["items"]
+
+    (review,) = [item for item in notifications if item["title"] == "New review"]
+    assert (review["target"], review["targetId"]) == ("order", str(order.id))
+
+
+def test_shop_reads_its_review_but_not_the_courier_rating(owner_client, order):
+    rate_trip(owner_client, order, trip_stars=4)
+
+    state = create_shop_client(order.provider_id).get(f"/trips/{order.trip_id}/rating").json
+
+    assert (state["tripRating"]["stars"], state["courierRating"]) == (4, None)
+
+
+def test_shop_does_not_read_a_hidden_review(owner_client, order):
+    rating_id = rate_trip(owner_client, order).json["tripRating"]["id"]
+    run_and_commit(lambda: hide_review(reload_row(Rating, rating_id)))
+
+    state = create_shop_client(order.provider_id).get(f"/trips/{order.trip_id}/rating").json
+
+    assert state["tripRating"] is None
 
 
 def test_courier_average_uses_the_courier_stars(owner, owner_client, order, courier):

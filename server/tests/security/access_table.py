@@ -132,7 +132,7 @@ ORDER_RULES = [
     Rule("GET /trips/{delivered_trip}", [*PARTIES, COURIER]),
     Rule("POST /trips/{unassigned_trip}/actions", COURIERS, build_action("take")),
     Rule("POST /trips/{assigned_trip}/actions", [COURIER], build_action("pick_up")),
-    Rule("GET /trips/{delivered_trip}/rating", [OWNER]),
+    Rule("GET /trips/{delivered_trip}/rating", PARTIES),
     Rule("POST /trips/{delivered_trip}/rating", [OWNER], {"tripStars": 4, "courierStars": 5}),
 ]
 
