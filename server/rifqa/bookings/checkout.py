@@ -5,18 +5,21 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from rifqa.accounts.models import User
 from rifqa.addresses.service import build_snapshot, get_address
+from rifqa.bookings.lifecycle import apply_booking_action, lock_booking
 from rifqa.bookings.models import Booking, BookingStatus
 from rifqa.bookings.quotes import Quote, compute_quote
 from rifqa.bookings.schemas import QuoteSchema
+from rifqa.bookings.transitions import BookingAction
 from rifqa.core.config import get_config
 from rifqa.core.database import assign_attributes, db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError
+from rifqa.core.state_machine import Actor
 from rifqa.payments import checkout as payments
-from rifqa.payments.models import Payment, PaymentPurpose
+from rifqa.payments.models import Payment, PaymentPurpose, PaymentStatus
 from rifqa.pets.models import Pet
 from rifqa.pets.service import get_pet
 from rifqa.providers.models import Provider, Service, ServiceKind
@@ -52,7 +55,6 @@ def create_booking(owner: User, request: BookingRequest) -> UUID:
 
 
 def insert_booking(owner: User, request: BookingRequest) -> Payment:
-    check_unpaid_booking_count(owner)
     pet = get_pet(owner, request.pet_id)
     provider = lock_row(Provider, get_bookable_service(request.service_id).provider_id)
     # Read again under the lock, which a concurrent edit or suspension also takes.
@@ -60,6 +62,8 @@ def insert_booking(owner: User, request: BookingRequest) -> Payment:
     if pet.species not in service.species:
         raise InvalidFieldError("petId", "species_not_accepted")
     details = get_kind_details(owner, service.kind, request)
+    cancel_superseded_bookings(owner, provider, request)
+    check_unpaid_booking_count(owner)
 
     start_at = request.start_at.astimezone(UTC)
     quote = compute_quote(owner, service, start_at, request.night_count)
@@ -144,14 +148,33 @@ def get_stay_details(request: BookingRequest) -> dict[str, Any]:
     }
 
 
+def cancel_superseded_bookings(owner: User, provider: Provider, request: BookingRequest) -> None:
+    """Cancel the unpaid bookings left by failed attempts, whose slots `request` may need.
+
+    Either the processor returned no page for them, or the response was lost and `request`
+    repeats their pet and start with a new idempotency key.
+    """
+    is_repeated = (Booking.pet_id == request.pet_id) & (Booking.start_at == request.start_at)
+    booking_ids = db.session.scalars(
+        select(Booking.id)
+        .join(Booking.payment)
+        .where(
+            Booking.owner_id == owner.id,
+            Booking.provider_id == provider.id,
+            Booking.status == BookingStatus.AWAITING_PAYMENT,
+            Payment.status == PaymentStatus.INITIATED,
+            Payment.checkout_url.is_(None) | is_repeated,
+        )
+    ).all()
+    for booking_id in booking_ids:
+        booking = lock_booking(booking_id)
+        if booking.status == BookingStatus.AWAITING_PAYMENT:
+            apply_booking_action(booking, BookingAction.CANCEL_REQUEST, Actor.OWNER)
+
+
 def check_unpaid_booking_count(owner: User) -> None:
     limit = get_config().max_unpaid_bookings
-    unpaid_count = db.session.scalars(
-        select(func.count()).where(
-            Booking.owner_id == owner.id, Booking.status == BookingStatus.AWAITING_PAYMENT
-        )
-    ).one()
-    if unpaid_count >= limit:
+    if payments.count_open_payments(owner, PaymentPurpose.BOOKING) >= limit:
         raise ConflictError(
             "too_many_unpaid_bookings", f"An owner holds at most {limit} unpaid slots.", limit=limit
         )

@@ -9,6 +9,7 @@ from rifqa.core.realtime import publish_change
 from rifqa.notifications.models import Target
 from rifqa.notifications.service import Template, notify
 from rifqa.payments.models import PaymentStatus
+from rifqa.providers.models import ServiceKind
 
 CANCELLED_TITLE = {"en": "Booking cancelled", "ar": "أُلغي الحجز"}
 
@@ -59,6 +60,14 @@ CONFIRMED = Template(
     body={
         "en": "{provider} expects {pet} on {time}.",
         "ar": "{provider} بانتظار {pet} يوم {time}.",
+    },
+)
+RIDE_CONFIRMED = Template(
+    Target.BOOKING,
+    title=CONFIRMED.title,
+    body={
+        "en": "{provider} will have {pet} picked up on {time}.",
+        "ar": "تأكدت رحلة {pet} مع {provider} يوم {time}.",
     },
 )
 DECLINED = Template(
@@ -162,6 +171,8 @@ def select_owner_template(booking: Booking, action: BookingAction) -> Template |
     if action == BookingAction.FAIL_PAYMENT and booking.payment.review_since:
         # `notify_review_result` reports the outcome of a review.
         return None
+    if action == BookingAction.ACCEPT and booking.kind == ServiceKind.TRANSPORT:
+        return RIDE_CONFIRMED
     is_unpaid = booking.payment.status == PaymentStatus.FAILED
     if action == BookingAction.CANCEL_BY_PLATFORM and is_unpaid:
         return CANCELLED_UNPAID

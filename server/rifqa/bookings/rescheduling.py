@@ -1,5 +1,6 @@
 """Moving a booking to another start. Its service, length and payment stay."""
 
+from dataclasses import replace
 from datetime import UTC, date, datetime
 from uuid import UUID
 
@@ -14,7 +15,8 @@ from rifqa.core.database import commit, lock_row
 from rifqa.core.errors import ConflictError
 from rifqa.core.state_machine import Actor
 from rifqa.providers.models import Provider
-from rifqa.scheduling import calendar
+from rifqa.providers.service import get_bookable_service
+from rifqa.scheduling import availability, calendar
 from rifqa.scheduling.availability import SlotCriteria, compute_period
 from rifqa.scheduling.reservations import reserve_period
 
@@ -30,9 +32,22 @@ def build_criteria(booking: Booking, resource_id: UUID | None) -> SlotCriteria:
 
 
 def get_availability(
-    owner: User, booking_id: UUID, from_date: date | None, day_count: int, resource_id: UUID | None
+    owner: User,
+    booking_id: UUID,
+    from_date: date | None,
+    day_count: int,
+    resource_id: UUID | None,
+    service_id: UUID | None,
 ) -> calendar.Availability:
-    criteria = build_criteria(get_booking(owner, booking_id), resource_id)
+    """Return the free times for the booking, or for a booking of `service_id` that replaces it."""
+    booking = get_booking(owner, booking_id)
+    criteria = build_criteria(booking, resource_id)
+    if service_id:
+        service = get_bookable_service(service_id)
+        criteria = replace(
+            availability.build_criteria(service.provider, service, resource_id),
+            replaced_reservation_id=booking.reservation_id,
+        )
     return calendar.get_availability(criteria, from_date, day_count)
 
 

@@ -10,7 +10,7 @@ from rifqa.bookings.models import Booking
 from rifqa.core.pagination import Page, PageQuerySchema
 from rifqa.providers.service import get_bookable_service
 from rifqa.scheduling.calendar import Availability
-from rifqa.scheduling.schemas import AvailabilityQuerySchema, AvailabilitySchema
+from rifqa.scheduling.schemas import AvailabilitySchema
 
 blueprint = Blueprint("bookings", __name__)
 
@@ -51,7 +51,7 @@ def perform_booking_action(body: dict[str, Any], id: UUID) -> service.BookingDet
 @blueprint.get("/bookings/<uuid:id>/availability")
 @authorize(Role.OWNER)
 @blueprint.doc(tags=["availability"])
-@blueprint.arguments(AvailabilityQuerySchema, location="query")
+@blueprint.arguments(schemas.BookingAvailabilityQuerySchema, location="query")
 @blueprint.response(200, AvailabilitySchema)
 def get_reschedule_availability(query: dict[str, Any], id: UUID) -> Availability:
     return rescheduling.get_availability(get_current_user(), id, **query)

@@ -22,7 +22,7 @@ from rifqa.payments.schemas import CheckoutSchema, PaymentSchema, PaymentStateSc
 from rifqa.pets.schemas import PetSummarySchema, VaccinationSchema
 from rifqa.providers.models import ServiceKind
 from rifqa.providers.schemas import ProviderContactSchema, ProviderSummarySchema
-from rifqa.scheduling.schemas import ResourceSchema
+from rifqa.scheduling.schemas import AvailabilityQuerySchema, ResourceSchema
 
 MAX_NOTE_LENGTH = 500
 
@@ -52,6 +52,13 @@ class BookingRequestSchema(RequestSchema):
     emergency_contact_phone = Phone(load_default=None)
     pickup_address_id = fields.UUID(load_default=None)
     dropoff_address_id = fields.UUID(load_default=None)
+
+
+class BookingAvailabilityQuerySchema(AvailabilityQuerySchema):
+    service_id = fields.UUID(
+        load_default=None,
+        metadata={"description": "The service of a new checkout that replaces this booking."},
+    )
 
 
 class RescheduleQuoteQuerySchema(RequestSchema):

@@ -4,13 +4,13 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from rifqa.accounts.models import User
 from rifqa.addresses.service import build_snapshot, get_address
 from rifqa.core.database import db, insert_row, lock_row
 from rifqa.core.errors import ConflictError
-from rifqa.orders.models import Order, OrderItem, OrderStatus
+from rifqa.orders.models import Order, OrderItem
 from rifqa.orders.quote import Availability, OrderQuote, compute_quote
 from rifqa.orders.schemas import OrderQuoteSchema
 from rifqa.payments import checkout as payments
@@ -99,12 +99,7 @@ def check_quote(quote: OrderQuote) -> None:
 
 
 def check_unpaid_order_count(owner: User) -> None:
-    unpaid_count = db.session.scalars(
-        select(func.count()).where(
-            Order.owner_id == owner.id, Order.status == OrderStatus.AWAITING_PAYMENT
-        )
-    ).one()
-    if unpaid_count >= MAX_UNPAID_ORDER_COUNT:
+    if payments.count_open_payments(owner, PaymentPurpose.ORDER) >= MAX_UNPAID_ORDER_COUNT:
         raise ConflictError(
             "too_many_unpaid_orders",
             f"An owner has at most {MAX_UNPAID_ORDER_COUNT} unpaid orders.",

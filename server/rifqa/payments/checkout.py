@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from rifqa.accounts.models import User
 from rifqa.adapters.payment_processor import ProcessorError
@@ -14,7 +14,13 @@ from rifqa.adapters.registry import get_adapters
 from rifqa.core.database import commit, db, insert_row, lock_row
 from rifqa.core.errors import ConflictError, InvalidFieldError, UnavailableError
 from rifqa.core.localization import LocalizedText
-from rifqa.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
+from rifqa.payments.models import (
+    OPEN_STATUSES,
+    Payment,
+    PaymentMethod,
+    PaymentPurpose,
+    PaymentStatus,
+)
 from rifqa.payments.settlement import sync_open_payment
 from rifqa.payments.transitions import PaymentAction, apply_payment_action
 from rifqa.wallet.ledger import get_balance, record_transaction
@@ -66,6 +72,17 @@ def switch_to_wallet(payment: Payment) -> None:
     if payment.status == PaymentStatus.INITIATED and payment.checkout_url is None:
         payment.method = PaymentMethod.WALLET
         charge_wallet(payment)
+
+
+def count_open_payments(user: User, purpose: PaymentPurpose) -> int:
+    """Count the user's unpaid purchases of one purpose, each of which holds a slot or stock."""
+    return db.session.scalars(
+        select(func.count()).where(
+            Payment.user_id == user.id,
+            Payment.purpose == purpose,
+            Payment.status.in_(OPEN_STATUSES),
+        )
+    ).one()
 
 
 def check_expected_total(checkout: Checkout, total_minor: int, quote: dict[str, Any]) -> None:
@@ -123,5 +140,7 @@ def open_card_checkout(payment: Payment) -> None:
         sync_open_payment(payment)
     except ProcessorError as error:
         raise UnavailableError(
-            "processor_unavailable", "The processor failed. Retry with the same idempotencyKey."
+            "processor_unavailable",
+            "The processor failed. Retry with the same idempotencyKey.",
+            purchaseId=payment.purchase_id and str(payment.purchase_id),
         ) from error

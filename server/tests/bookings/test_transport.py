@@ -90,6 +90,12 @@ def test_confirmation_creates_an_unassigned_trip(trip_id):
     assert (trip.status, trip.dropoff["district"]) == (TripStatus.UNASSIGNED, "Al Olaya")
 
 
+def test_confirmation_tells_the_owner_of_the_pickup(owner_client, ride):
+    (notification,) = owner_client.get("/notifications").json["items"]
+
+    assert "picked up" in notification["body"]
+
+
 def test_delivery_completes_the_booking(owner_client, courier_client, ride, picked_up_trip_id):
     perform_trip_action(courier_client, picked_up_trip_id, "deliver")
 
