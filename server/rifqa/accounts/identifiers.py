@@ -15,6 +15,15 @@ def is_email(identifier: str) -> bool:
     return "@" in identifier
 
 
+def is_region_restricted(identifier: str) -> bool:
+    """Return whether `identifier` is a phone number outside the regions that may sign up by SMS."""
+    if is_email(identifier):
+        return False
+    config = get_config()
+    region = phonenumbers.region_code_for_number(phonenumbers.parse(identifier))
+    return region not in (config.phone_region, *config.sms_allowed_regions)
+
+
 def normalize_identifier(text: str) -> str:
     return normalize_email(text) if is_email(text) else normalize_phone(text)
 

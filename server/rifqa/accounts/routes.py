@@ -1,5 +1,3 @@
-from typing import Any
-
 from flask_smorest import Blueprint
 
 from rifqa.accounts import codes, service
@@ -23,10 +21,9 @@ blueprint = Blueprint("auth", __name__)
 @allow_anonymous
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(200, SentCodeSchema)
-def request_code(identifier: str) -> dict[str, Any]:
-    codes.send_code(identifier, get_request_language())
-    resend_after_seconds = get_config().code_resend_interval.total_seconds()
-    return {"identifier": identifier, "resend_after_seconds": resend_after_seconds}
+def request_code(identifier: str) -> codes.SentCode:
+    """With `isRegionRestricted`, the code is sent only if the number already has an account."""
+    return codes.request_code(identifier, get_request_language())
 
 
 @blueprint.post("/auth/verify")

@@ -20,6 +20,7 @@ class SignInSchema(CodeVerificationSchema):
 class SentCodeSchema(ResponseSchema):
     identifier = fields.String()
     resend_after_seconds = fields.Integer()
+    is_region_restricted = fields.Boolean()
 
 
 class SessionUserSchema(ResponseSchema):

@@ -37,6 +37,7 @@ class Config(BaseSettings):
     payment_return_url: str = "rifqa://payment-return"
     sms_gateway_url: str | None = None
     sms_gateway_key: str | None = None
+    sms_allowed_regions: list[str] = []
     external_timeout_seconds: float = 10
 
     # Per client address, which a mobile carrier's NAT shares among hundreds of phones.

@@ -1,6 +1,7 @@
 """Reads the production configuration, and names each variable that is missing or invalid."""
 
 from collections.abc import Callable
+from typing import Any
 from zoneinfo import available_timezones
 
 from babel.numbers import is_currency
@@ -29,8 +30,10 @@ def load_production_config() -> Config:
             (str(item["loc"][0]), "not set" if item["type"] == "missing" else item["msg"])
             for item in error.errors()
         ]
-    except SettingsError:
-        problems = [("socket_allowed_origins", "not a JSON array")]
+    except SettingsError as error:
+        # The message is the only place where the error names its field.
+        names = [name for name in Config.model_fields if f'"{name}"' in str(error)]
+        problems = [(name, "not a JSON array") for name in names]
     if problems:
         lines = (f"  {name.upper()}: {problem}" for name, problem in problems)
         raise SystemExit("\n".join(["Invalid environment variables:", *lines]))
@@ -38,9 +41,10 @@ def load_production_config() -> Config:
 
 
 def list_problems(config: Config) -> list[tuple[str, str]]:
-    rules: list[tuple[str, Callable[[str], bool], str]] = [
+    rules: list[tuple[str, Callable[[Any], bool], str]] = [
         ("currency", is_currency, "not an ISO 4217 code"),
         ("phone_region", lambda region: region in SUPPORTED_REGIONS, "not an ISO 3166 code"),
+        ("sms_allowed_regions", SUPPORTED_REGIONS.issuperset, "not an array of ISO 3166 codes"),
         ("time_zone", lambda zone: zone in available_timezones(), "not an IANA time zone"),
         *(
             (name, is_rate_limit, "not a limit such as 60/minute;600/hour")

@@ -5,7 +5,10 @@ from functools import partial
 
 import pytest
 
-from tests.support.api import ApiClient, get_error, run_concurrently
+from rifqa.accounts.codes import delete_expired_codes
+from rifqa.accounts.models import OneTimeCode
+from tests.support.api import ApiClient, get_error, run_concurrently, run_job
+from tests.support.database import count_rows
 
 PHONE = "+966500000001"
 PHONE_SPELLINGS = [
@@ -113,6 +116,34 @@ def test_lockout_ends_after_fifteen_minutes(request_code, verify_code, clock):
     clock.shift(timedelta(minutes=15))
 
     assert verify_code(request_code()).status_code == 200
+
+
+def test_cleanup_deletes_an_expired_code(request_code, clock):
+    request_code()
+    clock.shift(timedelta(minutes=10))
+
+    run_job(delete_expired_codes)
+
+    assert count_rows(OneTimeCode) == 0
+
+
+def test_cleanup_keeps_a_valid_code(request_code, verify_code, clock):
+    code = request_code()
+    clock.shift(599)
+
+    run_job(delete_expired_codes)
+
+    assert verify_code(code).status_code == 200
+
+
+def test_cleanup_keeps_a_lockout(verify_code, clock):
+    for _ in range(5):
+        verify_code("wrong")
+    clock.shift(timedelta(minutes=14))
+
+    run_job(delete_expired_codes)
+
+    assert get_error(verify_code("wrong")) == (429, "locked_out")
 
 
 def test_concurrent_guesses_get_five_attempts(request_code, verify_code):

@@ -54,6 +54,12 @@ def test_processor_url_requires_its_key(monkeypatch):
     ]
 
 
+def test_unknown_sms_region_is_reported(monkeypatch):
+    monkeypatch.setenv("SMS_ALLOWED_REGIONS", '["AE", "UAE"]')
+
+    assert list_reported_problems() == ["SMS_ALLOWED_REGIONS: not an array of ISO 3166 codes"]
+
+
 @pytest.mark.parametrize(
     "name",
     [
@@ -64,6 +70,7 @@ def test_processor_url_requires_its_key(monkeypatch):
         "REQUEST_RATE_LIMIT",
         "MEDIA_DIRECTORY",
         "SOCKET_ALLOWED_ORIGINS",
+        "SMS_ALLOWED_REGIONS",
         "CODE_LIFETIME",
     ],
 )

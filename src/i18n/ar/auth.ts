@@ -23,13 +23,21 @@ export const auth: Arabic<typeof english> = {
   },
   sendCode: 'أرسل الرمز',
   consent: 'بالمتابعة أنت توافق على:',
+  restrictedRegion: {
+    title: 'جديد في رفقة؟ سجّل ببريدك',
+    message:
+      'لا نرسل رسائل نصية إلى الأرقام الجديدة في هذه الدولة. إن كان لهذا الرقم حساب في رفقة فالرمز في طريقه إليك.',
+    useEmail: 'التسجيل بالبريد',
+    enterCode: 'إدخال الرمز',
+    codeSentTo: 'إن كان لهذا الرقم حساب فقد أرسلنا إليه رمزًا من ستة أرقام:',
+  },
   codeTitle: 'أدخل رمز التحقق',
   codeSentTo: 'أرسلنا رمزًا من ستة أرقام إلى',
   codeLabel: 'رمز التحقق',
   incompleteCode: 'أدخل الأرقام الستة كاملة.',
   verify: 'تحقق',
   resend: 'أرسل رمزًا جديدًا',
-  resendIn: 'يمكنك طلب رمز جديد بعد %{seconds} ث',
+  resendIn: 'يمكنك طلب رمز جديد بعد %{seconds}\u00a0ث',
   signUpTitle: 'أهلًا بك في رفقة',
   nameLabel: 'اسمك',
   roleLabel: 'كيف ستستخدم رفقة؟',
@@ -39,6 +47,10 @@ export const auth: Arabic<typeof english> = {
     provider: { title: 'أقدّم خدمات للحيوانات', description: 'اعرض عيادتك أو متجرك أو خدمتك.' },
   },
   useAnotherAccount: 'الدخول بحساب آخر',
+  fieldErrors: {
+    region_restricted:
+      'لا نرسل رسائل نصية إلى أرقام هذه الدولة. استخدم رقمًا آخر أو بريدك الإلكتروني.',
+  },
   errors: {
     invalid_code: 'الرمز غير صحيح أو انتهت صلاحيته.',
     locked_out: 'محاولات خاطئة كثيرة. حاول مجددًا بعد %{minutes} د.',

@@ -20,13 +20,21 @@ export const auth = {
   },
   sendCode: 'Send code',
   consent: 'By continuing you accept the following:',
+  restrictedRegion: {
+    title: 'New here? Use your e-mail',
+    message:
+      'We can’t text new numbers in this country. If this number already has a Rifqa account, its code is on the way.',
+    useEmail: 'Use e-mail',
+    enterCode: 'Enter code',
+    codeSentTo: 'If this number has an account, we sent it a six-digit code:',
+  },
   codeTitle: 'Enter your code',
   codeSentTo: 'We sent a six-digit code to',
   codeLabel: 'Six-digit code',
   incompleteCode: 'Enter all six digits.',
   verify: 'Verify',
   resend: 'Send a new code',
-  resendIn: 'You can ask for a new code in %{seconds} s',
+  resendIn: 'You can ask for a new code in %{seconds}\u00a0s',
   signUpTitle: 'Welcome to Rifqa',
   nameLabel: 'Your name',
   roleLabel: 'How will you use Rifqa?',
@@ -36,6 +44,9 @@ export const auth = {
     provider: { title: 'I offer pet services', description: 'List your clinic, shop or service.' },
   },
   useAnotherAccount: 'Use another account',
+  fieldErrors: {
+    region_restricted: 'We can’t text numbers in this country. Use another number, or your e-mail.',
+  },
   errors: {
     invalid_code: 'That code is wrong or has expired.',
     locked_out: 'Too many wrong codes. Try again in %{minutes} min.',

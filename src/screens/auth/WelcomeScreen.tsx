@@ -4,38 +4,41 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRequestCode } from '@/api/auth';
+import type { SentCode } from '@/api/generated';
 import { useMarket } from '@/api/profile';
 import { Button } from '@/components/Button';
+import { askConfirmation } from '@/components/Dialog';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
-import { useApiForm } from '@/forms/useApiForm';
 import { isRightToLeft, t } from '@/i18n';
 import { switchLanguage } from '@/stores/settings';
 
-import { buildPhoneNumber, EmailField, PhoneField } from './components/IdentifierField';
+import { SignInForm } from './components/SignInForm';
 import { WelcomeHero } from './components/WelcomeHero';
+import type { ContactMethod } from './useCodeRequestForm';
 
 // Clears the field's hint and the Send code button.
 const KEYBOARD_CLEARANCE = 120;
+
+function askToUseEmail(): Promise<boolean> {
+  return askConfirmation({
+    title: t('auth.restrictedRegion.title'),
+    message: t('auth.restrictedRegion.message'),
+    confirmLabel: t('auth.restrictedRegion.useEmail'),
+    cancelLabel: t('auth.restrictedRegion.enterCode'),
+  });
+}
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const market = useMarket();
-  const requestCode = useRequestCode();
-  const [method, setMethod] = useState<'phone' | 'email'>(
-    market.isSmsAvailable ? 'phone' : 'email',
-  );
-  const [callingCode, setCallingCode] = useState(market.callingCode);
-  const { form, bindField, submit, isSubmitting } = useApiForm({
-    defaultValues: { identifier: '' },
-    onSubmit: async (values) => {
-      const identifier =
-        method === 'phone' ? buildPhoneNumber(callingCode, values.identifier) : values.identifier;
-      navigation.navigate('Code', await requestCode.mutateAsync({ body: { identifier } }));
-    },
-  });
+  const [method, setMethod] = useState<ContactMethod>(market.isSmsAvailable ? 'phone' : 'email');
+
+  async function openCodeScreen(sentCode: SentCode) {
+    if (sentCode.isRegionRestricted && (await askToUseEmail())) setMethod('email');
+    else navigation.navigate('Code', sentCode);
+  }
 
   return (
     <View className="flex-1 bg-header" style={{ paddingTop: insets.top + 12 }}>
@@ -60,21 +63,11 @@ export function WelcomeScreen() {
               ]}
             />
           )}
-          <form.Field name="identifier">
-            {(field) =>
-              method === 'phone' ? (
-                <PhoneField
-                  callingCode={callingCode}
-                  onCallingCodeChange={setCallingCode}
-                  onSubmitEditing={submit}
-                  {...bindField(field)}
-                />
-              ) : (
-                <EmailField onSubmitEditing={submit} {...bindField(field)} />
-              )
-            }
-          </form.Field>
-          <Button label={t('auth.sendCode')} isLoading={isSubmitting} onPress={submit} />
+          <SignInForm
+            key={method}
+            method={method}
+            onSent={(sentCode) => void openCodeScreen(sentCode)}
+          />
           <View>
             <Text variant="caption" color="secondaryText" align="center">
               {t('auth.consent')}

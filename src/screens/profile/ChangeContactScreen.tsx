@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useRequestCode } from '@/api/auth';
+import { InputError } from '@/api/errors';
 import type { SentCode } from '@/api/generated';
-import { useChangeContact, useMarket, useProfile } from '@/api/profile';
+import { useChangeContact, useProfile } from '@/api/profile';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -11,26 +11,24 @@ import { ScreenScroll } from '@/components/ScreenScroll';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { formatIdentifier } from '@/format/text';
-import { useApiForm } from '@/forms/useApiForm';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CodeForm } from '../auth/components/CodeForm';
-import { buildPhoneNumber, EmailField, PhoneField } from '../auth/components/IdentifierField';
+import { useCodeRequestForm } from '../auth/useCodeRequestForm';
 
 export function ChangeContactScreen({ route, navigation }: ScreenProps<'ChangeContact'>) {
   const method = route.params.method === 'phone' ? 'phone' : 'email';
   const currentIdentifier = useProfile()[method];
-  const requestCode = useRequestCode();
   const changeContact = useChangeContact();
-  const [callingCode, setCallingCode] = useState(useMarket().callingCode);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
-  const { form, bindField, submit, isSubmitting } = useApiForm({
-    defaultValues: { identifier: '' },
-    onSubmit: async (values) => {
-      const identifier =
-        method === 'phone' ? buildPhoneNumber(callingCode, values.identifier) : values.identifier;
-      setSentCode(await requestCode.mutateAsync({ body: { identifier } }));
+  const { identifierField, submit, isSubmitting } = useCodeRequestForm({
+    method,
+    autoFocus: true,
+    onSent: (newCode) => {
+      // Such a number gets a code only if it has an account, and then it cannot be added to this one.
+      if (newCode.isRegionRestricted) throw new InputError('identifier', 'region_restricted');
+      setSentCode(newCode);
     },
   });
 
@@ -44,11 +42,7 @@ export function ChangeContactScreen({ route, navigation }: ScreenProps<'ChangeCo
     return (
       <Screen title={t('auth.codeTitle')} offlineMessage={t('common.offlineAction')}>
         <ScreenScroll>
-          <CodeForm
-            {...sentCode}
-            onVerify={verifyCode}
-            onResend={() => requestCode.mutateAsync({ body: { identifier } })}
-          />
+          <CodeForm sentCode={sentCode} onVerify={verifyCode} />
           <Button
             variant="text"
             size="small"
@@ -77,21 +71,7 @@ export function ChangeContactScreen({ route, navigation }: ScreenProps<'ChangeCo
           </RowCard>
         )}
         <Text color="secondaryText">{t(`profile.contact.${method}.explanation`)}</Text>
-        <form.Field name="identifier">
-          {(field) =>
-            method === 'phone' ? (
-              <PhoneField
-                callingCode={callingCode}
-                onCallingCodeChange={setCallingCode}
-                onSubmitEditing={submit}
-                autoFocus
-                {...bindField(field)}
-              />
-            ) : (
-              <EmailField onSubmitEditing={submit} autoFocus {...bindField(field)} />
-            )
-          }
-        </form.Field>
+        {identifierField}
       </ScreenScroll>
     </Screen>
   );

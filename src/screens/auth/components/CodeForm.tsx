@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { useRequestCode } from '@/api/auth';
 import { getErrorMessage } from '@/api/errors';
+import type { SentCode } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { getInputClasses } from '@/components/Field';
 import { Illustration } from '@/components/Illustration';
@@ -15,10 +17,8 @@ import { t } from '@/i18n';
 const CODE_LENGTH = 6;
 
 interface CodeFormProps {
-  identifier: string;
-  resendAfterSeconds: number;
+  sentCode: SentCode;
   onVerify: (code: string) => Promise<unknown>;
-  onResend: () => Promise<unknown>;
 }
 
 function useCountdown(seconds: number) {
@@ -31,11 +31,17 @@ function useCountdown(seconds: number) {
     );
     return () => clearInterval(timer);
   }, [endTime]);
-  return { remainingSeconds, restart: () => setEndTime(Date.now() + seconds * 1000) };
+  function restart(newSeconds: number) {
+    setEndTime(Date.now() + newSeconds * 1000);
+    setRemainingSeconds(newSeconds);
+  }
+  return { remainingSeconds, restart };
 }
 
 /** Six boxes over one hidden input, so that paste and autofill work. The last digit submits. */
-export function CodeForm({ identifier, resendAfterSeconds, onVerify, onResend }: CodeFormProps) {
+export function CodeForm({ sentCode, onVerify }: CodeFormProps) {
+  const { identifier, resendAfterSeconds, isRegionRestricted } = sentCode;
+  const requestCode = useRequestCode();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isVerifying, setIsVerifying] = useState(false);
@@ -59,8 +65,12 @@ export function CodeForm({ identifier, resendAfterSeconds, onVerify, onResend }:
   }
 
   function resendCode() {
-    changeCode('');
-    onResend().then(countdown.restart, showError);
+    setCode('');
+    setError(null);
+    requestCode.mutate(
+      { body: { identifier } },
+      { onSuccess: (newCode) => countdown.restart(newCode.resendAfterSeconds), onError: showError },
+    );
   }
 
   return (
@@ -68,7 +78,7 @@ export function CodeForm({ identifier, resendAfterSeconds, onVerify, onResend }:
       <View className="items-center gap-1">
         <Illustration name="envelope" size={72} />
         <Text color="secondaryText" align="center">
-          {t('auth.codeSentTo')}
+          {t(isRegionRestricted ? 'auth.restrictedRegion.codeSentTo' : 'auth.codeSentTo')}
         </Text>
         <Text variant="cardTitle" align="center">
           {formatIdentifier(identifier)}
@@ -105,7 +115,13 @@ export function CodeForm({ identifier, resendAfterSeconds, onVerify, onResend }:
           {t('auth.resendIn', { seconds: countdown.remainingSeconds })}
         </Text>
       ) : (
-        <Button variant="text" size="small" label={t('auth.resend')} onPress={resendCode} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('auth.resend')}
+          isLoading={requestCode.isPending}
+          onPress={resendCode}
+        />
       )}
     </View>
   );
