@@ -16,7 +16,7 @@ async function readDistances(page) {
   );
   return cards
     .sort((first, second) => first.top - second.top)
-    .map(({ text }) => Number(/([\d.]+) km/.exec(text)[1]));
+    .map(({ text }) => Number(/([\d.]+)\skm/.exec(text)[1]));
 }
 
 test('AC-02 a refused location leads to a city, and providers sort by distance from it', async ({

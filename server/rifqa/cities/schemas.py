@@ -1,7 +1,7 @@
 from marshmallow import fields
 
 from rifqa.core.pagination import build_page_schema
-from rifqa.core.schemas import Latitude, Longitude, RequestSchema, ResponseSchema, Text
+from rifqa.core.schemas import Latitude, Localized, Longitude, RequestSchema, ResponseSchema, Text
 
 
 class CityQuerySchema(RequestSchema):
@@ -18,6 +18,7 @@ class CitySchema(ResponseSchema):
     name_en = fields.String()
     name_ar = fields.String()
     country_code = fields.String()
+    country_name = Localized()
     latitude = fields.Float()
     longitude = fields.Float()
     time_zone = fields.String()

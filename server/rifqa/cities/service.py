@@ -6,8 +6,11 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
+from babel import Locale
+
 from rifqa.core.config import get_config
 from rifqa.core.geography import compute_distance_km
+from rifqa.core.localization import Language, LocalizedText
 from rifqa.core.text import normalize_search_text
 
 MAX_RESULT_COUNT = 20
@@ -24,6 +27,13 @@ class City:
     time_zone: str
     # Normalised names, each delimited as "| name |" for whole-name and whole-word matching.
     search_text: str
+
+    @property
+    def country_name(self) -> LocalizedText:
+        return {
+            language: Locale(language).territories.get(self.country_code, self.country_code)
+            for language in Language
+        }
 
 
 @cache

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.api import ApiClient
+
 
 @pytest.mark.parametrize(
     ("query", "expected_name"),
@@ -18,6 +20,12 @@ def test_query_finds_the_city_first(anonymous_client, query, expected_name):
     cities = anonymous_client.get("/cities", query={"query": query}).json["items"]
 
     assert cities[0]["nameEn"] == expected_name
+
+
+def test_country_name_is_in_the_language_of_the_request():
+    cities = ApiClient(language="ar").get("/cities", query={"query": "Cairo"}).json["items"]
+
+    assert cities[0]["countryName"] == "مصر"
 
 
 def test_nearest_city_gives_the_time_zone(anonymous_client):

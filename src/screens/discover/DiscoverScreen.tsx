@@ -6,7 +6,6 @@ import { getAdapters } from '@/adapters/registry';
 import { useProviderSearch } from '@/api/providers';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { ListSkeleton } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/forms/useDebouncedValue';
 import { t } from '@/i18n';
 import { NotificationBell } from '@/screens/notifications/components/NotificationBell';
@@ -17,7 +16,7 @@ import { CategoryRow } from './components/CategoryRow';
 import { DiscoverHeader } from './components/DiscoverHeader';
 import { FilterSheet } from './components/FilterSheet';
 import { NoResults } from './components/NoResults';
-import { ProviderListCard } from './components/ProviderListCard';
+import { ProviderListCard, ProviderListSkeleton } from './components/ProviderListCard';
 import { ProviderMap } from './components/ProviderMap';
 import { QuickFilters } from './components/QuickFilters';
 import { countActiveFilters, DEFAULT_FILTERS, type Filters } from './filters';
@@ -45,6 +44,9 @@ function NearbyProviders({ place }: { place: Place }) {
     query,
     ...filters,
   });
+  // Without results the list replaces the map, because it has the loading, error and empty states.
+  const hasResults = Boolean(providersQuery.data?.pages[0]?.items.length);
+  const activeFilterCount = countActiveFilters(filters);
 
   const changeFilters = (change: Partial<Filters>) =>
     setFilters((current) => ({ ...current, ...change }));
@@ -67,15 +69,6 @@ function NearbyProviders({ place }: { place: Place }) {
       />
     </View>
   );
-  const noResults = (
-    <NoResults
-      radiusKm={filters.radiusKm}
-      isFiltered={Boolean(query ?? filters.category ?? countActiveFilters(filters))}
-      onRadiusChange={(radiusKm) => changeFilters({ radiusKm })}
-      onClearFilters={clearFilters}
-      onChangePlace={changePlace}
-    />
-  );
 
   return (
     <Screen
@@ -84,7 +77,7 @@ function NearbyProviders({ place }: { place: Place }) {
         <DiscoverHeader
           placeName={getPlaceName(place)}
           searchText={searchText}
-          activeFilterCount={countActiveFilters(filters)}
+          activeFilterCount={activeFilterCount}
           actions={
             <>
               <CartButton />
@@ -97,14 +90,13 @@ function NearbyProviders({ place }: { place: Place }) {
         />
       }
     >
-      {isMapShown ? (
+      {isMapShown && hasResults ? (
         <>
           <View className="px-4 pb-3 pt-4">{controls}</View>
           <ProviderMap
             query={providersQuery}
             center={place}
             radiusKm={filters.radiusKm}
-            empty={noResults}
             onOpen={openProvider}
           />
         </>
@@ -114,9 +106,23 @@ function NearbyProviders({ place }: { place: Place }) {
           key={`${query},${place.latitude},${place.longitude}`}
           query={providersQuery}
           header={controls}
-          skeleton={<ListSkeleton pictureClassName="h-[84px] w-[84px]" />}
-          empty={noResults}
-          renderItem={(provider) => <ProviderListCard provider={provider} onOpen={openProvider} />}
+          skeleton={<ProviderListSkeleton />}
+          empty={
+            <NoResults
+              radiusKm={filters.radiusKm}
+              isFiltered={Boolean(query) || Boolean(filters.category) || activeFilterCount > 0}
+              onRadiusChange={(radiusKm) => changeFilters({ radiusKm })}
+              onClearFilters={clearFilters}
+              onChangePlace={changePlace}
+            />
+          }
+          renderItem={(provider) => (
+            <ProviderListCard
+              provider={provider}
+              distanceKm={provider.distanceKm}
+              onOpen={openProvider}
+            />
+          )}
         />
       )}
       {isFilterSheetOpen && (

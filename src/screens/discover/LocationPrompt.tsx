@@ -7,27 +7,23 @@ import { ScreenScroll } from '@/components/ScreenScroll';
 import { t } from '@/i18n';
 import { setPlace } from '@/stores/location';
 
-import { CitySearch } from './components/CitySearch';
-import { PositionNotice } from './components/PositionNotice';
+import { PlacePicker } from './components/PlacePicker';
 import { useCurrentPlace } from './useCurrentPosition';
 
 /** The Discover tab until a location is known. A refusal leads to the city search. */
 export function LocationPrompt() {
   const [prefersCity, setPrefersCity] = useState(false);
-  const { selectCurrentPlace, isLocating, failure } = useCurrentPlace();
-  const isSearching = prefersCity || failure !== null;
+  const currentPlace = useCurrentPlace(setPlace);
+  const isSearching = prefersCity || currentPlace.failure !== null;
   return (
     <Screen
       title={isSearching ? t('location.chooseCity') : t('common.tabs.Discover')}
       offlineMessage={t('common.offlineAction')}
     >
-      <ScreenScroll className="gap-3 p-4">
-        {isSearching ? (
-          <>
-            <PositionNotice failure={failure} />
-            <CitySearch onSelect={setPlace} />
-          </>
-        ) : (
+      {isSearching ? (
+        <PlacePicker currentPlace={currentPlace} onSelect={setPlace} />
+      ) : (
+        <ScreenScroll>
           <EmptyState
             illustration="worldMap"
             accent="pin"
@@ -36,8 +32,8 @@ export function LocationPrompt() {
             action={{
               label: t('location.useMyLocation'),
               icon: 'locate',
-              isLoading: isLocating,
-              onPress: selectCurrentPlace,
+              isLoading: currentPlace.isLocating,
+              onPress: currentPlace.selectCurrentPlace,
             }}
           >
             <Button
@@ -46,8 +42,8 @@ export function LocationPrompt() {
               onPress={() => setPrefersCity(true)}
             />
           </EmptyState>
-        )}
-      </ScreenScroll>
+        </ScreenScroll>
+      )}
     </Screen>
   );
 }

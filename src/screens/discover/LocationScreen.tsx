@@ -6,15 +6,13 @@ import { getAdapters } from '@/adapters/registry';
 import { fetchPlace } from '@/api/cities';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Point } from '@/format/geography';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 import { type Place, setPlace, useLocation } from '@/stores/location';
 
-import { CitySearch } from './components/CitySearch';
-import { PositionNotice } from './components/PositionNotice';
+import { PlacePicker } from './components/PlacePicker';
 import { useCurrentPlace } from './useCurrentPosition';
 
 const MAP_RADIUS_KM = 8;
@@ -24,13 +22,13 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
   const place = useLocation((state) => state.place);
   const [mode, setMode] = useState<'city' | 'pin'>('city');
   const [pin, setPin] = useState<Point | null>(null);
-  const { selectCurrentPlace, isLocating, failure } = useCurrentPlace(navigation.goBack);
+  const currentPlace = useCurrentPlace(selectPlace);
+  const resolvePin = useMutation({ mutationFn: fetchPlace });
 
   function selectPlace(newPlace: Place) {
     setPlace(newPlace);
     navigation.goBack();
   }
-  const selectPin = useMutation({ mutationFn: fetchPlace, onSuccess: selectPlace });
 
   return (
     <Screen
@@ -41,8 +39,8 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
           <Button
             label={t('location.usePin')}
             disabledReason={!pin && t('location.pinHint')}
-            isLoading={selectPin.isPending}
-            onPress={() => pin && selectPin.mutate(pin)}
+            isLoading={resolvePin.isPending}
+            onPress={() => pin && resolvePin.mutate(pin, { onSuccess: selectPlace })}
           />
         )
       }
@@ -69,17 +67,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
           />
         </View>
       ) : (
-        <ScreenScroll className="gap-3 p-4">
-          <Button
-            variant="outline"
-            icon="locate"
-            label={t('location.useMyLocation')}
-            isLoading={isLocating}
-            onPress={selectCurrentPlace}
-          />
-          <PositionNotice failure={failure} />
-          <CitySearch onSelect={selectPlace} />
-        </ScreenScroll>
+        <PlacePicker currentPlace={currentPlace} onSelect={selectPlace} />
       )}
     </Screen>
   );

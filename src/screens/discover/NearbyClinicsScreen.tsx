@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { t } from '@/i18n';
 import { type Place, useLocation } from '@/stores/location';
 
-import { ProviderListCard } from './components/ProviderListCard';
+import { ProviderListCard, ProviderListSkeleton } from './components/ProviderListCard';
 import { MAX_RADIUS_KM } from './filters';
 import { LocationPrompt } from './LocationPrompt';
 import { useOpenProvider } from './useOpenProvider';
@@ -31,11 +31,19 @@ function ClinicList({ place: { latitude, longitude } }: { place: Place }) {
     <Screen title={t('discover.nearbyClinics')}>
       <PagedList
         query={clinicsQuery}
-        renderItem={(provider) => <ProviderListCard provider={provider} onOpen={openProvider} />}
+        skeleton={<ProviderListSkeleton />}
+        renderItem={(provider) => (
+          <ProviderListCard
+            provider={provider}
+            distanceKm={provider.distanceKm}
+            onOpen={openProvider}
+          />
+        )}
         empty={
           <EmptyState
             illustration="stethoscope"
             title={t('discover.emptyTitle', { radiusKm: MAX_RADIUS_KM })}
+            message={t('discover.noClinicsMessage')}
             action={{ label: t('location.title'), onPress: () => navigation.navigate('Location') }}
           />
         }

@@ -6,7 +6,6 @@ import { useProvider } from '@/api/providers';
 import { ActionTile } from '@/components/ActionTile';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
-import { PendingScreen } from '@/components/PendingScreen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { computeDistanceKm } from '@/format/geography';
@@ -24,6 +23,7 @@ import { useLocation } from '@/stores/location';
 import { AddressCard } from './components/AddressCard';
 import { FavoriteButton } from './components/FavoriteButton';
 import { OpeningHours } from './components/OpeningHours';
+import { PendingPhotoFrame } from './components/PendingPhotoFrame';
 import { PhotoFrame } from './components/PhotoFrame';
 import { ProviderGallery } from './components/ProviderGallery';
 import { ProviderHeading } from './components/ProviderHeading';
@@ -38,7 +38,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
   const [photoIndex, setPhotoIndex] = useState<number | null>(null);
   const hasCartItems = useCartItemCount(providerId) > 0;
   const detail = providerQuery.data;
-  if (!detail) return <PendingScreen title="" query={providerQuery} />;
+  if (!detail) return <PendingPhotoFrame query={providerQuery} />;
 
   const { provider, services, gallery } = detail;
   const { phone } = provider;
@@ -71,14 +71,14 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>) {
               label={t('common.message')}
               isLoading={isOpening}
               onPress={() => openChat({ providerId })}
-              className="flex-[2]"
+              className={hasCartItems || services.length > 0 ? '' : 'flex-1'}
             />
-            {hasCartItems && <ViewCartButton providerId={providerId} className="flex-[3]" />}
+            {hasCartItems && <ViewCartButton providerId={providerId} className="flex-1" />}
             {!hasCartItems && services.length > 0 && (
               <Button
                 label={t('common.book')}
                 onPress={() => openBookingForm()}
-                className="flex-[3]"
+                className="flex-1"
               />
             )}
           </View>

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { fetchPlace } from '@/api/cities';
 import { computeDistanceKm, type Point } from '@/format/geography';
-import { setPlace, useLocation } from '@/stores/location';
+import { type Place, setPlace, useLocation } from '@/stores/location';
 
 const POSITION_TIMEOUT_MS = 15_000;
 const MIN_MOVE_KM = 0.5;
@@ -47,18 +47,20 @@ export function useCurrentPosition() {
   return { requestPosition, isLocating, failure };
 }
 
-/** `selectCurrentPlace` makes the phone's position the search location, then calls `onSelected`. */
-export function useCurrentPlace(onSelected?: () => void) {
+/** `selectCurrentPlace` passes the phone's position to `onSelect`, unless the caller unmounts first. */
+export function useCurrentPlace(onSelect: (place: Place) => void) {
   const { requestPosition, failure } = useCurrentPosition();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const position = await requestPosition();
-      if (!position) return;
-      setPlace({ ...(await fetchPlace(position)), isCurrentPosition: true });
-      onSelected?.();
+      return position && fetchPlace(position);
     },
   });
-  return { selectCurrentPlace: () => mutate(), isLocating: isPending, failure };
+  const selectCurrentPlace = () =>
+    mutate(undefined, {
+      onSuccess: (place) => place && onSelect({ ...place, isCurrentPosition: true }),
+    });
+  return { selectCurrentPlace, isLocating: isPending, failure };
 }
 
 async function refreshCurrentPlace(): Promise<void> {

@@ -7,18 +7,17 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { askConfirmation } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
-import { PendingScreen } from '@/components/PendingScreen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PendingPhotoFrame } from '../discover/components/PendingPhotoFrame';
 import { PhotoFrame } from '../discover/components/PhotoFrame';
 import { MediaGrid, MediaGridCell, MediaTile } from '../media/MediaTile';
 import { MediaViewer } from '../media/MediaViewer';
 import { PetBanner } from './components/PetBanner';
 import { PetFacts } from './components/PetFacts';
-import { PetSkeleton } from './components/PetSkeleton';
 import { VaccinationSection } from './components/VaccinationSection';
 import { VisitSection } from './components/VisitSection';
 
@@ -29,7 +28,7 @@ export function PetScreen({ route, navigation }: ScreenProps<'Pet'>) {
   const deletePet = useDeletePet();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const pet = petQuery.data;
-  if (!pet) return <PendingScreen title="" query={petQuery} skeleton={<PetSkeleton />} />;
+  if (!pet) return <PendingPhotoFrame query={petQuery} />;
 
   const editPet = () => navigation.navigate('EditPet', { id });
   const confirmDeletion = async () => {

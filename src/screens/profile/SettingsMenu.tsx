@@ -14,7 +14,6 @@ import { getLanguage, type Language, t } from '@/i18n';
 import { setTheme, switchLanguage, useSettings } from '@/stores/settings';
 
 import { PreferencesCard } from './components/PreferencesCard';
-import { PremiumRow } from './components/PremiumRow';
 
 export function SettingsMenu() {
   const { navigate } = useNavigation();
@@ -68,9 +67,6 @@ export function SettingsMenu() {
             subtitle={profile.email ? formatIdentifier(profile.email) : t('profile.addEmail')}
             onPress={() => navigate('ChangeContact', { method: 'email' })}
           />
-          {profile.role === 'owner' && (
-            <PremiumRow profile={profile} onPress={() => navigate('Premium')} />
-          )}
         </RowCard>
       </Section>
       <Section title={t('profile.preferences')}>

@@ -1,11 +1,14 @@
 import { View } from 'react-native';
 
+import { ChipRow } from '@/components/Chip';
 import { Illustration } from '@/components/Illustration';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
 import { ALL_CATEGORIES, type Category, CATEGORY_ILLUSTRATIONS } from '@/theme/illustrations';
 import { applyOpacity, useColors } from '@/theme/useColors';
+
+import { useIsNarrow } from '../useIsNarrow';
 
 interface CategoryRowProps {
   value?: Category;
@@ -15,8 +18,9 @@ interface CategoryRowProps {
 /** Tapping the selected category clears it. */
 export function CategoryRow({ value, onChange }: CategoryRowProps) {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
-    <View className="flex-row justify-between">
+    <ChipRow>
       {ALL_CATEGORIES.map((category) => {
         const isSelected = category === value;
         return (
@@ -25,7 +29,7 @@ export function CategoryRow({ value, onChange }: CategoryRowProps) {
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? undefined : category)}
-            className="items-center gap-1"
+            className={`grow items-center gap-1 ${isNarrow ? 'px-1' : 'px-0'}`}
           >
             <View
               className={`h-[50px] w-[50px] items-center justify-center rounded-2xl border-2 ${isSelected ? 'border-link' : 'border-transparent'}`}
@@ -33,17 +37,12 @@ export function CategoryRow({ value, onChange }: CategoryRowProps) {
             >
               <Illustration name={CATEGORY_ILLUSTRATIONS[category]} size={32} />
             </View>
-            <Text
-              variant="caption"
-              color={isSelected ? 'link' : 'primaryText'}
-              maxFontSizeMultiplier={1}
-              numberOfLines={1}
-            >
+            <Text variant="caption" color={isSelected ? 'link' : 'primaryText'}>
               {t(`common.categories.${category}`)}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </ChipRow>
   );
 }

@@ -47,7 +47,7 @@ export function CitySearch({ onSelect }: { onSelect: (city: City) => void }) {
               key={city.id}
               icon="business-outline"
               title={getPlaceName(city)}
-              subtitle={joinFacts([isRightToLeft() ? city.nameEn : city.nameAr, city.countryCode])}
+              subtitle={joinFacts([isRightToLeft() ? city.nameEn : city.nameAr, city.countryName])}
               onPress={() => onSelect(city)}
             />
           ))}

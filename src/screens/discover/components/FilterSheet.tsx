@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { Field } from '@/components/Field';
+import { ChipField } from '@/components/ChipField';
+import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { convertToMinor, formatPrice } from '@/format/money';
+import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 
 import { type Filters, RADIUS_OPTIONS_KM } from '../filters';
-import { RatingChip } from './QuickFilters';
 
 const RATING_OPTIONS = [3, 4, 4.5];
 const PRICE_OPTIONS = [25, 50, 100, 150, 250];
@@ -23,54 +23,39 @@ interface FilterSheetProps {
 
 /** Each choice applies at once, to the results behind the sheet. */
 export function FilterSheet({ filters, onChange, onReset, onClose }: FilterSheetProps) {
+  const anyOption = { value: null, label: t('discover.any') };
+  const ratingOptions = RATING_OPTIONS.map((value) => ({
+    value,
+    label: isolateLeftToRight(`${value}+`),
+    leading: <Icon name="star" size={14} color="star" />,
+  }));
+  const priceOptions = PRICE_OPTIONS.map(convertToMinor).map((value) => ({
+    value,
+    label: formatPrice(value),
+  }));
   return (
     <Sheet title={t('discover.filters')} onClose={onClose}>
-      <Field label={t('discover.distance')}>
-        <ChipGroup>
-          {RADIUS_OPTIONS_KM.map((radiusKm) => (
-            <Chip
-              key={radiusKm}
-              label={t('common.kilometres', { number: radiusKm })}
-              isSelected={filters.radiusKm === radiusKm}
-              onPress={() => onChange({ radiusKm })}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
-      <Field label={t('discover.minRating')}>
-        <ChipGroup>
-          <Chip
-            label={t('discover.any')}
-            isSelected={!filters.minRating}
-            onPress={() => onChange({ minRating: undefined })}
-          />
-          {RATING_OPTIONS.map((minRating) => (
-            <RatingChip
-              key={minRating}
-              rating={minRating}
-              isSelected={filters.minRating === minRating}
-              onPress={() => onChange({ minRating })}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
-      <Field label={t('discover.maxPrice')}>
-        <ChipGroup>
-          <Chip
-            label={t('discover.any')}
-            isSelected={!filters.maxPriceMinor}
-            onPress={() => onChange({ maxPriceMinor: undefined })}
-          />
-          {PRICE_OPTIONS.map(convertToMinor).map((maxPriceMinor) => (
-            <Chip
-              key={maxPriceMinor}
-              label={formatPrice(maxPriceMinor)}
-              isSelected={filters.maxPriceMinor === maxPriceMinor}
-              onPress={() => onChange({ maxPriceMinor })}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChipField
+        label={t('discover.distance')}
+        options={RADIUS_OPTIONS_KM.map((value) => ({
+          value,
+          label: t('common.kilometres', { number: value }),
+        }))}
+        value={filters.radiusKm}
+        onChange={(radiusKm) => onChange({ radiusKm })}
+      />
+      <ChipField
+        label={t('discover.minRating')}
+        options={[anyOption, ...ratingOptions]}
+        value={filters.minRating ?? null}
+        onChange={(value) => onChange({ minRating: value ?? undefined })}
+      />
+      <ChipField
+        label={t('discover.maxPrice')}
+        options={[anyOption, ...priceOptions]}
+        value={filters.maxPriceMinor ?? null}
+        onChange={(value) => onChange({ maxPriceMinor: value ?? undefined })}
+      />
       <SwitchRow
         title={t('discover.openNow')}
         value={Boolean(filters.openNow)}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, Footer, OfflineBanner } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useColors } from '@/theme/useColors';
 
 import { GALLERY_HEIGHT } from './ProviderGallery';
 
@@ -26,6 +28,7 @@ interface PhotoFrameProps extends PropsWithChildren {
 /** A screen frame with photos in place of the band, which fades in as they scroll away. */
 export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoFrameProps) {
   const insets = useSafeAreaInsets();
+  const colors = useColors();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const barHeight = insets.top + BAR_HEIGHT;
@@ -48,6 +51,16 @@ export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoF
         </View>
       </Animated.ScrollView>
       {footer ? <Footer bottomInset={insets.bottom}>{footer}</Footer> : null}
+      {/* Keeps the light status bar legible on a light photo. */}
+      <LinearGradient
+        colors={[colors.scrim, 'transparent']}
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: insets.top * 1.5,
+          pointerEvents: 'none',
+        }}
+      />
       <Animated.View
         aria-hidden
         style={[{ position: 'absolute', width: '100%', pointerEvents: 'none' }, bandStyle]}

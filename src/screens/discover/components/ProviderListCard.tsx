@@ -3,16 +3,18 @@ import { View } from 'react-native';
 
 import type { ProviderCard } from '@/api/generated';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { ProviderCover } from '@/components/ProviderCover';
+import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { countDaysFromToday, formatPattern, formatRelativeDate, formatTime } from '@/format/dates';
 import { formatPrice } from '@/format/money';
 import { t } from '@/i18n';
 
+import { useIsNarrow } from '../useIsNarrow';
 import { FavoriteButton } from './FavoriteButton';
 import { ProviderFacts } from './ProviderFacts';
-import { VerifiedMark } from './VerifiedMark';
 
 function formatNextAvailable({ nextAvailableAt, nextAvailableKind }: ProviderCard): string | null {
   // A cached card can hold a time that has passed.
@@ -25,43 +27,77 @@ function formatNextAvailable({ nextAvailableAt, nextAvailableKind }: ProviderCar
   return t(dayCount === 0 ? 'discover.freeTonight' : 'discover.freeTomorrow');
 }
 
+function AvailabilityAndPrice({ provider }: { provider: ProviderCard }) {
+  const nextAvailable = formatNextAvailable(provider);
+  return (
+    <View className="flex-row flex-wrap items-center gap-1">
+      {nextAvailable && <Pill icon="time-outline" label={nextAvailable} />}
+      {!nextAvailable && provider.category === 'shop' && (
+        <Pill icon="bicycle-outline" label={t('discover.delivers')} />
+      )}
+      <View className="ms-auto flex-row items-baseline gap-1">
+        <Text variant="caption" color="secondaryText">
+          {t('discover.from')}
+        </Text>
+        <Text isStrong color="link">
+          {formatPrice(provider.startingPriceMinor)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function VerifiedBadge() {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('discover.verified')}
+      className="absolute -bottom-1 -end-1 h-6 w-6 items-center justify-center rounded-full bg-surface"
+    >
+      <Icon name="checkmark-circle" color="link" size={20} />
+    </View>
+  );
+}
+
+export function ProviderListSkeleton() {
+  return <ListSkeleton pictureClassName="h-[84px] w-[84px]" />;
+}
+
 interface ProviderListCardProps {
-  provider: ProviderCard & { distanceKm?: number };
+  provider: ProviderCard;
+  distanceKm?: number;
+  nameLineCount?: number;
   onOpen: (id: string) => void;
 }
 
+/** On a narrow screen, the availability and price move below the picture and take the full width. */
 export const ProviderListCard = memo(function ProviderListCard({
   provider,
+  distanceKm,
+  nameLineCount = 2,
   onOpen,
 }: ProviderListCardProps) {
-  const nextAvailable = formatNextAvailable(provider);
+  const isNarrow = useIsNarrow();
   return (
     <View testID="provider-card">
-      <Card className="flex-row gap-3 p-3" onPress={() => onOpen(provider.id)}>
-        <ProviderCover provider={provider} size={84} />
-        <View className="flex-1 gap-0.5">
-          <View className="me-7 flex-row items-center gap-1">
-            <Text variant="cardTitle" numberOfLines={2} className="shrink">
-              {provider.name}
-            </Text>
-            {provider.isVerified && <VerifiedMark size={16} />}
+      <Card className="gap-2 p-3" onPress={() => onOpen(provider.id)}>
+        <View className="flex-row gap-3">
+          <View className="self-start">
+            <ProviderCover provider={provider} size={isNarrow ? 56 : 84} />
+            {provider.isVerified && <VerifiedBadge />}
           </View>
-          <ProviderFacts provider={provider} distanceKm={provider.distanceKm} />
-          <View className="mt-auto flex-row flex-wrap items-center gap-1 pt-1.5">
-            {nextAvailable && <Pill icon="time-outline" label={nextAvailable} />}
-            {!nextAvailable && provider.category === 'shop' && (
-              <Pill icon="bicycle-outline" label={t('discover.delivers')} />
-            )}
-            <View className="ms-auto flex-row items-baseline gap-1">
-              <Text variant="caption" color="secondaryText">
-                {t('discover.from')}
+          <View className="flex-1 justify-between gap-2">
+            <View className="gap-0.5">
+              <Text variant="cardTitle" numberOfLines={nameLineCount} className="me-7">
+                {provider.name}
               </Text>
-              <Text isStrong color="link">
-                {formatPrice(provider.startingPriceMinor)}
-              </Text>
+              <ProviderFacts provider={provider} distanceKm={distanceKm} />
             </View>
+            {!isNarrow && <AvailabilityAndPrice provider={provider} />}
           </View>
         </View>
+        {isNarrow && <AvailabilityAndPrice provider={provider} />}
       </Card>
       <FavoriteButton
         providerId={provider.id}

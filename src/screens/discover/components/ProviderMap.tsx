@@ -1,11 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import type { NearbyProvider } from '@/api/generated';
 import { type PagedQuery, usePagedItems } from '@/components/PagedList';
-import { QueryFallback } from '@/components/QueryView';
-import { ListSkeleton } from '@/components/Skeleton';
 import type { Point } from '@/format/geography';
 import { useColors } from '@/theme/useColors';
 
@@ -17,17 +15,16 @@ interface ProviderMapProps {
   query: PagedQuery<NearbyProvider>;
   center: Point;
   radiusKm: number;
-  empty: ReactNode;
   onOpen: (id: string) => void;
 }
 
-/** The nearest providers as pins, with the card of the selected one. */
-export function ProviderMap({ query, center, radiusKm, empty, onOpen }: ProviderMapProps) {
+/** The nearest providers as pins, with the card of the tapped one. A tap on the map closes it. */
+export function ProviderMap({ query, center, radiusKm, onOpen }: ProviderMapProps) {
   const { map } = getAdapters();
   const colors = useColors();
   const providers = usePagedItems(query.data);
   const [selectedId, setSelectedId] = useState<string>();
-  const selectedProvider = providers.find(({ id }) => id === selectedId) ?? providers[0];
+  const selectedProvider = providers.find(({ id }) => id === selectedId);
 
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const needsNextPage =
@@ -41,20 +38,27 @@ export function ProviderMap({ query, center, radiusKm, empty, onOpen }: Provider
     label: name,
     latitude,
     longitude,
-    color: id === selectedProvider?.id ? colors.badge : colors[category],
+    color: id === selectedId ? colors.badge : colors[category],
   }));
   return (
     <View className="flex-1">
-      <map.View center={center} radiusKm={radiusKm} pins={pins} onPinPress={setSelectedId} />
-      <View className="absolute inset-x-4 bottom-4">
-        {!query.data && <QueryFallback query={query} skeleton={<ListSkeleton count={1} />} />}
-        {query.data &&
-          (selectedProvider ? (
-            <ProviderListCard provider={selectedProvider} onOpen={onOpen} />
-          ) : (
-            empty
-          ))}
-      </View>
+      <map.View
+        center={center}
+        radiusKm={radiusKm}
+        pins={pins}
+        onPinPress={setSelectedId}
+        onPress={() => setSelectedId(undefined)}
+      />
+      {selectedProvider && (
+        <View className="absolute inset-x-4 bottom-3">
+          <ProviderListCard
+            provider={selectedProvider}
+            distanceKm={selectedProvider.distanceKm}
+            nameLineCount={1}
+            onOpen={onOpen}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -2,10 +2,12 @@ import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 
 import type { Filters } from '../filters';
+import { useIsNarrow } from '../useIsNarrow';
 
 const QUICK_MIN_RATING = 4;
 
@@ -18,24 +20,19 @@ interface QuickFiltersProps {
   onToggleMap?: () => void;
 }
 
-export function RatingChip({
-  rating,
-  isSelected,
-  onPress,
-}: {
-  rating: number;
-  isSelected: boolean;
-  onPress: () => void;
-}) {
-  return (
-    <Chip
-      isMultiple
-      label={isolateLeftToRight(`${rating}+`)}
-      accessibilityLabel={t('discover.ratedAtLeast', { rating })}
-      leading={<Icon name="star" size={14} color="star" />}
-      isSelected={isSelected}
+function MapToggle({ isMapShown, onPress }: { isMapShown: boolean; onPress: () => void }) {
+  const icon = isMapShown ? 'list' : 'map-outline';
+  const label = t(isMapShown ? 'discover.list' : 'discover.map');
+  return useIsNarrow() ? (
+    <IconButton
+      variant="surface"
+      icon={icon}
+      label={label}
       onPress={onPress}
+      className="border-[1.5px] border-border"
     />
+  ) : (
+    <Chip icon={icon} label={label} onPress={onPress} />
   );
 }
 
@@ -46,6 +43,7 @@ export function QuickFilters({
   onOpenFilters,
   onToggleMap,
 }: QuickFiltersProps) {
+  const rating = filters.minRating ?? QUICK_MIN_RATING;
   return (
     <ChipRow>
       <Chip
@@ -59,18 +57,17 @@ export function QuickFilters({
         isSelected={Boolean(filters.openNow)}
         onPress={() => onChange({ openNow: filters.openNow ? undefined : true })}
       />
-      <RatingChip
-        rating={filters.minRating ?? QUICK_MIN_RATING}
+      <Chip
+        isMultiple
+        label={isolateLeftToRight(`${rating}+`)}
+        accessibilityLabel={t('discover.ratedAtLeast', { rating })}
+        leading={<Icon name="star" size={14} color="star" />}
         isSelected={Boolean(filters.minRating)}
         onPress={() => onChange({ minRating: filters.minRating ? undefined : QUICK_MIN_RATING })}
       />
       {onToggleMap && (
-        <View className="ms-auto">
-          <Chip
-            icon={isMapShown ? 'list' : 'map-outline'}
-            label={t(isMapShown ? 'discover.list' : 'discover.map')}
-            onPress={onToggleMap}
-          />
+        <View className="ms-auto justify-center">
+          <MapToggle isMapShown={isMapShown} onPress={onToggleMap} />
         </View>
       )}
     </ChipRow>
