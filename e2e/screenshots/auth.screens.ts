@@ -31,6 +31,25 @@ test('sign-in', async ({ openApp, capture }) => {
   await capture(page, 'sign-up');
 });
 
+test('sign-in from a restricted region', async ({ openApp, capture }) => {
+  const page = await openApp(null);
+  await fillField(page, t('auth.phoneLabel'), `+97150${randomInt(1_000_000, 9_999_999)}`);
+  await tapButton(page, t('auth.sendCode'));
+  await expect(findText(page, t('auth.restrictedRegion.title'))).toBeVisible();
+  await capture(page, 'restricted');
+
+  await tapButton(page, t('auth.restrictedRegion.enterCode'));
+  await capture(page, 'restricted-code');
+
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('auth.sendCode'));
+  await tapButton(page, t('auth.restrictedRegion.useEmail'));
+  await fillField(page, t('auth.emailLabel'), 'noura@');
+  await tapButton(page, t('auth.sendCode'));
+  await expect(findText(page, t('common.fieldErrors.invalid_email'))).toBeVisible();
+  await capture(page, 'welcome-invalid');
+});
+
 test('launch without the server', async ({ openApp, capture }) => {
   const page = await openApp(null, '/', {
     beforeLoad: (newPage) => newPage.route(`${API_URL}/market`, (route) => route.abort()),

@@ -2,7 +2,7 @@ import { t } from '@/i18n';
 
 import { callApi, createRemotePoint, createUser, getSeededUser, RIYADH } from '../support/api';
 import { test } from '../support/screenshots';
-import { expect, findText, tapButton } from '../support/test';
+import { expect, fillField, findText, tapButton } from '../support/test';
 
 async function findProviderId(user, query) {
   const search = new URLSearchParams({ ...RIYADH, radiusKm: 50, query });
@@ -16,6 +16,8 @@ test('home', async ({ captureStates, capture }) => {
   await tapButton(page, t('discover.showResults'));
   await tapButton(page, t('discover.map'));
   await capture(page, 'home-map');
+  await page.getByTestId('map').getByRole('button').first().dispatchEvent('click');
+  await capture(page, 'home-map-card');
 });
 
 test('no results', async ({ openApp, capture }) => {
@@ -24,6 +26,12 @@ test('no results', async ({ openApp, capture }) => {
   });
   await expect(findText(page, t('discover.emptyMessage'))).toBeVisible();
   await capture(page, 'home-empty');
+  await page.getByRole('checkbox', { name: t('common.categories.transport') }).click();
+  await expect(findText(page, t('discover.emptyFilteredMessage'))).toBeVisible();
+  await capture(page, 'home-empty-filtered');
+  await page.goto('/nearby-clinics');
+  await expect(findText(page, t('discover.noClinicsMessage'))).toBeVisible();
+  await capture(page, 'saved-clinics-empty');
 });
 
 test('location', async ({ openApp, capture }) => {
@@ -39,6 +47,9 @@ test('location', async ({ openApp, capture }) => {
     .click();
   await page.getByRole('button', { name: t('discover.changePlace', { place: '' }) }).click();
   await capture(page, 'location-city');
+  await fillField(page, t('location.searchLabel'), 'zzzz');
+  await expect(findText(page, t('location.noCityTitle'))).toBeVisible();
+  await capture(page, 'location-city-empty');
   await page.getByRole('radio', { name: t('location.pinLabel') }).click();
   await page.getByTestId('map').click();
   await capture(page, 'location-pin');

@@ -30,6 +30,8 @@ test('pet page', async ({ captureStates, capture }) => {
   await capture(page, 'page-end');
   await page.getByRole('button', { name: /FVRCP/ }).click();
   await capture(page, 'vaccination');
+  await tapButton(page, t('pets.vaccinations.delete'));
+  await capture(page, 'vaccination-delete');
 });
 
 test('new pet page', async ({ openApp, capture }) => {
@@ -37,6 +39,24 @@ test('new pet page', async ({ openApp, capture }) => {
   const page = await openApp(owner, `/pet?id=${(await createPet(owner)).id}`);
   await expect(findText(page, t('pets.visitsEmpty'))).toBeVisible();
   await capture(page, 'page-empty');
+});
+
+test('long names', async ({ openApp, capture }) => {
+  const owner = await createUser({ name: 'Abdulrahman bin Abdulaziz Al Mutairi' });
+  const name = 'Sir Mishmish the Third of Al Nakheel';
+  const pet = await createPet(owner, { name, breed: 'شيرازي طويل الشعر', weightKg: 4.25 });
+  await callApi(owner, 'POST', `/pets/${pet.id}/vaccinations`, {
+    name: 'Feline leukaemia booster',
+    dueOn: '2020-01-01',
+  });
+  const page = await openApp(owner, '/profile');
+  await expect(findText(page, name)).toBeVisible();
+  await capture(page, 'long-card');
+  await findText(page, name).click();
+  await expect(findText(page, t('pets.vaccinations.findClinic'))).toBeVisible();
+  await capture(page, 'long-page');
+  await tapButton(page, t('pets.delete'));
+  await capture(page, 'long-delete');
 });
 
 test('gallery', async ({ openApp, capture }) => {

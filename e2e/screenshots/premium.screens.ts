@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 
-import { createUser } from '../support/api';
+import { callApi, createUser } from '../support/api';
 import { findPayButton, payByCard } from '../support/bookings';
 import { test } from '../support/screenshots';
 import { expect, findText } from '../support/test';
@@ -15,6 +15,18 @@ test('card payment', async ({ captureStates, capture }) => {
   await payByCard(page, 'pending');
   await expect(findText(page, t('payments.statuses.under_review'))).toBeVisible();
   await capture(page, 'under-review');
+});
+
+test('granted discount', async ({ openApp, capture }) => {
+  const [owner, moderator] = [await createUser(), await createUser({ role: 'moderator' })];
+  await callApi(moderator, 'POST', `/moderation/accounts/${owner.userId}/premium`, {
+    discountPercent: 25,
+    dayCount: 90,
+    reason: 'Goodwill',
+  });
+  const page = await openApp(owner, '/premium');
+  await expect(findText(page, t('premium.grantedNote'))).toBeVisible();
+  await capture(page, 'granted');
 });
 
 test('extension', async ({ openApp, capture }) => {

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { t } from '@/i18n';
 
 import { createUser, getSeededUser } from '../support/api';
@@ -29,6 +31,17 @@ test('courier', async ({ openApp, capture }) => {
   await tapButton(page, t('common.back'));
   await page.getByRole('button', { name: t('profile.about.title') }).click();
   await capture(page, 'about');
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('profile.signOut'));
+  await capture(page, 'sign-out');
+});
+
+test('phone number in a restricted region', async ({ openApp, capture }) => {
+  const page = await openApp(await createUser(), '/change-contact?method=phone');
+  await fillField(page, t('auth.phoneLabel'), `+97150${randomInt(1_000_000, 9_999_999)}`);
+  await tapButton(page, t('auth.sendCode'));
+  await expect(findText(page, t('auth.fieldErrors.region_restricted'))).toBeVisible();
+  await capture(page, 'contact-restricted');
 });
 
 test('contact change', async ({ openApp, capture }) => {

@@ -17,7 +17,7 @@ export const notifications: Arabic<typeof english> = {
   emptyMessage: 'ستجد هنا التحديثات والرسائل والتذكيرات.',
   channel: 'الحجوزات والرسائل',
   permission: {
-    message: 'فعّل الإشعارات ليصلك جديد الحجوزات والرسائل.',
+    message: 'لا تفوّت حجزًا أو رسالة.',
     action: 'تفعيل',
     refusedTitle: 'الإشعارات متوقفة',
     refusedMessage: 'اسمح بإشعارات رفقة من إعدادات هاتفك.',

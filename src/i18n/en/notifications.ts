@@ -7,7 +7,7 @@ export const notifications = {
   emptyMessage: 'Updates, messages and reminders will show up here.',
   channel: 'Bookings and messages',
   permission: {
-    message: 'Turn on notifications to hear about bookings and messages.',
+    message: 'Don’t miss a booking or a message.',
     action: 'Turn on',
     refusedTitle: 'Notifications are off',
     refusedMessage: 'Allow notifications for Rifqa in your phone’s settings.',

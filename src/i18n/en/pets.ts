@@ -19,7 +19,7 @@ export const pets = {
   birthday: 'Birthday',
   viewGallery: 'View photos of %{name}',
   age: 'Age',
-  notAdded: 'Not added',
+  notAdded: 'Not set',
   visits: 'Past visits',
   visitsEmpty: 'Completed visits and stays will show up here.',
   moreVisits: 'Show earlier visits',

@@ -49,7 +49,7 @@ export function OwnerMenu() {
             onAdd={addPet}
           />
         ) : (
-          <QueryFallback query={petsQuery} skeleton={<ListSkeleton count={2} />} />
+          <QueryFallback isInline query={petsQuery} skeleton={<ListSkeleton count={2} />} />
         )}
         {pets && pets.length > MAX_VISIBLE_PET_COUNT && (
           <Button

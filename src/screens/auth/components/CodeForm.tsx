@@ -80,7 +80,7 @@ export function CodeForm({ sentCode, onVerify }: CodeFormProps) {
         <Text color="secondaryText" align="center">
           {t(isRegionRestricted ? 'auth.restrictedRegion.codeSentTo' : 'auth.codeSentTo')}
         </Text>
-        <Text variant="cardTitle" align="center">
+        <Text variant="cardTitle" align="center" className="self-stretch">
           {formatIdentifier(identifier)}
         </Text>
       </View>

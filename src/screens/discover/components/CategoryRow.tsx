@@ -7,8 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
 import { ALL_CATEGORIES, type Category, CATEGORY_ILLUSTRATIONS } from '@/theme/illustrations';
 import { applyOpacity, useColors } from '@/theme/useColors';
-
-import { useIsNarrow } from '../useIsNarrow';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 
 interface CategoryRowProps {
   value?: Category;

@@ -29,6 +29,7 @@ export function CitySearch({ onSelect }: { onSelect: (city: City) => void }) {
       />
       {!cities && (
         <QueryFallback
+          isInline
           query={citiesQuery}
           skeleton={<ListSkeleton pictureClassName="h-10 w-10" />}
         />

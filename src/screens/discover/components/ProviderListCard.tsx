@@ -11,8 +11,8 @@ import { Text } from '@/components/Text';
 import { countDaysFromToday, formatPattern, formatRelativeDate, formatTime } from '@/format/dates';
 import { formatPrice } from '@/format/money';
 import { t } from '@/i18n';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 
-import { useIsNarrow } from '../useIsNarrow';
 import { FavoriteButton } from './FavoriteButton';
 import { ProviderFacts } from './ProviderFacts';
 

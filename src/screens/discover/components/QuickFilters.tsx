@@ -5,9 +5,9 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 
 import type { Filters } from '../filters';
-import { useIsNarrow } from '../useIsNarrow';
 
 const QUICK_MIN_RATING = 4;
 

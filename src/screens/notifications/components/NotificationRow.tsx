@@ -34,7 +34,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Card className="flex-row gap-3 p-3" onPress={onPress}>
       <IconTile {...TILES[notification.target]} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-baseline gap-2">
           <Text isStrong={isUnread} className="flex-1">
             {notification.title}
           </Text>

@@ -14,26 +14,26 @@ import { findUrgentStatus } from '../vaccinations';
 export function PetCard({ pet, onPress }: { pet: OwnPet; onPress: () => void }) {
   const status = findUrgentStatus(pet.vaccinations);
   return (
-    <Card className="flex-row items-center gap-3 p-3" onPress={onPress}>
-      <PetPicture pet={pet} size={72} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="cardTitle" numberOfLines={1}>
-          {pet.name}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {joinFacts(listPetFacts(pet))}
-        </Text>
-        {status && (
-          <View className="mt-1 flex-row">
-            <Pill
-              icon="medkit-outline"
-              tone={status.tone}
-              label={joinFacts([status.vaccine, status.label])}
-            />
-          </View>
-        )}
+    <Card className="gap-3 p-3" onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <PetPicture pet={pet} size={64} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="cardTitle" numberOfLines={2}>
+            {pet.name}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {joinFacts(listPetFacts(pet))}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondaryText" />
       </View>
-      <Icon name="chevron-forward" size={18} color="secondaryText" />
+      {status && (
+        <Pill
+          icon="medkit-outline"
+          tone={status.tone}
+          label={joinFacts([status.vaccine, status.label])}
+        />
+      )}
     </Card>
   );
 }

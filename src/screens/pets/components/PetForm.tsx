@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { Pet, PetRequest } from '@/api/generated';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
-import { Field } from '@/components/Field';
 import { Illustration } from '@/components/Illustration';
 import { TextField } from '@/components/TextField';
 import { formatIsoDate } from '@/format/dates';
@@ -46,23 +45,26 @@ export function PetForm({ title, pet, onSave }: PetFormProps) {
   return (
     <FormScreen title={title} formState={formState} isUploading={isUploading}>
       <form.Field name="name">
-        {(field) => <TextField label={t('pets.name')} {...bindField(field)} />}
+        {(field) => (
+          <TextField
+            label={t('pets.name')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...bindField(field)}
+          />
+        )}
       </form.Field>
       <form.Field name="species">
         {(field) => (
-          <Field label={t('pets.species')}>
-            <ChipGroup>
-              {ALL_SPECIES.map((species) => (
-                <Chip
-                  key={species}
-                  label={t(`common.species.${species}`)}
-                  leading={<Illustration name={SPECIES_ILLUSTRATIONS[species]} size={22} />}
-                  isSelected={field.state.value === species}
-                  onPress={() => field.handleChange(species)}
-                />
-              ))}
-            </ChipGroup>
-          </Field>
+          <ChipField
+            label={t('pets.species')}
+            options={ALL_SPECIES.map((species) => ({
+              value: species,
+              label: t(`common.species.${species}`),
+              leading: <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={22} />,
+            }))}
+            {...bindField(field)}
+          />
         )}
       </form.Field>
       <form.Field name="gallery">

@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { ListSkeleton } from '@/components/Skeleton';
 import { formatFullDate } from '@/format/dates';
+import { joinLines } from '@/format/text';
 import { t } from '@/i18n';
 
 import { EmptySection } from './EmptySection';
@@ -21,7 +22,9 @@ export function VisitSection({ query, onOpen }: VisitSectionProps) {
   const visits = usePagedItems(query.data);
   return (
     <Section title={t('pets.visits')}>
-      {!query.data && <QueryFallback query={query} skeleton={<ListSkeleton count={2} />} />}
+      {!query.data && (
+        <QueryFallback isInline query={query} skeleton={<ListSkeleton count={2} />} />
+      )}
       {query.data && visits.length === 0 && (
         <EmptySection illustration="stethoscope" message={t('pets.visitsEmpty')} />
       )}
@@ -32,7 +35,7 @@ export function VisitSection({ query, onOpen }: VisitSectionProps) {
               key={visit.id}
               leading={<ProviderCover provider={visit.provider} size={56} />}
               title={visit.title}
-              subtitle={`${visit.provider.name}\n${formatFullDate(visit.startAt)}`}
+              subtitle={joinLines([visit.provider.name, formatFullDate(visit.startAt)])}
               onPress={() => onOpen(visit.id)}
             />
           ))}

@@ -11,6 +11,7 @@ import { formatPrice } from '@/format/money';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 import { SuccessMark } from '@/screens/payments/SuccessMark';
+import { useIsNarrow } from '@/theme/useIsNarrow';
 
 const BENEFIT_ICONS = {
   discount: 'pricetag',
@@ -20,20 +21,25 @@ const BENEFIT_ICONS = {
 const BENEFITS = ['discount', 'kept', 'noRenewal'] as const;
 
 export function PremiumHero({ membership }: { membership: Membership }) {
+  const isNarrow = useIsNarrow();
   const { isActive, discountPercent, offer } = membership;
   const percent = isolateLeftToRight(`${isActive ? discountPercent : offer?.discountPercent}%`);
+  const pictureSize = isNarrow ? 64 : 96;
   return (
     <View className="flex-row items-center gap-4 pb-2">
       <View accessible className="flex-1 gap-1">
-        <Text variant="title" color="onHeader">
+        <Text variant={isNarrow ? 'header' : 'title'} color="onHeader">
           {t(isActive ? 'premium.activeHeadline' : 'premium.headline', { percent })}
         </Text>
         <Text color="onHeader">{describeMembership(membership)}</Text>
       </View>
-      <View className="h-24 w-24 items-center justify-center rounded-full bg-header-control">
-        <Illustration name="crown" size={64} />
+      <View
+        className="items-center justify-center rounded-full bg-header-control"
+        style={{ width: pictureSize, height: pictureSize }}
+      >
+        <Illustration name="crown" size={(pictureSize * 2) / 3} />
         <View className="absolute -end-1 -top-1">
-          <Illustration name="sparkles" size={32} />
+          <Illustration name="sparkles" size={pictureSize / 3} />
         </View>
       </View>
     </View>
