@@ -13,7 +13,7 @@ import { useCurrentPlace } from './useCurrentPosition';
 /** The Discover tab until a location is known. A refusal leads to the city search. */
 export function LocationPrompt() {
   const [prefersCity, setPrefersCity] = useState(false);
-  const currentPlace = useCurrentPlace(setPlace);
+  const currentPlace = useCurrentPlace();
   const isSearching = prefersCity || currentPlace.failure !== null;
   return (
     <Screen

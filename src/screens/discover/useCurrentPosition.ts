@@ -48,7 +48,7 @@ export function useCurrentPosition() {
 }
 
 /** `selectCurrentPlace` passes the phone's position to `onSelect`, unless the caller unmounts first. */
-export function useCurrentPlace(onSelect: (place: Place) => void) {
+export function useCurrentPlace(onSelect: (place: Place) => void = setPlace) {
   const { requestPosition, failure } = useCurrentPosition();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
