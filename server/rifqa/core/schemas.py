@@ -1,7 +1,10 @@
 """Base schemas and fields. A validation message is an error code, optionally `code:limit`."""
 
 import re
+from collections.abc import Callable
 from datetime import UTC, date, datetime
+from functools import cached_property, partial
+from operator import attrgetter
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -16,10 +19,33 @@ MIN_YEAR, MAX_YEAR = 1900, 2200
 # About 1 cm.
 COORDINATE_DECIMALS = 7
 
+FieldReader = Callable[[Any], Any]
+
 
 def convert_to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)
+
+
+class Choice(fields.Enum[Any]):
+    """A StrEnum member, serialised by value."""
+
+    def __init__(self, enum: type[Any], **options: Any) -> None:
+        super().__init__(enum, by_value=fields.String, **options)
+
+    def _serialize(self, value: str | None, *_args: Any, **_options: Any) -> str | None:
+        """A JSONB column yields the plain string, not the member."""
+        return value and str(value)
+
+
+SCALAR_CONVERTERS: dict[type, Callable[[Any], Any]] = {
+    fields.Boolean: bool,
+    fields.Float: float,
+    fields.Integer: int,
+    fields.String: str,
+    fields.UUID: str,
+    Choice: str,
+}
 
 
 class RequestSchema(Schema):
@@ -39,11 +65,34 @@ class ResponseSchema(Schema):
         field_obj.data_key = convert_to_camel_case(field_name)
         field_obj.required = True
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """Skip marshmallow's `obj[attr]` attempt, which raises for every field of an SQL row."""
-        if "." in attr or isinstance(obj, dict):
-            return super().get_attribute(obj, attr, default)
-        return getattr(obj, attr, default)
+    @cached_property
+    def field_readers(self) -> dict[str, FieldReader]:
+        return {
+            field.data_key or name: build_field_reader(name, field)
+            for name, field in self.dump_fields.items()
+        }
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Serialise as marshmallow does, but faster on objects, and without dump hooks."""
+        if self.many if many is None else many:
+            return [self.dump(item, many=False) for item in obj]
+        if isinstance(obj, dict):
+            return super().dump(obj, many=False)
+        return {key: read_field(obj) for key, read_field in self.field_readers.items()}
+
+
+def build_field_reader(name: str, field: fields.Field[Any]) -> FieldReader:
+    """Return a function that serialises `field` of an object. A scalar skips `field.serialize`."""
+    read_attribute = attrgetter(field.attribute or name)
+    convert = SCALAR_CONVERTERS.get(type(field))
+    if convert is None:
+        return partial(field.serialize, name, accessor=lambda obj, *_: read_attribute(obj))
+
+    def read_scalar(obj: Any) -> Any:
+        value = read_attribute(obj)
+        return None if value is None else convert(value)
+
+    return read_scalar
 
 
 def validate_range(minimum: float, maximum: float) -> list[validate.Range]:
@@ -74,16 +123,6 @@ class Text(fields.String):
         if not text and not self.allow_none:
             raise ValidationError("required")
         return text or None
-
-
-class Choice(fields.Enum[Any]):
-    """A StrEnum member, serialised by value."""
-
-    def __init__(self, enum: type[Any], **options: Any) -> None:
-        super().__init__(enum, by_value=fields.String, **options)
-
-    def _serialize(self, value: str | None, *_args: Any, **_options: Any) -> str | None:
-        return value and str(value)
 
 
 class Amount(fields.Integer):

@@ -13,7 +13,8 @@ blueprint = Blueprint("providers", __name__)
 
 @blueprint.get("/providers")
 @authorize()
-@blueprint.arguments(schemas.SearchQuerySchema, location="query")
+# webargs would instantiate a schema class on each request.
+@blueprint.arguments(schemas.SearchQuerySchema(), location="query")
 @blueprint.response(200, schemas.NearbyProviderPageSchema)
 def search_providers(query: dict[str, Any]) -> Page[Any]:
     return search.search_providers(get_current_user(), search.SearchQuery(**query))
