@@ -4,6 +4,7 @@ import pytest
 
 from dev import factories
 from dev.factories import RIYADH, build_hours
+from rifqa.discovery import search
 from rifqa.providers.models import Category
 from tests.support.api import ApiClient
 
@@ -81,6 +82,19 @@ def test_open_now_continues_past_midnight(owner_client, clock, weekday, local_ti
     clock.move_to(datetime.fromisoformat(f"{local_time}+03:00"))
 
     assert bool(search_names(owner_client, openNow=True)) == is_open
+
+
+@pytest.mark.parametrize("query", [{"query": "palm"}, {"query": "pa"}, {"openNow": True}])
+def test_matches_beyond_the_nearest_candidates_are_found(owner_client, monkeypatch, query):
+    monkeypatch.setattr(search, "CANDIDATE_COUNT", 3)
+    for km_north in (2, 3, 4, 6):
+        create_listing("Other", km_north, hours=build_hours("20:00", "22:00"))
+    for km_north in (1, 5, 7, 9, 11):
+        create_listing(f"Palm {km_north}", km_north)
+
+    names = search_names(owner_client, limit=2, **query)
+
+    assert names == ["Palm 1", "Palm 5", "Palm 7", "Palm 9"]
 
 
 def test_provider_without_a_service_is_not_listed(owner_client):
