@@ -32,9 +32,8 @@ from rifqa.bookings.queries import select_booking_cards
 from rifqa.core.database import db
 from rifqa.core.loaders import Attribute
 from rifqa.core.pagination import Page, decode_cursor, encode_cursor
-from rifqa.orders import models as orders
-from rifqa.orders.models import Order, OrderStatus
-from rifqa.orders.queries import select_order_cards
+from rifqa.orders.models import Order
+from rifqa.orders.queries import TAB_STATUSES, OrderTab, select_order_cards
 
 CURSOR_SCOPE = "activity"
 
@@ -50,13 +49,9 @@ class ActivityTab(StrEnum):
 BOOKING_STATUSES = {
     ActivityTab.UPCOMING: bookings.ACTIVE_STATUSES,
     ActivityTab.PAST: (BookingStatus.COMPLETED, BookingStatus.NO_SHOW),
-    ActivityTab.CANCELLED: (BookingStatus.CANCELLED, BookingStatus.DECLINED),
+    ActivityTab.CANCELLED: bookings.CANCELLED_STATUSES,
 }
-ORDER_STATUSES = {
-    ActivityTab.UPCOMING: orders.ACTIVE_STATUSES,
-    ActivityTab.PAST: (OrderStatus.DELIVERED,),
-    ActivityTab.CANCELLED: (OrderStatus.CANCELLED,),
-}
+ORDER_STATUSES = {tab: TAB_STATUSES[OrderTab(tab)] for tab in ActivityTab}
 
 
 @dataclass(frozen=True)

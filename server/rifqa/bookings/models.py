@@ -28,6 +28,7 @@ class BookingStatus(StrEnum):
 
 
 ACTIVE_STATUSES = (BookingStatus.AWAITING_PAYMENT, BookingStatus.PENDING, BookingStatus.CONFIRMED)
+CANCELLED_STATUSES = (BookingStatus.CANCELLED, BookingStatus.DECLINED)
 
 
 class Booking(Record):
@@ -37,12 +38,15 @@ class Booking(Record):
             "total_minor = base_price_minor - discount_minor + fee_minor", name="total"
         ),
         Index(None, "owner_id", "start_at", "id"),
-        Index(
-            "ix_bookings_owner_id_active",
-            "owner_id",
-            "start_at",
-            "id",
-            postgresql_where=column("status", Text).in_(ACTIVE_STATUSES),
+        *(
+            Index(
+                f"ix_bookings_owner_id_{name}",
+                "owner_id",
+                "start_at",
+                "id",
+                postgresql_where=column("status", Text).in_(statuses),
+            )
+            for name, statuses in (("active", ACTIVE_STATUSES), ("cancelled", CANCELLED_STATUSES))
         ),
         Index(None, "pet_id", "start_at", "id"),
         Index(None, "provider_id", "start_at", "id"),

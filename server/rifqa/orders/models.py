@@ -30,6 +30,7 @@ ACTIVE_STATUSES = (
     OrderStatus.PREPARING,
     OrderStatus.OUT_FOR_DELIVERY,
 )
+CANCELLED_STATUSES = (OrderStatus.CANCELLED,)
 
 
 class OrderItem(Record):
@@ -63,13 +64,14 @@ class Order(Record):
         Index(None, "provider_id", "created_at", "id"),
         *(
             Index(
-                f"ix_orders_{party_column}_active",
+                f"ix_orders_{party_column}_{name}",
                 party_column,
                 "created_at",
                 "id",
-                postgresql_where=column("status", Text).in_(ACTIVE_STATUSES),
+                postgresql_where=column("status", Text).in_(statuses),
             )
             for party_column in ("owner_id", "provider_id")
+            for name, statuses in (("active", ACTIVE_STATUSES), ("cancelled", CANCELLED_STATUSES))
         ),
         Index(None, "status", "response_deadline"),
     )
