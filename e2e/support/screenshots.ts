@@ -30,10 +30,12 @@ export const test = base.extend({
     const variant = project.name.replace('screenshots-', '');
     const area = /([\w-]+)\.screens\.ts$/.exec(file)[1];
     await use(async (page, name, { isLoading = false } = {}) => {
+      await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
       if (!isLoading)
         await expect(
           page.getByRole('progressbar', { name: t('common.loading'), exact: true }),
         ).toHaveCount(0);
+      await page.waitForFunction(areVisibleImagesLoaded);
       // Images fade in.
       await page.waitForTimeout(400);
       await page.screenshot({ path: `screenshots/${variant}/${area}-${name}.png` });
@@ -92,4 +94,13 @@ function createDeferred() {
   let resolve;
   const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
   return { promise, resolve };
+}
+
+/** Runs in the page. An image outside the viewport loads lazily, so it may never complete. */
+function areVisibleImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, bottom, left, right } = image.getBoundingClientRect();
+    const isVisible = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return image.complete || !isVisible;
+  });
 }

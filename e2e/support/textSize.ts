@@ -14,7 +14,7 @@ export function scaleText(fontScale) {
   }
 
   function scaleNewElements() {
-    for (const element of document.querySelectorAll('#root :is([dir], input, textarea)')) {
+    for (const element of document.querySelectorAll('body :is([dir], input, textarea)')) {
       element.style.textSizeAdjust ||= `${Math.min(fontScale, findMaxScale(element)) * 100}%`;
     }
   }
