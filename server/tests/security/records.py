@@ -8,7 +8,7 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from dev import factories, moderation_factories, shop_factories
-from rifqa.accounts.codes import send_code
+from rifqa.accounts.codes import request_code
 from rifqa.bookings.models import BookingStatus
 from rifqa.chat.conversations import open_conversation
 from rifqa.chat.messages import hide_message, send_message
@@ -80,7 +80,7 @@ def create_records(charges, outbox):
     )
     clients = {actor: ApiClient(users.get(actor.name)) for actor in actors.EVERYONE}
     ids = {name: str(row.id) for name, row in rows.items()}
-    return Records(clients, ids | sign_photo_url(rows["photo"]) | request_code(outbox))
+    return Records(clients, ids | sign_photo_url(rows["photo"]) | request_unused_code(outbox))
 
 
 def create_users():
@@ -232,7 +232,7 @@ def sign_photo_url(photo):
     return signature | {"photo_name": Rendition.DISPLAY.value}
 
 
-def request_code(outbox):
-    send_code(UNUSED_EMAIL, Language.EN)
+def request_unused_code(outbox):
+    request_code(UNUSED_EMAIL, Language.EN)
     body = outbox.list_entries(UNUSED_EMAIL)[0]["body"]
     return {"unused_email": UNUSED_EMAIL, "code": re.search(r"\b\d{6}\b", body)[0]}
