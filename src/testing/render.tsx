@@ -1,8 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { cleanup, render } from '@testing-library/react-native';
 
 import { getMarketQueryKey, getProfileQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { createQueryClient } from '@/api/queryClient';
@@ -30,10 +30,22 @@ export const PROFILE = {
   premiumDiscountPercent: 0,
 };
 
+const queryClients: QueryClient[] = [];
+
+// A query with its own `gcTime` starts a timer at unmount, which would keep the worker alive.
+afterEach(async () => {
+  cleanup();
+  for (const queryClient of queryClients.splice(0)) {
+    await queryClient.cancelQueries();
+    queryClient.clear();
+  }
+});
+
 /** Renders `Component` as the only screen of a signed-in app. */
 export function renderScreen(Component, { params = undefined, profile = {}, adapters = {} } = {}) {
   installTestAdapters(adapters);
   const queryClient = createQueryClient();
+  queryClients.push(queryClient);
   queryClient.setDefaultOptions({
     queries: { retry: false, gcTime: Infinity, staleTime: Infinity },
     mutations: { gcTime: Infinity },
