@@ -1,8 +1,8 @@
-import { MutationCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { showErrorToast } from '@/components/Toast';
 
-import { isTransientError } from './errors';
+import { getErrorCode, isTransientError } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -37,6 +37,12 @@ export function createQueryClient(): QueryClient {
       // The default pauses an offline mutation and sends it later, which is wrong for money.
       mutations: { networkMode: 'always' },
     },
+    queryCache: new QueryCache({
+      // A failed refetch keeps its data, which would leave a deleted record and its actions visible.
+      onError: (error, query) => {
+        if (getErrorCode(error) === 'not_found') query.setState({ data: undefined });
+      },
+    }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {
         if (!mutation.meta?.handlesError) showErrorToast(error);
