@@ -1,4 +1,5 @@
-import { Keyboard, Modal, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { getAdapters } from '@/adapters/registry';
@@ -21,11 +22,27 @@ const useDialog = create<{
   dialog: (Question & { resolve: (isConfirmed: boolean) => void }) | null;
 }>(() => ({ dialog: null }));
 
+function closeDialog(isConfirmed: boolean): void {
+  const { dialog } = useDialog.getState();
+  useDialog.setState({ dialog: null });
+  dialog?.resolve(isConfirmed);
+}
+
 /** Shows a dialog, and resolves to true when the user confirms. */
 export function askConfirmation(question: Question): Promise<boolean> {
   Keyboard.dismiss();
-  useDialog.getState().dialog?.resolve(false);
+  closeDialog(false);
   return new Promise((resolve) => useDialog.setState({ dialog: { ...question, resolve } }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return askConfirmation({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.keep'),
+    isDestructive: true,
+  });
 }
 
 /** Explains a refused permission, and offers the phone's settings. */
@@ -35,14 +52,11 @@ export async function explainRefusedPermission(title: string, message: string): 
   }
 }
 
+/** Unmounting cancels the open dialog. */
 export function DialogHost() {
   const dialog = useDialog((state) => state.dialog);
+  useEffect(() => () => closeDialog(false), []);
   if (!dialog) return null;
-
-  const closeDialog = (isConfirmed: boolean) => {
-    useDialog.setState({ dialog: null });
-    dialog.resolve(isConfirmed);
-  };
 
   return (
     <Modal
@@ -54,14 +68,16 @@ export function DialogHost() {
       onRequestClose={() => closeDialog(false)}
     >
       <ThemeScope>
-        <View className="flex-1 justify-center bg-scrim p-6">
-          <View className="gap-2 rounded-3xl bg-surface p-6 pb-3">
+        <View className="flex-1 justify-center bg-scrim px-6 py-16">
+          <View className="shrink gap-2 rounded-3xl bg-surface p-6 pb-3">
             <Text role="heading" variant="header" align="center">
               {dialog.title}
             </Text>
-            <Text color="secondaryText" align="center" className="mb-3">
-              {dialog.message}
-            </Text>
+            <ScrollView tabIndex={0} alwaysBounceVertical={false} className="mb-3 grow-0">
+              <Text color="secondaryText" align="center">
+                {dialog.message}
+              </Text>
+            </ScrollView>
             <Button
               label={dialog.confirmLabel}
               variant={dialog.isDestructive ? 'danger' : 'primary'}

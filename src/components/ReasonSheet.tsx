@@ -1,8 +1,10 @@
+import { useStore } from '@tanstack/react-form';
+
 import { useApiForm } from '@/forms/useApiForm';
 
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';
-import { Sheet } from './Sheet';
+import { Sheet, useSheetDiscardGuard } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
@@ -44,6 +46,9 @@ function ReasonForm({
     defaultValues: { reason: '' },
     onSubmit: ({ reason }) => onSubmit(reason).then(onClose),
   });
+  const reason = useStore(form.store, (state) => state.values.reason);
+  useSheetDiscardGuard(reason !== '' && !suggestions?.includes(reason));
+
   return (
     <>
       {message ? <Text color="secondaryText">{message}</Text> : null}

@@ -4,13 +4,23 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useEffect, useRef } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type PropsWithChildren,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getAdapters } from '@/adapters/registry';
 import { t } from '@/i18n';
 
+import { confirmDiscard } from './Dialog';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useCloseOnBlur } from './useCloseOnBlur';
@@ -42,7 +52,7 @@ export function useSheetProps(onClose: () => void) {
   } as const;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -61,6 +71,17 @@ function Handle() {
   return <View className="mt-2 h-1 w-10 self-center rounded-full bg-border" />;
 }
 
+const UnsavedChangesContext = createContext<(hasUnsavedChanges: boolean) => void>(() => {});
+
+/** Makes the enclosing `Sheet` ask before the user closes it with unsaved changes. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setHasUnsavedChanges = useContext(UnsavedChangesContext);
+  useEffect(
+    () => setHasUnsavedChanges(hasUnsavedChanges),
+    [setHasUnsavedChanges, hasUnsavedChanges],
+  );
+}
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
@@ -72,9 +93,30 @@ interface SheetProps extends PropsWithChildren {
  */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const sheetProps = useSheetProps(onClose);
+  const { ref } = sheetProps;
   const insets = useSafeAreaInsets();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) ref.current?.dismiss();
+  }, [hasUnsavedChanges, ref]);
+  useEffect(() => {
+    if (hasUnsavedChanges) return getAdapters().backButton.intercept(requestClose);
+  }, [hasUnsavedChanges, requestClose]);
+  // A `pressBehavior` of 0 snaps to the open position; with "none" the library skips `onPress`.
+  const GuardedBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <Backdrop {...props} pressBehavior={0} onPress={requestClose} />
+    ),
+    [requestClose],
+  );
+
   return (
-    <BottomSheetModal {...sheetProps}>
+    <BottomSheetModal
+      {...sheetProps}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? GuardedBackdrop : Backdrop}
+    >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
@@ -90,11 +132,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <IconButton
               icon="close"
               label={t('common.close')}
-              onPress={() => sheetProps.ref.current?.dismiss()}
+              onPress={requestClose}
               className="-me-2"
             />
           </View>
-          {children}
+          <UnsavedChangesContext value={setHasUnsavedChanges}>{children}</UnsavedChangesContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
