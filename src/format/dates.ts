@@ -106,7 +106,9 @@ export const WEEKDAYS = [6, 0, 1, 2, 3, 4, 5];
 export function formatAge(birthDate: string): string {
   const months = differenceInMonths(new Date(), parseISO(birthDate));
   if (months < 1) return t('common.underOneMonth');
-  return months < 12
-    ? t('common.months', { count: months })
-    : t('common.years', { count: Math.floor(months / 12) });
+  const age =
+    months < 12
+      ? t('common.months', { count: months })
+      : t('common.years', { count: Math.floor(months / 12) });
+  return age.replace(' ', '\u00a0');
 }

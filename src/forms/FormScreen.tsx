@@ -1,6 +1,7 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { t } from '@/i18n';
@@ -11,7 +12,10 @@ interface FormScreenProps extends PropsWithChildren {
   title: string;
   /** The result of `useApiForm`. */
   formState: { submit: () => void; isSubmitting: boolean; hasUnsavedChanges: boolean };
+  header?: ReactNode;
   submitLabel?: string;
+  /** An outline button before the submit button. */
+  secondaryAction?: ButtonProps;
   /** Disables the submit button, and counts as an unsaved change. */
   isUploading?: boolean;
   /** Lets the screen close without asking about unsaved changes. */
@@ -22,7 +26,9 @@ interface FormScreenProps extends PropsWithChildren {
 export function FormScreen({
   title,
   formState,
+  header,
   submitLabel = t('common.save'),
+  secondaryAction,
   isUploading = false,
   isDeleted = false,
   children,
@@ -31,14 +37,19 @@ export function FormScreen({
   return (
     <Screen
       title={title}
+      header={header}
       offlineMessage={t('common.offlineAction')}
       footer={
-        <Button
-          label={submitLabel}
-          isLoading={formState.isSubmitting}
-          disabledReason={isUploading && t('media.waitForUploads')}
-          onPress={formState.submit}
-        />
+        <View className="flex-row gap-2">
+          {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+          <Button
+            className="flex-1"
+            label={submitLabel}
+            isLoading={formState.isSubmitting}
+            disabledReason={isUploading && t('media.waitForUploads')}
+            onPress={formState.submit}
+          />
+        </View>
       }
     >
       <ScreenScroll>{children}</ScreenScroll>

@@ -1,7 +1,8 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { getFieldErrors } from '@/api/errors';
+import { getErrorMessage, getFieldErrors } from '@/api/errors';
 import { showErrorToast, showToast } from '@/components/Toast';
 import { t } from '@/i18n';
 
@@ -37,13 +38,16 @@ export function useApiForm<Values extends object>({
       } catch (error) {
         const errors = getFieldErrors(error);
         setFieldErrors(errors);
-        // A long form may have scrolled its invalid field out of view.
         const names = Object.keys(errors);
         const isShownInline =
           names.length > 0 && names.every((name) => name in formApi.state.fieldMeta);
-        if (!isShownInline) showErrorToast(error);
-        else if (Object.keys(value).length > MAX_VISIBLE_FIELD_COUNT) {
+        if (!isShownInline) {
+          showErrorToast(error);
+        } else if (Object.keys(value).length > MAX_VISIBLE_FIELD_COUNT) {
+          // A long form may have scrolled its invalid field out of view.
           showToast(t('common.errors.invalid_input'), 'error');
+        } else {
+          AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
         }
       }
     },
