@@ -94,10 +94,12 @@ test('paymentBrowser keeps the page while the user is in another app', async () 
   expect(openAuthSessionAsync.mock.lastCall[2].showInRecents).toBe(true);
 });
 
-test('sessionStorage writes to the secure store', async () => {
+test('sessionStorage writes to the secure store of this device only', async () => {
   await sessionStorage.write('token');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token');
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', {
+    keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  });
 });
 
 test('backButton consumes the press that it intercepts', () => {
