@@ -1,14 +1,16 @@
 // Boots the production entry with the native adapters and the compiled styles.
 import notifee, { EventType } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as SecureStore from 'expo-secure-store';
 import { AppState, Linking } from 'react-native';
 
+import { confirmDiscard } from '@/components/Dialog';
 import { t } from '@/i18n';
 import { TABS_BY_ROLE } from '@/navigation/tabs';
-import { useSession } from '@/stores/session';
+import { endSession, startSession, useSession } from '@/stores/session';
 import { mockApi } from '@/testing/api';
 import { compileNativeStyles, installNativeStyles } from '@/testing/nativeStyles';
 import { MARKET, PROFILE } from '@/testing/render';
@@ -37,6 +39,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   jest.useFakeTimers();
   installNativeStyles(css);
+  AppState.addEventListener.mockClear();
   useSession.setState({ session: null });
   await AsyncStorage.clear();
 });
@@ -99,6 +102,47 @@ test('a link opens the sign-in screen when there is no session', async () => {
   expect(screen.getByRole('button', { name: t('auth.sendCode') })).toBeOnTheScreen();
 });
 
+async function signIn() {
+  mockApi({ 'GET /market': () => [200, MARKET], 'GET /me': () => [200, PROFILE] });
+  await act(() => startSession({ token: 'token', userId: PROFILE.id }));
+  await flushUpdates();
+}
+
+test('a link that arrives without a session opens after sign-in', async () => {
+  await launchApp({});
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+  handleLink({ url: 'rifqa://notifications' });
+
+  await signIn();
+
+  expect(screen.getByRole('heading', { name: t('notifications.title') })).toBeOnTheScreen();
+});
+
+test('the launch link does not reopen at the next sign-in', async () => {
+  await launchApp({ role: 'owner', url: 'rifqa://notifications' });
+  await act(endSession);
+
+  await signIn();
+
+  expect(screen.getByRole('tab', { name: t('common.tabs.Discover') })).toBeSelected();
+});
+
+test('the payment page’s return link opens Bookings when it launches the app', async () => {
+  await launchApp({ role: 'owner', url: 'rifqa://payment-return' });
+
+  expect(screen.getByRole('tab', { name: t('common.tabs.Bookings') })).toBeSelected();
+});
+
+test('the end of a session cancels its open dialog', async () => {
+  await launchApp({ role: 'owner' });
+  let answer;
+  act(() => void (answer = confirmDiscard()));
+
+  await act(endSession);
+
+  expect(await answer).toBe(false);
+});
+
 test('a notification that launches the app opens its screen', async () => {
   const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
   const payload = JSON.stringify({ id: 'entry', target: 'premium', targetId: null });
@@ -109,11 +153,21 @@ test('a notification that launches the app opens its screen', async () => {
   expect(screen.getByRole('heading', { name: t('premium.title') })).toBeOnTheScreen();
 });
 
+function emitAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+}
+
+test('returning from the background reads the network state again', async () => {
+  await launchApp({ role: 'owner' });
+  NetInfo.refresh.mockClear();
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
 test('returning from the background refetches stale data', async () => {
-  AppState.addEventListener.mockClear();
   const requests = await launchApp({ role: 'owner' });
-  const emitAppState = (state) =>
-    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
   emitAppState('background');
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   requests.length = 0;

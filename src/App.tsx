@@ -18,6 +18,7 @@ import { QueryProvider } from '@/api/QueryProvider';
 import { DialogHost } from '@/components/Dialog';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/Toast';
+import { captureLaunchLink } from '@/navigation/pendingLink';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { restoreSession, useSession } from '@/stores/session';
 import { restoreSettings } from '@/stores/settings';
@@ -38,7 +39,8 @@ function App() {
   const userId = useSession((state) => state.session?.userId);
 
   useEffect(() => {
-    void Promise.allSettled([loadAsync(FONTS), restoreSettings(), restoreSession()]).then(() => {
+    const tasks = [loadAsync(FONTS), restoreSettings(), restoreSession(), captureLaunchLink()];
+    void Promise.allSettled(tasks).then(() => {
       setIsReady(true);
       SplashScreen.hide();
     });
@@ -57,7 +59,7 @@ function App() {
                 <RootNavigator />
               </QueryProvider>
             </ErrorBoundary>
-            <DialogHost />
+            <DialogHost key={userId} />
             <ToastHost />
           </ThemeScope>
         </KeyboardProvider>

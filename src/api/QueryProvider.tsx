@@ -12,6 +12,9 @@ import { createUserStorage } from '@/stores/userStorage';
 import { serializeCache, shouldSaveQuery } from './persistence';
 import { CACHE_MAX_AGE_MS, createQueryClient } from './queryClient';
 
+// The default polls a Google server for `isInternetReachable`, which the app does not read.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export function QueryProvider({ userId, children }: PropsWithChildren<{ userId?: string }>) {
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() =>
@@ -27,9 +30,11 @@ export function QueryProvider({ userId, children }: PropsWithChildren<{ userId?:
     [],
   );
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports no network change while the app is in the background.
+      if (state === 'active') void NetInfo.refresh();
+      focusManager.setFocused(state === 'active');
+    });
     return () => subscription.remove();
   }, []);
 

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { type ComponentType, Fragment, type ReactElement } from 'react';
 
 import { useMarketQuery, useProfileQuery } from '@/api/profile';
 import { setCurrency } from '@/format/money';
@@ -18,8 +18,15 @@ import { useColors, useScheme } from '@/theme/useColors';
 import { createLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { STACK_SCREENS, type StackParams } from './routes';
+import { targetCallingScreen } from './stackRouter';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+/** A link or notification can give the open screen another id, which must not inherit its state. */
+function RecordLayout({ route, children }: { route: { params?: object }; children: ReactElement }) {
+  const { id } = (route.params ?? {}) as { id?: string };
+  return <Fragment key={id}>{children}</Fragment>;
+}
 
 export function RootNavigator() {
   const isSignedIn = useSession((state) => state.session !== null);
@@ -41,7 +48,11 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.screen } }}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, animationDuration: 250 }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animationDuration: 250 }}
+          screenLayout={RecordLayout}
+          UNSTABLE_router={targetCallingScreen}
+        >
           {!isSignedIn && (
             <>
               <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,6 +1,7 @@
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { validateLink } from './linkRules';
+import { subscribeToLinks, takePendingLink } from './pendingLink';
 import { STACK_SCREENS, type StackParams } from './routes';
 import { type Role, TAB_ICONS } from './tabs';
 
@@ -20,12 +21,14 @@ const CONFIG: LinkingOptions<StackParams>['config'] = {
 
 /**
  * A route's link is its name in kebab case, with its ids as the query: rifqa://booking?id=…
- * An invalid link is ignored, as is any link while there is no `role`.
+ * An invalid link is ignored, as is any link during sign-up, when there is no `role`.
  */
 export function createLinking(role: Role | null | undefined): LinkingOptions<StackParams> {
   return {
     prefixes: ['rifqa://'],
     config: CONFIG,
+    getInitialURL: takePendingLink,
+    subscribe: subscribeToLinks,
     getStateFromPath: (path, config) => {
       const state = getStateFromPath(path, config);
       const route = state && findFocusedRoute(state);
