@@ -149,11 +149,11 @@ test('a declined card keeps the choices for another try', async ({ openApp }) =>
 test('a slot that was just taken is reported and removed', async ({ openApp }) => {
   const [owner, provider] = await Promise.all([createOwnerWithPet(FUNDED), createProvider()]);
   const page = await openApp(owner, getFormPath(provider));
-  const rivalPage = await openApp(await createOwnerWithPet(FUNDED), getFormPath(provider));
+  const otherPage = await openApp(await createOwnerWithPet(FUNDED), getFormPath(provider));
   const slotLabel = await chooseSlot(page, 3);
-  await chooseSlot(rivalPage, 3);
-  await findPayButton(rivalPage).click();
-  await expect(findText(rivalPage, 'Request sent')).toBeVisible();
+  await chooseSlot(otherPage, 3);
+  await findPayButton(otherPage).click();
+  await expect(findText(otherPage, 'Request sent')).toBeVisible();
 
   await findPayButton(page).click();
 

@@ -34,6 +34,23 @@ const CLINIC = {
   staff_count: 3,
 };
 
+const LONG_NAMES = {
+  provider: {
+    name: {
+      en: 'Prince Abdulrahman International Veterinary Hospital',
+      ar: 'مستشفى الأمير عبدالرحمن الدولي للطب البيطري والجراحة',
+    },
+  },
+  service: {
+    title: {
+      en: 'Dental cleaning and polishing under anaesthesia',
+      ar: 'تنظيف الأسنان وتلميعها تحت التخدير الكامل',
+    },
+    price_minor: 1_245_000,
+    species: ['cat'],
+  },
+};
+
 async function arrangeBooking(options = {}) {
   const [owner, provider] = await Promise.all([
     createUser({ name: 'Noura Al Harbi', isPremium: true }),
@@ -76,6 +93,8 @@ test('visit form', async ({ captureStates, capture }) => {
   await chooseSlot(page, 3);
   await expect(findPayButton(page)).toBeEnabled();
   await capture(page, 'form-ready');
+  await page.getByRole('radiogroup', { name: t('payments.method') }).scrollIntoViewIfNeeded();
+  await capture(page, 'form-price');
   await tapButton(page, t('bookings.form.changeService'));
   await capture(page, 'form-service');
 });
@@ -86,11 +105,43 @@ test('first pet and declined card', async ({ openApp, capture }) => {
   await expect(findText(newOwnerPage, t('bookings.form.firstPetTitle'))).toBeVisible();
   await capture(newOwnerPage, 'form-no-pet');
 
-  const page = await openApp(await createOwnerWithPet(), path);
+  const owner = await createOwnerWithPet();
+  const page = await openApp(owner, path);
   await chooseSlot(page);
   await payByCard(page, 'declined');
-  await findText(page, t('payments.failures.payment_declined')).scrollIntoViewIfNeeded();
+  await expect(findText(page, t('payments.failures.payment_declined'))).toBeVisible();
   await capture(page, 'form-declined');
+  await page.goto(`/booking?id=${(await listBookings(owner, 'cancelled'))[0].id}`);
+  await expect(findText(page, t('payments.statuses.failed'))).toBeVisible();
+  await capture(page, 'detail-payment-failed');
+});
+
+test('form with failed sections', async ({ openApp, capture }) => {
+  const page = await openApp(await createOwnerWithPet(), getFormPath(await createProvider()), {
+    beforeLoad: (newPage) => newPage.route(/\/(availability|quote)\b/, (route) => route.abort()),
+  });
+  await expect(page.getByRole('button', { name: t('common.retry') })).toHaveCount(2);
+  await capture(page, 'form-sections-error');
+});
+
+test('long names and an unpaid booking', async ({ openApp, capture }) => {
+  const [owner, provider] = await Promise.all([createUser(), createProvider(LONG_NAMES)]);
+  await createPet(owner, { name: 'Sir Mishmish Abu Shawarib the Third' });
+  await createPet(owner, { name: 'Loza', species: 'dog' });
+  const page = await openApp(owner, getFormPath(provider));
+  await chooseSlot(page, 3);
+  await capture(page, 'long-form');
+
+  const popupOpened = page.waitForEvent('popup');
+  await findPayButton(page).click();
+  await (await popupOpened).close();
+  await expect(findText(page, t('payments.continuePayment'))).toBeVisible();
+  await capture(page, 'long-unpaid');
+  await tapButton(page, t('bookings.actions.cancel'));
+  await capture(page, 'long-unpaid-cancel');
+  await tapButton(page, t('bookings.confirm.keep'));
+  await tapButton(page, t('common.back'));
+  await capture(page, 'long-list');
 });
 
 test('under review', async ({ openApp, capture }) => {
@@ -117,6 +168,13 @@ test('stay', async ({ openApp, capture }) => {
   await payByCard(page);
   await expect(findText(page, t('bookings.detail.requestSent'))).toBeVisible();
   await capture(page, 'stay-requested');
+  await tapButton(page, t('bookings.actions.reschedule'));
+  await expect(findText(page, t('bookings.reschedule.submit'))).toBeVisible();
+  await capture(page, 'stay-reschedule');
+
+  const housePage = await openApp(house, `/booking?id=${(await listBookings(owner))[0].id}`);
+  await findText(housePage, t('bookings.stay.emergencyContact')).scrollIntoViewIfNeeded();
+  await capture(housePage, 'stay-request');
 });
 
 test('ride', async ({ openApp, capture }) => {
@@ -160,7 +218,10 @@ test('completed visit', async ({ openApp, capture }) => {
 });
 
 test('provider detail', async ({ openApp, capture }) => {
-  const { provider, path } = await arrangeBooking({ status: 'pending', note: 'She is sneezing.' });
+  const { owner, provider, path } = await arrangeBooking({
+    status: 'pending',
+    note: 'She is sneezing.',
+  });
   const page = await openApp(provider, path);
   await expect(findText(page, t('bookings.detail.medicalNotes'))).toBeVisible();
   await capture(page, 'request');
@@ -168,4 +229,20 @@ test('provider detail', async ({ openApp, capture }) => {
   await capture(page, 'request-earning');
   await tapButton(page, t('bookings.actions.decline'));
   await capture(page, 'request-decline');
+
+  await fillField(page, t('bookings.confirm.reason'), 'Sorry, the X-ray is being serviced!');
+  await tapButton(page, t('bookings.confirm.declineButton'));
+  await expect(findText(page, t('bookings.detail.provider.declined'))).toBeVisible();
+  const ownerPage = await openApp(owner, path);
+  await findText(ownerPage, t('bookings.timeline.events.decline')).scrollIntoViewIfNeeded();
+  await capture(ownerPage, 'request-declined');
+});
+
+test('started visit', async ({ openApp, capture }) => {
+  const { provider, path } = await arrangeBooking({ startInHours: -1 });
+  const page = await openApp(provider, path);
+  await expect(findText(page, t('bookings.detail.provider.confirmed'))).toBeVisible();
+  await capture(page, 'started');
+  await tapButton(page, t('bookings.actions.no_show'));
+  await capture(page, 'started-no-show');
 });

@@ -19,13 +19,15 @@ import {
   performBookingActionMutation,
   rescheduleBookingMutation,
 } from './generated/@tanstack/react-query.gen';
-import { PAGING_OPTIONS } from './queryClient';
+import { invalidateTags, PAGING_OPTIONS } from './queryClient';
 
 /** Whose free times to load: a service's, or those to which a booking can move. */
 export interface AvailabilitySource {
   type: 'service' | 'booking';
   id: string;
   resourceId: string | null;
+  /** With an unpaid booking: the service of the checkout that will replace it. */
+  serviceId?: string;
 }
 
 const SCHEDULE_TAGS = ['availability', 'bookings', 'providers'];
@@ -33,12 +35,12 @@ const SCHEDULE_TAGS = ['availability', 'bookings', 'providers'];
 const VOLATILE_OPTIONS = { staleTime: 0, gcTime: 60_000 };
 
 export function useAvailability(
-  { type, id, resourceId }: AvailabilitySource,
+  { type, id, ...filter }: AvailabilitySource,
   range: Omit<NonNullable<GetAvailabilityData['query']>, 'resourceId'>,
 ) {
   const getOptions = type === 'service' ? getAvailabilityOptions : getRescheduleAvailabilityOptions;
   return useQuery({
-    ...getOptions({ path: { id }, query: { ...range, resourceId } }),
+    ...getOptions({ path: { id }, query: { ...range, ...filter } }),
     ...VOLATILE_OPTIONS,
   });
 }
@@ -62,6 +64,12 @@ export function useRescheduleQuote(bookingId: string, startAt: string | null) {
 export function useBooking(id: string) {
   // Each fetch makes the server query an open payment and recompute the allowed actions.
   return useQuery({ ...getBookingOptions({ path: { id } }), staleTime: 0 });
+}
+
+/** Returns a function that refetches the booking together with its trip, ratings and dispute. */
+export function useRefetchBooking() {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, ['bookings', 'ratings', 'trips']);
 }
 
 export function usePetVisits(petId: string) {

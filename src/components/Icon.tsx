@@ -5,7 +5,8 @@ import { type ColorName, useColors } from '@/theme/useColors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const DIRECTIONAL_NAMES = /^(arrow-(back|forward|undo)|chevron-(back|forward)|send|log-out)/;
+const DIRECTIONAL_NAMES =
+  /^(arrow-(back|forward|undo)|chevron-(back|forward)|send|star-half|log-out)/;
 
 interface IconProps {
   name: IconName;

@@ -59,6 +59,7 @@ export const bookings: Arabic<typeof english> = {
     pickDate: 'اختر تاريخًا',
     time: 'الوقت',
     periods: { early: 'فجرًا', morning: 'صباحًا', afternoon: 'ظهرًا', evening: 'مساءً' },
+    none: 'لا مواعيد متاحة حاليًا. عاود المحاولة لاحقًا.',
     noneOnDay: 'لا مواعيد متاحة في هذا اليوم. جرّب تاريخًا آخر.',
   },
   stay: {
@@ -110,10 +111,12 @@ export const bookings: Arabic<typeof english> = {
       under_review: 'يراجع البنك عملية الدفع، ونحتفظ لك بالموعد حتى %{time}.',
       pending: 'يصلك الرد قبل %{time}. وإن تعذّر القبول نعيد لك المبلغ كاملًا.',
       confirmed: 'كل شيء جاهز. %{provider} بانتظار %{pet}.',
+      rideConfirmed: 'كل شيء جاهز. سيأتي مندوب لاستلام %{pet}.',
       declined: 'تعذّر على %{provider} قبول هذا الحجز.',
       cancelled: 'أُلغي هذا الحجز.',
       completed: 'اكتمل الحجز. نتمنى لـ%{pet} دوام الصحة.',
       no_show: 'سُجّل عدم الحضور لدى %{provider}.',
+      refunded: 'قبلنا شكواك، ويعود إليك المبلغ كاملًا.',
     },
     provider: {
       pending: 'آخر موعد للرد: %{time}. بعده يُرفض الطلب تلقائيًا.',
@@ -122,6 +125,7 @@ export const bookings: Arabic<typeof english> = {
       cancelled: 'أُلغي هذا الحجز وأصبح الموعد متاحًا.',
       completed: 'اكتمل الحجز، وأضفنا أرباحك إلى محفظتك.',
       no_show: 'لم يحضر العميل، وأضفنا أرباحك إلى محفظتك.',
+      refunded: 'أُعيد مبلغ هذا الحجز إلى العميل بعد شكواه.',
     },
   },
   timeline: {
@@ -131,6 +135,8 @@ export const bookings: Arabic<typeof english> = {
     underReviewDetail: 'سنبلغك فور تأكيده',
     providerConfirms: 'تأكيد مقدّم الخدمة',
     youConfirm: 'ردّك على الطلب',
+    youCancelled: 'ألغيت الحجز',
+    youDeclined: 'رفضت الطلب',
     by: 'قبل %{time}',
     kinds: { visit: 'الزيارة', stay: 'الوصول', transport: 'الاستلام' },
     events: {
@@ -203,6 +209,8 @@ export const bookings: Arabic<typeof english> = {
     explanation: 'يبقى السعر كما هو. تتنازل عن موعدك الحالي، ويُرسل الجديد إلى %{provider} لتأكيده.',
     submit: 'اطلب الموعد الجديد',
     chooseTime: 'اختر موعدًا جديدًا للمتابعة.',
+    termsFailed: 'تعذّر تحميل شروط الإلغاء.',
+    needsTerms: 'حمّل الشروط للمتابعة.',
   },
   errors: {
     slot_taken: 'حُجز هذا الموعد للتو. اختر موعدًا آخر، ولم نخصم منك شيئًا.',

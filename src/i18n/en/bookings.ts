@@ -56,6 +56,7 @@ export const bookings = {
     pickDate: 'Pick a date',
     time: 'Time',
     periods: { early: 'Early', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+    none: 'There are no free times at the moment. Please check again later.',
     noneOnDay: 'No free times on this day. Try another date.',
   },
   stay: {
@@ -109,10 +110,12 @@ export const bookings = {
         'Your bank is confirming the payment. We’re holding this time for you until %{time}.',
       pending: 'They’ll answer by %{time}. If they can’t take it, you get a full refund.',
       confirmed: 'You’re all set. %{provider} is expecting %{pet}.',
+      rideConfirmed: 'You’re all set. A courier will pick up %{pet}.',
       declined: '%{provider} couldn’t take this booking.',
       cancelled: 'This booking was cancelled.',
       completed: 'All done. We hope %{pet} was in good hands.',
       no_show: '%{provider} marked this booking as missed.',
+      refunded: 'We accepted your report, and you get a full refund.',
     },
     provider: {
       pending: 'Answer by %{time}, or the request is declined automatically.',
@@ -121,6 +124,7 @@ export const bookings = {
       cancelled: 'This booking was cancelled, and the time is free again.',
       completed: 'All done. Your earning is in your wallet.',
       no_show: 'The customer didn’t come. Your earning is in your wallet.',
+      refunded: 'This booking was refunded after a reported problem.',
     },
   },
   timeline: {
@@ -130,6 +134,8 @@ export const bookings = {
     underReviewDetail: 'We’ll let you know as soon as it clears',
     providerConfirms: 'Provider confirms',
     youConfirm: 'Your answer',
+    youCancelled: 'You cancelled',
+    youDeclined: 'You declined',
     by: 'By %{time}',
     kinds: { visit: 'Visit', stay: 'Check-in', transport: 'Pickup' },
     events: {
@@ -203,6 +209,8 @@ export const bookings = {
       'The price stays the same. You give up your current time, and %{provider} confirms the new one.',
     submit: 'Request new time',
     chooseTime: 'Choose a new time to continue.',
+    termsFailed: 'We couldn’t load the cancellation terms.',
+    needsTerms: 'Load the terms to continue.',
   },
   errors: {
     slot_taken: 'Slot just taken. Please choose another time; nothing was charged.',

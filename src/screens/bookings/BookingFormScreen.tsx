@@ -1,5 +1,3 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
-
 import type { PetSummary, ProviderDetail, Service } from '@/api/generated';
 import { getErrorMessage } from '@/api/errors';
 import { usePets } from '@/api/pets';
@@ -12,12 +10,12 @@ import { PendingScreen } from '@/components/PendingScreen';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { PaymentMethodPicker } from '../payments/PaymentMethodPicker';
+import { PaymentFailureNotice, PaymentMethodOptions } from '../payments/PaymentMethodPicker';
 import { NoteField, RouteFields, StayFields } from './components/BookingFormFields';
+import { BookingFormSkeleton, PriceSkeleton } from './components/BookingSkeletons';
 import { CancellationTerms } from './components/CancellationTerms';
 import { PetChooser } from './components/PetChooser';
 import { PriceRows } from './components/PriceRows';
@@ -26,12 +24,14 @@ import { SlotPicker } from './components/SlotPicker';
 import { StayPicker } from './components/StayPicker';
 import { useBookingForm } from './useBookingForm';
 
-export function BookingFormScreen({ route: { params } }: ScreenProps<'BookingForm'>) {
+export function BookingFormScreen({ route: { params }, navigation }: ScreenProps<'BookingForm'>) {
   const providerQuery = useProvider(params.providerId);
   const petsQuery = usePets();
   const title = t('bookings.form.titles.visit');
-  if (!providerQuery.data) return <PendingScreen title={title} query={providerQuery} />;
-  if (!petsQuery.data) return <PendingScreen title={title} query={petsQuery} />;
+  if (!providerQuery.data || !petsQuery.data) {
+    const query = providerQuery.data ? petsQuery : providerQuery;
+    return <PendingScreen title={title} query={query} skeleton={<BookingFormSkeleton />} />;
+  }
 
   const { provider, services } = providerQuery.data;
   const initialService = services.find(({ id }) => id === params.serviceId) ?? services[0];
@@ -43,6 +43,10 @@ export function BookingFormScreen({ route: { params } }: ScreenProps<'BookingFor
             illustration="calendar"
             title={t('bookings.form.noServicesTitle')}
             message={t('bookings.form.noServicesMessage', { provider: provider.name })}
+            action={{
+              label: t('bookings.list.findCare'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+            }}
           />
         </ScreenScroll>
       </Screen>
@@ -67,11 +71,8 @@ interface BookingFormProps {
 
 function BookingForm({ listing, ...options }: BookingFormProps) {
   const state = useBookingForm({ services: listing.services, ...options });
-  const { service, values, quoteQuery, checkout } = state;
+  const { service, values, quoteQuery, checkout, checkoutError, availabilitySource } = state;
   const quote = quoteQuery.data;
-  // The footer rides on the keyboard, where a taller one would cover the focused input.
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const source = { type: 'service', id: service.id, resourceId: values.resourceId } as const;
 
   return (
     <Screen
@@ -79,9 +80,10 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
       offlineMessage={t('common.offlineAction')}
       footer={
         <>
-          {state.refusal ? <Notice tone="danger" message={getErrorMessage(state.refusal)} /> : null}
-          {quote && <CancellationTerms terms={quote} />}
-          {state.isComplete && !isKeyboardVisible && <PaymentMethodPicker checkout={checkout} />}
+          {checkoutError ? <Notice tone="danger" message={getErrorMessage(checkoutError)} /> : null}
+          <PaymentFailureNotice checkout={checkout} />
+          {/* Pay asks for no confirmation, so this warning must be visible without scrolling. */}
+          {quote && !quote.isRefundable && <CancellationTerms terms={quote} />}
           <Button icon={`${checkout.method}-outline`} {...state.payButtonProps} />
         </>
       }
@@ -98,7 +100,7 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
         {service.kind === 'stay' ? (
           <StayPicker
             key={service.id}
-            source={source}
+            source={availabilitySource}
             checkOutMinute={listing.provider.checkOutMinute}
             value={values}
             onChange={state.selectTime}
@@ -106,7 +108,7 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
         ) : (
           <SlotPicker
             key={`${service.id}:${values.resourceId}`}
-            source={source}
+            source={availabilitySource}
             value={values.startAt}
             onChange={(startAt) => state.selectTime({ startAt, nightCount: null })}
           />
@@ -120,17 +122,12 @@ function BookingForm({ listing, ...options }: BookingFormProps) {
               price={{ ...quote, ...quote.price }}
               totalLabel={t('bookings.price.total')}
             />
+            {quote.isRefundable && <CancellationTerms terms={quote} />}
           </Card>
         ) : (
-          <QueryFallback
-            query={quoteQuery}
-            skeleton={
-              <Skeleton>
-                <SkeletonBlock className="h-32" />
-              </Skeleton>
-            }
-          />
+          <QueryFallback isInline query={quoteQuery} skeleton={<PriceSkeleton />} />
         )}
+        {quote && <PaymentMethodOptions checkout={checkout} />}
       </ScreenScroll>
     </Screen>
   );

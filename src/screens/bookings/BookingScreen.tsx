@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { useBooking } from '@/api/bookings';
+import { useBooking, useRefetchBooking } from '@/api/bookings';
 import type { Booking, BookingDetail } from '@/api/generated';
 import { useProfile } from '@/api/profile';
 import { Button } from '@/components/Button';
@@ -19,7 +19,7 @@ import { SuccessMark } from '../payments/SuccessMark';
 import { TripRatingCard } from '../ratings/TripRatingCard';
 import { VisitRatingCard } from '../ratings/VisitRatingCard';
 import { TripCard } from '../trips/TripCard';
-import { isActive, isCancelled } from './bookingStatus';
+import { isActive, isCancelled, isRefunded } from './bookingStatus';
 import {
   BookingActionButtons,
   CHANGE_ACTIONS,
@@ -28,6 +28,7 @@ import {
 } from './components/BookingActionButtons';
 import { BookingFactsCard } from './components/BookingFactsCard';
 import { EarningCard, PaidPriceCard } from './components/BookingPriceCards';
+import { BookingDetailSkeleton } from './components/BookingSkeletons';
 import { BookingSummaryCard } from './components/BookingSummaryCard';
 import { PetHealthCard } from './components/PetHealthCard';
 import { buildTimelineSteps } from './timelineSteps';
@@ -35,9 +36,18 @@ import { useBookingActions } from './useBookingActions';
 
 export function BookingScreen({ route: { params } }: ScreenProps<'Booking'>) {
   const query = useBooking(params.id);
+  const refetch = useRefetchBooking();
   const isOwner = useProfile().role === 'owner';
   const actions = useBookingActions();
-  if (!query.data) return <PendingScreen title={t('bookings.title')} query={query} />;
+  if (!query.data) {
+    return (
+      <PendingScreen
+        title={t('bookings.title')}
+        query={query}
+        skeleton={<BookingDetailSkeleton />}
+      />
+    );
+  }
 
   const detail = query.data;
   const { booking } = detail;
@@ -56,7 +66,7 @@ export function BookingScreen({ route: { params } }: ScreenProps<'Booking'>) {
 
   return (
     <Screen title={t('bookings.title')} footer={renderFooter()}>
-      <ScreenScroll onRefresh={query.refetch} className="gap-3 p-4">
+      <ScreenScroll onRefresh={refetch} className="gap-3 p-4">
         {params.isNew && booking.status === 'pending' && (
           <View className="gap-1 pb-1">
             <SuccessMark />
@@ -96,13 +106,13 @@ function ProviderCards({ detail }: { detail: BookingDetail }) {
   const { booking, petHealth, tripId } = detail;
   return (
     <>
+      <ProblemReportCard paymentId={booking.payment.id} />
       {tripId && <TripCard tripId={tripId} />}
       {booking.status === 'completed' && <VisitRatingCard bookingId={booking.id} />}
       <PetHealthCard pet={booking.pet} health={petHealth} />
       <BookingFactsCard detail={detail} />
       <Timeline steps={buildTimelineSteps(detail, false)} />
-      {!isCancelled(booking) && <EarningCard booking={booking} />}
-      <ProblemReportCard paymentId={booking.payment.id} />
+      {!isRefunded(booking) && <EarningCard booking={booking} />}
     </>
   );
 }

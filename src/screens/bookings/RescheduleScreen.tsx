@@ -10,6 +10,8 @@ import { RowCard } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { PendingScreen } from '@/components/PendingScreen';
 import { ProviderCover } from '@/components/ProviderCover';
+import type { QueryState } from '@/components/QueryView';
+import { RetryNotice } from '@/components/RetryNotice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
@@ -19,6 +21,7 @@ import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { SlotSkeleton } from './components/BookingSkeletons';
 import { CancellationTerms } from './components/CancellationTerms';
 import { SlotPicker } from './components/SlotPicker';
 import { listStaffChoices, StaffChooser } from './components/StaffChooser';
@@ -27,14 +30,19 @@ import { isSlotError } from './schedule';
 
 export function RescheduleScreen({ route }: ScreenProps<'Reschedule'>) {
   const query = useBooking(route.params.id);
-  if (!query.data) return <PendingScreen title={t('bookings.actions.reschedule')} query={query} />;
+  if (!query.data) return <PendingForm query={query} />;
   return <ListingLoader booking={query.data.booking} />;
 }
 
 function ListingLoader({ booking }: { booking: Booking }) {
   const query = useProvider(booking.provider.id);
-  if (!query.data) return <PendingScreen title={t('bookings.actions.reschedule')} query={query} />;
+  if (!query.data) return <PendingForm query={query} />;
   return <RescheduleForm booking={booking} listing={query.data} />;
+}
+
+function PendingForm({ query }: { query: QueryState }) {
+  const title = t('bookings.actions.reschedule');
+  return <PendingScreen title={title} query={query} skeleton={<SlotSkeleton />} />;
 }
 
 function RescheduleForm({ booking, listing }: { booking: Booking; listing: ProviderDetail }) {
@@ -50,6 +58,13 @@ function RescheduleForm({ booking, listing }: { booking: Booking; listing: Provi
   const source = { type: 'booking', id: booking.id, resourceId } as const;
   const isSameResource = resourceId === null || resourceId === booking.resource.id;
   const isUnchanged = !startAt || (startAt === booking.startAt && isSameResource);
+
+  function getDisabledReason(): string | null {
+    if (!isOnline) return t('common.offlineAction');
+    if (isUnchanged) return t('bookings.reschedule.chooseTime');
+    // The new time may be non-refundable, so its terms are seen first.
+    return quoteQuery.error && !quoteQuery.data ? t('bookings.reschedule.needsTerms') : null;
+  }
 
   function submit() {
     if (!startAt) return;
@@ -71,15 +86,15 @@ function RescheduleForm({ booking, listing }: { booking: Booking; listing: Provi
       offlineMessage={t('common.offlineAction')}
       footer={
         <>
-          {quoteQuery.data && <CancellationTerms terms={quoteQuery.data} />}
+          {quoteQuery.data ? (
+            <CancellationTerms terms={quoteQuery.data} />
+          ) : (
+            <RetryNotice query={quoteQuery} message={t('bookings.reschedule.termsFailed')} />
+          )}
           <Button
             label={t('bookings.reschedule.submit')}
             isLoading={isPending || quoteQuery.isLoading}
-            disabledReason={
-              isOnline
-                ? isUnchanged && t('bookings.reschedule.chooseTime')
-                : t('common.offlineAction')
-            }
+            disabledReason={getDisabledReason()}
             onPress={submit}
           />
         </>

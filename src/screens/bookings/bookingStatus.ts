@@ -1,4 +1,4 @@
-import type { BookingCard } from '@/api/generated';
+import type { Booking, BookingCard } from '@/api/generated';
 
 export type DisplayStatus = BookingCard['status'] | 'under_review';
 
@@ -13,4 +13,9 @@ export function isActive({ status }: BookingCard): boolean {
 
 export function isCancelled({ status }: BookingCard): boolean {
   return status === 'cancelled' || status === 'declined';
+}
+
+/** Returns true once a refund has started, also for a completed booking after a dispute. */
+export function isRefunded({ payment }: Booking): boolean {
+  return payment.refundDestination !== null;
 }

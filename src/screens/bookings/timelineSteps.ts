@@ -1,3 +1,5 @@
+import { isPast } from 'date-fns/isPast';
+
 import type { BookingDetail, BookingEvent } from '@/api/generated';
 import type { TimelineStep } from '@/components/Timeline';
 import { formatDateTime, formatRelativeDateTime } from '@/format/dates';
@@ -22,17 +24,29 @@ export function buildTimelineSteps(detail: BookingDetail, isOwner: boolean): Tim
     detail: formatRelativeDateTime(detail.booking.createdAt),
     state: 'done',
   };
-  return [request, ...detail.timeline.map(buildPastStep), ...buildFutureSteps(detail, isOwner)];
+  const pastSteps = detail.timeline.map((event) => buildPastStep(event, isOwner));
+  return [request, ...pastSteps, ...buildFutureSteps(detail, isOwner)];
 }
 
-function buildPastStep({ action, reason, createdAt }: BookingEvent): TimelineStep {
+function buildPastStep(
+  { action, reason, createdAt }: BookingEvent,
+  isOwner: boolean,
+): TimelineStep {
   // A failed payment's reason is a code, which the payment card explains.
   const typedReason = action === 'fail_payment' ? null : reason;
   return {
-    title: t(`bookings.timeline.events.${action}`),
+    title: getEventTitle(action, isOwner),
     detail: joinLines([formatRelativeDateTime(createdAt), typedReason]),
     state: SUCCESSFUL_ACTIONS.includes(action) ? 'done' : 'failed',
   };
+}
+
+function getEventTitle(action: BookingEvent['action'], isOwner: boolean): string {
+  if (action === (isOwner ? 'cancel' : 'cancel_by_provider')) {
+    return t('bookings.timeline.youCancelled');
+  }
+  if (action === 'decline' && !isOwner) return t('bookings.timeline.youDeclined');
+  return t(`bookings.timeline.events.${action}`);
 }
 
 function buildFutureSteps(detail: BookingDetail, isOwner: boolean): TimelineStep[] {
@@ -58,7 +72,7 @@ function buildFutureSteps(detail: BookingDetail, isOwner: boolean): TimelineStep
   steps.push({
     title: t(`bookings.timeline.kinds.${booking.kind}`),
     detail: formatRelativeDateTime(booking.startAt),
-    state: 'upcoming',
+    state: booking.status === 'confirmed' && isPast(booking.startAt) ? 'current' : 'upcoming',
   });
   if (booking.kind === 'stay') {
     steps.push({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 
-import { useCreateBooking, useQuote } from '@/api/bookings';
+import { type AvailabilitySource, useCreateBooking, useQuote } from '@/api/bookings';
 import { getErrorBody } from '@/api/errors';
 import type { PetSummary, Service } from '@/api/generated';
 import { useApiForm } from '@/forms/useApiForm';
@@ -55,7 +55,9 @@ export function useBookingForm({
   const service = services.find(({ id }) => id === chosenService.id) ?? chosenService;
   const petSelection = usePetSelection(pets, service.species, initialPetId);
   // The last error that belongs to no field. It stays above the Pay button.
-  const [refusal, setRefusal] = useState<unknown>(null);
+  const [checkoutError, setCheckoutError] = useState<unknown>(null);
+  // A processor failure leaves an unpaid booking, which the next checkout repeats or replaces.
+  const [unpaidBookingId, setUnpaidBookingId] = useState<string | null>(null);
 
   const apiForm = useApiForm({ defaultValues: DEFAULT_VALUES, onSubmit: submitBooking });
   const { form } = apiForm;
@@ -72,7 +74,7 @@ export function useBookingForm({
     if (!startAt || !petId) return;
     // A field that the chosen service does not show must not fail validation.
     const hiddenValues = service.kind === 'stay' ? {} : EMPTY_STAY_TEXTS;
-    setRefusal(null);
+    setCheckoutError(null);
     try {
       const booking = await checkout.pay(
         { ...details, ...hiddenValues, serviceId: service.id, petId, startAt },
@@ -80,9 +82,12 @@ export function useBookingForm({
       );
       if (booking) showNewBooking(booking.id);
     } catch (error) {
-      if (getErrorBody(error).fields) throw error;
+      const errorBody = getErrorBody(error);
+      if (errorBody.fields) throw error;
+      const purchaseId = errorBody.details?.purchaseId;
+      if (typeof purchaseId === 'string') setUnpaidBookingId(purchaseId);
       if (isSlotError(error)) selectTime(EMPTY_CHOICES);
-      setRefusal(error);
+      setCheckoutError(error);
     }
   }
 
@@ -99,7 +104,7 @@ export function useBookingForm({
   function selectTime({ startAt, nightCount }: TimeSelection) {
     form.setFieldValue('startAt', startAt);
     form.setFieldValue('nightCount', nightCount);
-    setRefusal(null);
+    setCheckoutError(null);
   }
 
   function selectResource(resourceId: string | null) {
@@ -123,6 +128,13 @@ export function useBookingForm({
     return quoteQuery.data ? null : 'bookings.form.needsQuote';
   }
 
+  function getAvailabilitySource(): AvailabilitySource {
+    const { resourceId } = values;
+    return unpaidBookingId
+      ? { type: 'booking', id: unpaidBookingId, serviceId: service.id, resourceId }
+      : { type: 'service', id: service.id, resourceId };
+  }
+
   const missingChoice = findMissingChoice();
   // Pay waits for the quote of the current choices, so that its terms are seen first.
   const isQuoteOutdated = quoteQuery.isPlaceholderData && quoteQuery.isFetching;
@@ -133,8 +145,8 @@ export function useBookingForm({
     petSelection,
     quoteQuery,
     checkout,
-    refusal,
-    isComplete: missingChoice === null,
+    checkoutError,
+    availabilitySource: getAvailabilitySource(),
     selectService,
     selectResource,
     selectTime,

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tones';
 import { formatDateTime, formatRelativeDateTime } from '@/format/dates';
 import { joinFacts } from '@/format/text';
+import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 
 import { type ProblemDraft, ProblemReportSheet } from './ProblemReportSheet';
@@ -28,6 +29,7 @@ export function ProblemReportCard({ paymentId }: { paymentId: string }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState<ProblemDraft>({ category: null, text: '' });
   const { data } = query;
+  useDiscardGuard(draft.text !== '' && Boolean(data?.canOpen));
   if (!data) return <RetryNotice query={query} message={t('disputes.loadFailed')} />;
   if (data.dispute) return <DisputeCard dispute={data.dispute} />;
   if (!data.canOpen) return null;

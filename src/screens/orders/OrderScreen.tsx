@@ -53,7 +53,7 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
         <OrderSummary order={order} isShop={isShop} isNew={Boolean(route.params.isNew)}>
           <OrderContactRow detail={detail} isShop={isShop} />
         </OrderSummary>
-        {trip?.status === 'delivered' && !isShop && <TripRatingCard tripId={trip.id} />}
+        {trip?.status === 'delivered' && <TripRatingCard tripId={trip.id} />}
         {trip && trip.status !== 'cancelled' && <TripCard tripId={trip.id} />}
         {isShop && <OrderItems items={order.items} />}
         <Timeline steps={buildOrderTimeline(detail)} />

@@ -12,37 +12,50 @@ import { t } from '@/i18n';
 
 import type { CheckoutState, PaymentMethod } from './useCheckout';
 
-/** The methods that can pay the total, and the reason why the last attempt failed. */
+/** The methods that can pay the total, below the reason why the last attempt failed. */
 export function PaymentMethodPicker({ checkout }: { checkout: CheckoutState }) {
-  const { failureReason, isCardAvailable, isWalletSufficient, walletMinor } = checkout;
-  const amount = formatPrice(walletMinor);
   return (
     <View className="gap-2">
-      {failureReason && <Notice tone="danger" message={t(`payments.failures.${failureReason}`)} />}
-      {isWalletSufficient && (
-        <View role="radiogroup" aria-label={t('payments.method')} className="flex-row gap-2">
-          {isCardAvailable && (
-            <MethodOption checkout={checkout} method="card" label={t('payments.methods.card')} />
-          )}
-          <MethodOption
-            checkout={checkout}
-            method="wallet"
-            label={t('payments.walletWithBalance', { amount })}
-          />
-        </View>
-      )}
-      {!isWalletSufficient && isCardAvailable && (
-        <RowCard>
-          <Row
-            icon="card-outline"
-            title={t('payments.sources.card')}
-            subtitle={
-              walletMinor > 0 ? t('payments.walletTooLow', { amount }) : t('payments.securePage')
-            }
-          />
-        </RowCard>
-      )}
+      <PaymentFailureNotice checkout={checkout} />
+      <PaymentMethodOptions checkout={checkout} />
     </View>
+  );
+}
+
+export function PaymentFailureNotice({ checkout: { failureReason } }: { checkout: CheckoutState }) {
+  return (
+    failureReason && <Notice tone="danger" message={t(`payments.failures.${failureReason}`)} />
+  );
+}
+
+export function PaymentMethodOptions({ checkout }: { checkout: CheckoutState }) {
+  const { isCardAvailable, isWalletSufficient, walletMinor } = checkout;
+  const amount = formatPrice(walletMinor);
+  if (isWalletSufficient) {
+    return (
+      <View role="radiogroup" aria-label={t('payments.method')} className="flex-row gap-2">
+        {isCardAvailable && (
+          <MethodOption checkout={checkout} method="card" label={t('payments.methods.card')} />
+        )}
+        <MethodOption
+          checkout={checkout}
+          method="wallet"
+          label={t('payments.walletWithBalance', { amount })}
+        />
+      </View>
+    );
+  }
+  if (!isCardAvailable) return null;
+  return (
+    <RowCard>
+      <Row
+        icon="card-outline"
+        title={t('payments.sources.card')}
+        subtitle={
+          walletMinor > 0 ? t('payments.walletTooLow', { amount }) : t('payments.securePage')
+        }
+      />
+    </RowCard>
   );
 }
 

@@ -5,34 +5,36 @@ import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
 import { RetryNotice } from '@/components/RetryNotice';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import { useApiForm } from '@/forms/useApiForm';
 import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 
+import { ReviewField } from './components/ReviewField';
+import { SavedRatingCard } from './components/SavedRatingCard';
 import { StarField, Stars } from './components/Stars';
 
-/** The owner's ratings of a delivered trip, or their form. Otherwise it renders nothing. */
+/** The ratings of a delivered trip that the user may see, or the owner's form. */
 export function TripRatingCard({ tripId }: { tripId: string }) {
   const query = useTripRating(tripId);
   if (!query.data) return <RetryNotice query={query} message={t('ratings.loadFailed')} />;
 
   const { tripRating, courierRating, canRate, isShopReview } = query.data;
   if (canRate) return <TripRatingForm tripId={tripId} isShopReview={isShopReview} />;
-  if (!tripRating || !courierRating) return null;
+  if (!tripRating) return null;
   return (
-    <Card>
-      <Text role="heading" variant="cardTitle">
-        {t('ratings.yourRating')}
-      </Text>
-      <StarsRow
-        label={t(isShopReview ? 'ratings.order' : 'ratings.trip')}
-        stars={tripRating.stars}
-      />
-      <StarsRow label={t('ratings.courier')} stars={courierRating.stars} />
-      {tripRating.text ? <Text>{tripRating.text}</Text> : null}
-    </Card>
+    <SavedRatingCard
+      rating={tripRating}
+      stars={
+        <>
+          <StarsRow
+            label={t(isShopReview ? 'ratings.order' : 'ratings.trip')}
+            stars={tripRating.stars}
+          />
+          {courierRating && <StarsRow label={t('ratings.courier')} stars={courierRating.stars} />}
+        </>
+      }
+    />
   );
 }
 
@@ -70,15 +72,7 @@ function TripRatingForm({ tripId, isShopReview }: { tripId: string; isShopReview
           <>
             {isComplete && isShopReview && (
               <form.Field name="text">
-                {(field) => (
-                  <TextField
-                    label={t('ratings.text')}
-                    hint={t('ratings.publicHint')}
-                    isOptional
-                    multiline
-                    {...bindField(field)}
-                  />
-                )}
+                {(field) => <ReviewField {...bindField(field)} />}
               </form.Field>
             )}
             <Button

@@ -1,28 +1,24 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { Rating } from '@/api/generated';
-import { useProfile } from '@/api/profile';
 import { useRateVisit, useVisitRating } from '@/api/ratings';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
-import { Pill } from '@/components/Pill';
 import { RetryNotice } from '@/components/RetryNotice';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
 import { formatFullDate } from '@/format/dates';
 import { useApiForm } from '@/forms/useApiForm';
 import { useDiscardGuard } from '@/forms/useDiscardGuard';
 import { t } from '@/i18n';
 
+import { ReviewField } from './components/ReviewField';
+import { SavedRatingCard } from './components/SavedRatingCard';
 import { StarField, Stars } from './components/Stars';
 
 /** The rating of a completed booking, or its form. Renders nothing for any other booking. */
 export function VisitRatingCard({ bookingId }: { bookingId: string }) {
   const query = useVisitRating(bookingId);
-  const isOwner = useProfile().role === 'owner';
   const [isEditing, setIsEditing] = useState(false);
   if (!query.data) return <RetryNotice query={query} message={t('ratings.loadFailed')} />;
 
@@ -32,30 +28,25 @@ export function VisitRatingCard({ bookingId }: { bookingId: string }) {
   }
   if (!rating) return null;
   return (
-    <Card>
-      <View className="flex-row items-center justify-between gap-2">
-        <Text role="heading" variant="cardTitle" className="shrink">
-          {t(isOwner ? 'ratings.yourRating' : 'ratings.customerRating')}
-        </Text>
-        {rating.editedAt ? <Pill tone="neutral" label={t('ratings.edited')} /> : null}
-      </View>
-      <Stars value={rating.stars} size={24} />
-      {rating.text ? <Text>{rating.text}</Text> : null}
-      {rating.hiddenAt ? <Notice message={t('ratings.hidden')} /> : null}
-      {canRate && (
-        <>
-          <Button
-            variant="outline"
-            size="small"
-            label={t('ratings.edit')}
-            onPress={() => setIsEditing(true)}
-          />
-          <Text variant="caption" color="secondaryText" align="center">
-            {t('ratings.editableUntil', { date: formatFullDate(rating.editableUntil) })}
-          </Text>
-        </>
-      )}
-    </Card>
+    <SavedRatingCard
+      rating={rating}
+      stars={<Stars value={rating.stars} size={24} />}
+      footer={
+        canRate && (
+          <>
+            <Button
+              variant="outline"
+              size="small"
+              label={t('ratings.edit')}
+              onPress={() => setIsEditing(true)}
+            />
+            <Text variant="caption" color="secondaryText" align="center">
+              {t('ratings.editableUntil', { date: formatFullDate(rating.editableUntil) })}
+            </Text>
+          </>
+        )
+      }
+    />
   );
 }
 
@@ -85,15 +76,7 @@ function RatingForm({ bookingId, rating, onClose }: RatingFormProps) {
             {starsField.state.value > 0 && (
               <>
                 <form.Field name="text">
-                  {(field) => (
-                    <TextField
-                      label={t('ratings.text')}
-                      hint={t('ratings.publicHint')}
-                      isOptional
-                      multiline
-                      {...bindField(field)}
-                    />
-                  )}
+                  {(field) => <ReviewField {...bindField(field)} />}
                 </form.Field>
                 <Button label={t('ratings.send')} isLoading={isSubmitting} onPress={submit} />
               </>

@@ -36,6 +36,15 @@ test.each([
   expect(await screen.findByText(question)).toBeOnTheScreen();
 });
 
+test('a shop reads the review of an order, which has no courier rating', async () => {
+  const state = { tripRating: REVIEW, courierRating: null, canRate: false, isShopReview: true };
+  mockApi({ 'GET /trips/1/rating': () => [200, state] });
+
+  renderScreen(() => <TripRatingCard tripId="1" />, { profile: { role: 'provider' } });
+
+  expect(await screen.findByText('Very gentle.')).toBeOnTheScreen();
+});
+
 test.each(Object.keys(REVIEW_HANDLERS))('Retry shows the reviews after %s fails', async (key) => {
   const [, data] = REVIEW_HANDLERS[key]();
   mockApi({ ...REVIEW_HANDLERS, [key]: createFlakyHandler(data) });

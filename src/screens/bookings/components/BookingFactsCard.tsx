@@ -6,7 +6,7 @@ import { RowCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { formatIdentifier, joinFacts } from '@/format/text';
+import { formatIdentifier, joinLines } from '@/format/text';
 import { t } from '@/i18n';
 import { callPhone } from '@/navigation/externalLinks';
 
@@ -20,7 +20,7 @@ interface Fact {
   phone?: string | null;
 }
 
-/** The particulars of a booking: staff or room, addresses, care instructions and the note. */
+/** A booking's staff or room, addresses, care instructions and the note. */
 export function BookingFactsCard({ detail }: { detail: BookingDetail }) {
   const isOwner = useProfile().role === 'owner';
   const facts = listFacts(detail, isOwner).filter((fact) => fact.value);
@@ -91,6 +91,6 @@ function listFacts({ booking, care }: BookingDetail, isOwner: boolean): Fact[] {
   ];
 }
 
-function joinContact(firstLine?: string | null, phone?: string | null): string {
-  return [firstLine, phone && joinFacts([formatIdentifier(phone)])].filter(Boolean).join('\n');
+function joinContact(firstLine?: string | null, phone?: string | null): string | null {
+  return firstLine || phone ? joinLines([firstLine, phone && formatIdentifier(phone)]) : null;
 }

@@ -16,7 +16,7 @@ import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 
 import { useOpenChat } from '../../chat/useOpenChat';
-import { getDisplayStatus } from '../bookingStatus';
+import { getDisplayStatus, isCancelled, isRefunded } from '../bookingStatus';
 import { BookingStatusPill } from './BookingStatusPill';
 
 interface BookingSummaryCardProps {
@@ -59,6 +59,12 @@ function describeStatus({ booking, expectedResponseDeadline }: BookingDetail, is
     provider: booking.provider.name,
     pet: booking.pet.name,
   };
+  if (!isCancelled(booking) && isRefunded(booking)) {
+    return t(`bookings.detail.${isOwner ? 'owner' : 'provider'}.refunded`);
+  }
+  if (isOwner && status === 'confirmed' && booking.kind === 'transport') {
+    return t('bookings.detail.owner.rideConfirmed', values);
+  }
   // A provider never sees an unpaid booking.
   return isOwner || status === 'awaiting_payment' || status === 'under_review'
     ? t(`bookings.detail.owner.${status}`, values)

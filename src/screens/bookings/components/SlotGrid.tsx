@@ -1,32 +1,33 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { View } from 'react-native';
 
 import { getSelectionClasses } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatTime } from '@/format/dates';
+import { formatMinuteOfDay, formatTime } from '@/format/dates';
 import { t } from '@/i18n';
 
 import { type DayPeriod, groupByPeriod } from '../schedule';
 
-// Above this text scale a time no longer fits a quarter of the width.
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.1;
+const MAX_COLUMN_COUNT = 4;
+// 10:00 AM, the time with the widest label.
+const WIDEST_LABEL_MINUTE = 600;
 
 interface SlotGridProps {
   startTimes: string[];
   value: string | null;
-  onChange: (startAt: string) => void;
+  onChange: (startAt: string | null) => void;
 }
 
-/** One day's start times, one time of day at once, which keeps the price in view. */
+/** One day's start times, one period of the day at a time, which keeps the form short. */
 export function SlotGrid({ startTimes, value, onChange }: SlotGridProps) {
   const [chosenPeriod, setChosenPeriod] = useState<DayPeriod | null>(null);
-  const { fontScale } = useWindowDimensions();
   const groups = groupByPeriod(startTimes);
   const group =
+    groups.find(({ times }) => value && times.includes(value)) ??
     groups.find(({ period }) => period === chosenPeriod) ??
     groups.find(({ period }) => period !== 'early') ??
     groups[0];
@@ -36,7 +37,12 @@ export function SlotGrid({ startTimes, value, onChange }: SlotGridProps) {
     );
   }
 
-  const columnClass = fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? 'w-1/3' : 'w-1/4';
+  function selectPeriod(period: DayPeriod) {
+    // Pay must not stay enabled for a time that is no longer shown.
+    if (period !== group?.period) onChange(null);
+    setChosenPeriod(period);
+  }
+
   return (
     <View className="gap-2">
       {groups.length > 1 ? (
@@ -46,7 +52,7 @@ export function SlotGrid({ startTimes, value, onChange }: SlotGridProps) {
             label: t(`bookings.slots.periods.${period}`),
           }))}
           value={group.period}
-          onChange={setChosenPeriod}
+          onChange={selectPeriod}
         />
       ) : (
         <Text variant="caption" color="secondaryText">
@@ -59,7 +65,7 @@ export function SlotGrid({ startTimes, value, onChange }: SlotGridProps) {
         className="-mx-1 flex-row flex-wrap"
       >
         {group.times.map((time) => (
-          <View key={time} className={`p-1 ${columnClass}`}>
+          <GridCell key={time}>
             <Touchable
               role="radio"
               aria-checked={time === value}
@@ -67,15 +73,31 @@ export function SlotGrid({ startTimes, value, onChange }: SlotGridProps) {
                 void selectionAsync();
                 onChange(time);
               }}
-              className={`min-h-11 justify-center rounded-xl ${getSelectionClasses(time === value)}`}
+              className={`my-1 min-h-11 justify-center rounded-xl ${getSelectionClasses(time === value)}`}
             >
               <Text isStrong color={time === value ? 'link' : 'primaryText'} align="center">
                 {formatTime(time)}
               </Text>
             </Touchable>
-          </View>
+          </GridCell>
+        ))}
+        {/* Empty cells keep those of an incomplete last row from stretching. */}
+        {Array.from({ length: MAX_COLUMN_COUNT - 1 }, (_, index) => (
+          <GridCell key={index} />
         ))}
       </View>
+    </View>
+  );
+}
+
+/** A hidden label gives every cell the same width, so large text wraps into fewer, even columns. */
+function GridCell({ children }: PropsWithChildren) {
+  return (
+    <View className="min-w-[24%] grow px-1">
+      <View aria-hidden className="h-0 overflow-hidden px-1.5">
+        <Text isStrong>{formatMinuteOfDay(WIDEST_LABEL_MINUTE)}</Text>
+      </View>
+      {children}
     </View>
   );
 }

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { type AvailabilitySource, useAvailability } from '@/api/bookings';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { formatPattern } from '@/format/dates';
 import { t } from '@/i18n';
 
 import { getLocalDate } from '../schedule';
+import { SlotSkeleton } from './BookingSkeletons';
 import { DayStrip } from './DayStrip';
 import { SlotGrid } from './SlotGrid';
 
@@ -27,7 +27,9 @@ export function SlotPicker({ source, value, onChange }: SlotPickerProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const query = useAvailability(source, { fromDate });
   const firstDay = query.data?.items[0];
-  if (!query.data || !firstDay) return <QueryFallback query={query} skeleton={<SlotSkeleton />} />;
+  if (!query.data || !firstDay) {
+    return <QueryFallback isInline query={query} skeleton={<SlotSkeleton />} />;
+  }
 
   const { items: days, minDate, maxDate } = query.data;
   const date = value ? getLocalDate(value) : (chosenDate ?? firstDay.date);
@@ -35,6 +37,10 @@ export function SlotPicker({ source, value, onChange }: SlotPickerProps) {
   // During a payment attempt the owner's own hold makes the chosen slot busy.
   const startTimes = value && !freeTimes.includes(value) ? [...freeTimes, value].sort() : freeTimes;
   const { DatePicker } = getAdapters();
+  // Without `fromDate` the days start at the first free one, if there is any.
+  if (!fromDate && !value && firstDay.startTimes.length === 0) {
+    return <Notice icon="calendar-outline" message={t('bookings.slots.none')} />;
+  }
 
   function selectDate(newDate: string) {
     if (newDate !== date) onChange(null);
@@ -70,20 +76,5 @@ export function SlotPicker({ source, value, onChange }: SlotPickerProps) {
         />
       )}
     </Section>
-  );
-}
-
-function SlotSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="my-1.5 h-5 w-24" />
-      {['h-16', 'h-11', 'h-11'].map((heightClass, rowIndex) => (
-        <View key={rowIndex} className="flex-row gap-2">
-          {Array.from({ length: rowIndex === 0 ? 6 : 4 }, (_, index) => (
-            <SkeletonBlock key={index} className={`flex-1 ${heightClass}`} />
-          ))}
-        </View>
-      ))}
-    </Skeleton>
   );
 }

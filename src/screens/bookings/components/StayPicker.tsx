@@ -39,7 +39,7 @@ export function StayPicker({
         <SkeletonBlock className="h-96" />
       </Skeleton>
     );
-    return <QueryFallback query={query} skeleton={skeleton} />;
+    return <QueryFallback isInline query={query} skeleton={skeleton} />;
   }
 
   const { items, minDate, maxDate } = query.data;
@@ -69,7 +69,7 @@ export function StayPicker({
       </View>
       <Divider />
       <StayCalendar
-        initialDate={items[0]?.date ?? minDate}
+        initialDate={checkInDate ?? items[0]?.date ?? minDate}
         minDate={minDate}
         maxDate={latestCheckOutDate > maxDate ? latestCheckOutDate : maxDate}
         checkInDate={checkInDate}

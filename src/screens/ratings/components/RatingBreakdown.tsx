@@ -17,7 +17,7 @@ export function RatingBreakdown({ summary }: { summary: RatingSummary }) {
     <Card className="flex-row items-center gap-5 p-4">
       <View accessible className="items-center gap-1">
         <Text variant="display">{formatNumber(average, 1)}</Text>
-        <Stars value={Math.round(average)} />
+        <Stars value={average} />
         <Text variant="caption" color="secondaryText">
           {t('ratings.reviewCount', { count: totalCount })}
         </Text>

@@ -1,28 +1,30 @@
 import { selectionAsync } from 'expo-haptics';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { t } from '@/i18n';
 
 const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
+function getStarIcon(value: number, position: number): IconName {
+  const fill = value - (position - 1);
+  if (fill >= 0.75) return 'star';
+  return fill >= 0.25 ? 'star-half' : 'star-outline';
+}
+
+/** Shows `value`, which may be an average, to the nearest half star. */
 export function Stars({ value, size = 14 }: { value: number; size?: number }) {
   return (
     <View
       accessible
       role="img"
-      aria-label={t('common.stars', { count: value })}
+      aria-label={t('common.stars', { count: Math.round(value) })}
       className="flex-row gap-0.5"
     >
       {STAR_VALUES.map((stars) => (
-        <Icon
-          key={stars}
-          name={stars <= value ? 'star' : 'star-outline'}
-          size={size}
-          color="star"
-        />
+        <Icon key={stars} name={getStarIcon(value, stars)} size={size} color="star" />
       ))}
     </View>
   );
