@@ -8,7 +8,7 @@ export const payments: Arabic<typeof english> = {
   continuePayment: 'متابعة الدفع',
   method: 'طريقة الدفع',
   methods: { card: 'البطاقة', wallet: 'المحفظة' },
-  securePage: 'تُدخل بياناتها في صفحة آمنة، ولا تطّلع عليها رفقة.',
+  securePage: 'تُدخل بياناتها في صفحة آمنة.',
   walletWithBalance: 'المحفظة · %{amount}',
   walletTooLow: 'في محفظتك %{amount}، وهذا لا يغطي الإجمالي.',
   offline: 'اتصل بالإنترنت لإتمام الدفع.',
@@ -16,6 +16,7 @@ export const payments: Arabic<typeof english> = {
   notCompleted: 'لم تتم عملية الدفع.',
   sources: { card: 'بالبطاقة', wallet: 'من محفظتك' },
   destinations: { card: 'إلى بطاقتك', wallet: 'إلى محفظتك' },
+  afterReport: 'بعد شكواك',
   statuses: {
     initiated: 'لم يُدفع بعد',
     under_review: 'قيد المراجعة',

@@ -5,7 +5,7 @@ export const payments = {
   continuePayment: 'Continue payment',
   method: 'Payment method',
   methods: { card: 'Card', wallet: 'Wallet' },
-  securePage: 'You enter it on a secure page. Rifqa never sees it.',
+  securePage: 'You enter its details on a secure page.',
   walletWithBalance: 'Wallet · %{amount}',
   walletTooLow: 'Your wallet has %{amount}, which doesn’t cover this total.',
   offline: 'Connect to the internet to pay.',
@@ -13,6 +13,7 @@ export const payments = {
   notCompleted: 'The payment didn’t go through.',
   sources: { card: 'By card', wallet: 'From your wallet' },
   destinations: { card: 'Back to your card', wallet: 'Back to your wallet' },
+  afterReport: 'After your report',
   statuses: {
     initiated: 'Not paid yet',
     under_review: 'Under review',

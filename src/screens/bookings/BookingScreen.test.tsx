@@ -6,6 +6,8 @@ import { PROFILE, renderScreen } from '@/testing/render';
 import { BookingScreen } from './BookingScreen';
 import { RescheduleScreen } from './RescheduleScreen';
 
+jest.useFakeTimers();
+
 const TIME = '2027-01-05T17:30:00+03:00';
 const PAYMENT = {
   id: 'payment',

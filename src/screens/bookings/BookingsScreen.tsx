@@ -42,7 +42,7 @@ export function BookingsScreen() {
         key={tab}
         query={useActivity(tab)}
         renderItem={renderActivity}
-        skeleton={<ListSkeleton pictureClassName="h-20 w-20" />}
+        skeleton={<ListSkeleton pictureClassName="h-[72px] w-[72px]" />}
         empty={
           <EmptyState
             {...EMPTY_ILLUSTRATIONS[tab]}

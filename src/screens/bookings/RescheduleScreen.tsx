@@ -126,7 +126,7 @@ function RescheduleForm({ booking, listing }: { booking: Booking; listing: Provi
           <StayPicker
             source={source}
             checkOutMinute={listing.provider.checkOutMinute}
-            fixedNightCount={booking.nightCount}
+            currentStay={booking}
             value={{ startAt, nightCount: booking.nightCount }}
             onChange={(selection) => setStartAt(selection.startAt)}
           />

@@ -33,7 +33,11 @@ export function PaymentMethodOptions({ checkout }: { checkout: CheckoutState }) 
   const amount = formatPrice(walletMinor);
   if (isWalletSufficient) {
     return (
-      <View role="radiogroup" aria-label={t('payments.method')} className="flex-row gap-2">
+      <View
+        role="radiogroup"
+        aria-label={t('payments.method')}
+        className="flex-row flex-wrap gap-2"
+      >
         {isCardAvailable && (
           <MethodOption checkout={checkout} method="card" label={t('payments.methods.card')} />
         )}
@@ -75,7 +79,7 @@ function MethodOption({ checkout, method, label }: MethodOptionProps) {
       aria-checked={isSelected}
       disabled={checkout.isPaying}
       onPress={() => checkout.selectMethod(method)}
-      className={`min-h-12 shrink grow flex-row items-center justify-center gap-2 rounded-xl px-3 py-1 ${getSelectionClasses(isSelected)}`}
+      className={`min-h-12 min-w-[40%] shrink grow flex-row items-center justify-center gap-2 rounded-xl px-3 py-1 ${getSelectionClasses(isSelected)}`}
     >
       <Icon name={`${method}-outline`} size={18} color={color} />
       <Text isStrong color={color} className="shrink">

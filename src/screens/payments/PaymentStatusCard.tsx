@@ -63,7 +63,6 @@ function describePayment({ status, expiresAt, failureReason, refundDestination }
 function RefundLine({ payment }: { payment: Payment }) {
   const { refundStatus, refundDestination } = payment;
   if (refundStatus === 'none') return null;
-  const destination = refundDestination ?? payment.method;
   const cardNote = refundStatus === 'refunded' ? 'payments.refundSent' : 'payments.refundUnderWay';
   return (
     <>
@@ -71,7 +70,9 @@ function RefundLine({ payment }: { payment: Payment }) {
       <StatusLine
         icon="arrow-undo-outline"
         amountMinor={payment.amountMinor}
-        caption={t(`payments.destinations.${destination}`)}
+        caption={t(
+          refundDestination ? `payments.destinations.${refundDestination}` : 'payments.afterReport',
+        )}
         status={t(`payments.refundStatuses.${refundStatus}`)}
         tone={REFUND_TONES[refundStatus]}
         note={refundDestination === 'card' ? t(cardNote) : null}

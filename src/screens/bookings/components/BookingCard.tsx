@@ -18,17 +18,17 @@ export function BookingCard({ booking }: { booking: BookingCardData }) {
   const { refundStatus } = booking.payment;
   return (
     <Card
-      className="flex-row items-center gap-3 p-3"
+      className="flex-row gap-3 p-3"
       onPress={() => navigation.navigate('Booking', { id: booking.id })}
     >
-      <ProviderCover provider={booking.provider} size={80} />
+      <ProviderCover provider={booking.provider} size={72} />
       <View className="flex-1">
         <Text variant="cardTitle">{formatBookingTime(booking)}</Text>
-        <Text numberOfLines={1}>{joinFacts([booking.title, booking.pet.name])}</Text>
+        <Text numberOfLines={2}>{joinFacts([booking.title, booking.pet.name])}</Text>
         <Text variant="caption" color="secondaryText" numberOfLines={1}>
           {booking.provider.name}
         </Text>
-        <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <BookingStatusPill booking={booking} />
           <Text variant="caption" color="secondaryText" isStrong>
             {refundStatus === 'none'

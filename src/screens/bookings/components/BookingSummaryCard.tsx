@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Booking, BookingDetail } from '@/api/generated';
@@ -39,6 +38,7 @@ export function BookingSummaryCard({ detail, isOwner }: BookingSummaryCardProps)
         <Text role="heading" variant="title">
           {formatBookingTime(booking)}
         </Text>
+        <Text isStrong>{joinFacts([booking.title, booking.pet.name])}</Text>
         <Text color="secondaryText">{describeStatus(detail, isOwner)}</Text>
       </View>
       <Divider />
@@ -62,6 +62,7 @@ function describeStatus({ booking, expectedResponseDeadline }: BookingDetail, is
   if (!isCancelled(booking) && isRefunded(booking)) {
     return t(`bookings.detail.${isOwner ? 'owner' : 'provider'}.refunded`);
   }
+  if (!isOwner && booking.payment.isDisputed) return t('bookings.detail.provider.disputed');
   if (isOwner && status === 'confirmed' && booking.kind === 'transport') {
     return t('bookings.detail.owner.rideConfirmed', values);
   }
@@ -79,13 +80,10 @@ function ProviderContact({ booking }: { booking: Booking }) {
     <View className="flex-row items-center gap-2">
       <Touchable
         onPress={() => navigation.navigate('Provider', { id: provider.id })}
-        className="flex-1"
+        className="flex-1 flex-row items-center gap-3"
       >
-        <Party
-          picture={<ProviderCover provider={provider} size={48} />}
-          name={provider.name}
-          booking={booking}
-        />
+        <ProviderCover provider={provider} size={44} />
+        <ContactName name={provider.name} />
       </Touchable>
       <IconButton
         icon="chatbubble-outline"
@@ -111,12 +109,9 @@ function OwnerContact({ booking, phone }: { booking: Booking; phone?: string | n
   const { owner } = booking;
   return (
     <View className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <Party
-          picture={<Avatar person={owner} size={48} />}
-          name={getPersonName(owner)}
-          booking={booking}
-        />
+      <View className="flex-1 flex-row items-center gap-3">
+        <Avatar person={owner} size={44} />
+        <ContactName name={getPersonName(owner)} />
       </View>
       {owner.name ? (
         <IconButton
@@ -139,16 +134,10 @@ function OwnerContact({ booking, phone }: { booking: Booking; phone?: string | n
   );
 }
 
-function Party({ picture, name, booking }: { picture: ReactNode; name: string; booking: Booking }) {
+function ContactName({ name }: { name: string }) {
   return (
-    <View className="flex-row items-center gap-3">
-      {picture}
-      <View className="flex-1">
-        <Text isStrong>{name}</Text>
-        <Text variant="caption" color="secondaryText">
-          {joinFacts([booking.title, booking.pet.name])}
-        </Text>
-      </View>
-    </View>
+    <Text isStrong numberOfLines={3} className="flex-1">
+      {name}
+    </Text>
   );
 }

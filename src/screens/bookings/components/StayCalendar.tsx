@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatFullDate, formatIsoDate, formatPattern, parseTime } from '@/format/dates';
-import { t } from '@/i18n';
+import { getLanguage, t } from '@/i18n';
 
 import { listWeeks, type TimeSelection } from '../schedule';
 
@@ -29,6 +29,10 @@ interface StayCalendarProps {
 export function StayCalendar(props: StayCalendarProps) {
   const [month, setMonth] = useState(() => startOfMonth(parseTime(props.initialDate)));
   const nextMonth = addMonths(month, 1);
+  const weeks = listWeeks(month);
+  const hasFullNight = weeks.flat().some((date) => date && isMarkedFull(date, props));
+  // Arabic has no short weekday names that fit a column, so its calendars use one letter.
+  const weekdayPattern = getLanguage() === 'ar' ? 'EEEEE' : 'EEE';
   return (
     <View>
       <View className="flex-row items-center">
@@ -60,11 +64,11 @@ export function StayCalendar(props: StayCalendarProps) {
             numberOfLines={1}
             className="flex-1"
           >
-            {date && formatPattern(date, 'EEE')}
+            {date && formatPattern(date, weekdayPattern)}
           </Text>
         ))}
       </View>
-      {listWeeks(month).map((week, weekIndex) => (
+      {weeks.map((week, weekIndex) => (
         <View key={weekIndex} className="flex-row py-px">
           {week.map((date, index) =>
             date ? (
@@ -75,24 +79,32 @@ export function StayCalendar(props: StayCalendarProps) {
           )}
         </View>
       ))}
+      {hasFullNight && (
+        <Text variant="caption" color="secondaryText" align="center" className="px-2 py-1">
+          {t('bookings.stay.fullLegend')}
+        </Text>
+      )}
     </View>
   );
 }
 
-function DayCell({
-  date,
-  checkInDate,
-  checkOutDate,
-  ...props
-}: StayCalendarProps & { date: string }) {
+function isInStay(date: string, { checkInDate, checkOutDate }: StayCalendarProps): boolean {
+  return checkInDate !== null && checkInDate <= date && date <= (checkOutDate ?? checkInDate);
+}
+
+function isMarkedFull(date: string, props: StayCalendarProps): boolean {
+  return props.isFull(date) && !isInStay(date, props);
+}
+
+function DayCell({ date, ...props }: StayCalendarProps & { date: string }) {
+  const { checkInDate, checkOutDate } = props;
   const selection = props.getSelection(date);
   const isEnd = date === checkInDate || date === checkOutDate;
-  const isInStay = Boolean(
-    checkInDate && checkOutDate && checkInDate <= date && date <= checkOutDate,
-  );
-  const isFull = props.isFull(date) && !isInStay && !isEnd;
+  const isSelected = isInStay(date, props);
+  const isFull = isMarkedFull(date, props);
+  const restingColor = isFull ? 'danger' : 'primaryText';
   const bandClasses = [
-    isInStay ? 'bg-selected' : 'bg-transparent',
+    isSelected && checkOutDate ? 'bg-selected' : 'bg-transparent',
     date === checkInDate ? 'rounded-s-xl' : 'rounded-s-none',
     date === checkOutDate ? 'rounded-e-xl' : 'rounded-e-none',
   ].join(' ');
@@ -100,27 +112,22 @@ function DayCell({
     <View className={`flex-1 ${bandClasses}`}>
       <Touchable
         role="checkbox"
-        aria-checked={isEnd || isInStay}
+        aria-checked={isSelected}
         label={
           isFull ? t('bookings.stay.fullDay', { date: formatFullDate(date) }) : formatFullDate(date)
         }
-        disabled={!selection && !isEnd && !isInStay}
+        disabled={!selection && !isSelected}
         onPress={() => selection && props.onChange(selection)}
         className={`min-h-11 justify-center rounded-xl ${isEnd ? 'bg-button' : 'bg-transparent'}`}
       >
         <Text
           align="center"
-          isStrong={isEnd || isInStay}
-          color={isEnd ? 'onButton' : 'primaryText'}
+          isStrong={isSelected}
+          color={isEnd ? 'onButton' : restingColor}
           className={isFull ? 'line-through' : 'no-underline'}
         >
           {formatPattern(date, 'd')}
         </Text>
-        {isFull && (
-          <Text variant="caption" color="danger" align="center" numberOfLines={1}>
-            {t('bookings.stay.full')}
-          </Text>
-        )}
       </Touchable>
     </View>
   );

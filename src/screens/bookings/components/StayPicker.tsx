@@ -18,8 +18,8 @@ const DAY_COUNT = 92;
 interface StayPickerProps {
   source: AvailabilitySource;
   checkOutMinute: number;
-  /** Set when rescheduling, where only the check-in date is chosen. */
-  fixedNightCount?: number | null;
+  /** The stay that is being rescheduled. Its length is kept, so only the check-in is chosen. */
+  currentStay?: TimeSelection;
   value: TimeSelection;
   onChange: (selection: TimeSelection) => void;
 }
@@ -28,7 +28,7 @@ interface StayPickerProps {
 export function StayPicker({
   source,
   checkOutMinute,
-  fixedNightCount = null,
+  currentStay,
   value,
   onChange,
 }: StayPickerProps) {
@@ -44,6 +44,8 @@ export function StayPicker({
 
   const { items, minDate, maxDate } = query.data;
   const days = new Map(items.map((day) => [day.date, day]));
+  const fixedNightCount = currentStay?.nightCount ?? null;
+  const initialStartAt = value.startAt ?? currentStay?.startAt;
   const checkInDate = value.startAt && getLocalDate(value.startAt);
   const checkOutDate =
     checkInDate && value.nightCount ? shiftDate(checkInDate, value.nightCount) : null;
@@ -64,12 +66,13 @@ export function StayPicker({
           label={t('bookings.stay.checkOut')}
           date={checkOutDate}
           time={formatMinuteOfDay(checkOutMinute)}
+          placeholder={fixedNightCount ? t('common.nights', { count: fixedNightCount }) : undefined}
           isNext={Boolean(checkInDate)}
         />
       </View>
       <Divider />
       <StayCalendar
-        initialDate={checkInDate ?? items[0]?.date ?? minDate}
+        initialDate={initialStartAt ? getLocalDate(initialStartAt) : (items[0]?.date ?? minDate)}
         minDate={minDate}
         maxDate={latestCheckOutDate > maxDate ? latestCheckOutDate : maxDate}
         checkInDate={checkInDate}
@@ -91,19 +94,26 @@ interface StayEndProps {
   label: string;
   date: string | null;
   time: string | null;
+  placeholder?: string;
   /** True when the next tap on the calendar sets this date. */
   isNext: boolean;
 }
 
-function StayEnd({ label, date, time, isNext }: StayEndProps) {
-  const promptColor = isNext ? 'link' : 'secondaryText';
+function StayEnd({
+  label,
+  date,
+  time,
+  placeholder = t('bookings.stay.chooseDate'),
+  isNext,
+}: StayEndProps) {
+  const placeholderColor = isNext ? 'link' : 'secondaryText';
   return (
     <View accessible className="flex-1">
       <Text variant="caption" color="secondaryText">
         {date ? t('common.dateAndTime', { date: label, time }) : label}
       </Text>
-      <Text isStrong color={date ? 'primaryText' : promptColor}>
-        {date ? formatDate(date) : t('bookings.stay.chooseDate')}
+      <Text isStrong color={date ? 'primaryText' : placeholderColor}>
+        {date ? formatDate(date) : placeholder}
       </Text>
     </View>
   );
