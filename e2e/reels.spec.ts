@@ -14,6 +14,12 @@ import { expect, fillField, findText, tapButton, test } from './support/test';
 
 const createUniqueText = (prefix) => `${prefix} ${randomUUID().slice(0, 8)}`;
 
+/** Opens the queue in a window that fits every case, because the newest one is last. */
+async function openReportQueue(openApp) {
+  const moderator = await createUser({ role: 'moderator' });
+  return openApp(moderator, '/reports', { viewport: { width: 390, height: 6000 } });
+}
+
 test('AC-08 a pinned comment that is liked, then disliked, is first with 0 and 1', async ({
   openApp,
 }) => {
@@ -60,7 +66,7 @@ test('AC-09 three reports hide a comment and queue it for a moderator', async ({
   }
   await expect(findText(page, 'No comments yet')).toBeVisible();
 
-  const moderatorPage = await openApp(await createUser({ role: 'moderator' }), '/reports');
+  const moderatorPage = await openReportQueue(openApp);
   const card = moderatorPage.getByRole('article').filter({ hasText: body });
   await expect(card).toContainText('3 reports');
   await expect(card).toContainText('Hidden automatically');
@@ -71,7 +77,7 @@ test('a moderator suspends an author and hides their reel', async ({ openApp }) 
   const reel = await createReel(await createUser({ name }));
   const report = { target: 'reel', targetId: reel.id, reason: 'animal_abuse' };
   await callApi(await createUser(), 'POST', '/reports', report);
-  const page = await openApp(await createUser({ role: 'moderator' }), '/reports');
+  const page = await openReportQueue(openApp);
   const card = page.getByRole('article', { name });
 
   await tapButton(page, `Actions for ${name}`);

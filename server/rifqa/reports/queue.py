@@ -2,14 +2,17 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, tuple_
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy import Select, exists, func, select, tuple_
+from sqlalchemy.orm import aliased
 
 from rifqa.accounts.models import User
 from rifqa.core.database import db
+from rifqa.core.loaders import load_columns
 from rifqa.core.pagination import Page, paginate
+from rifqa.media.loaders import load_thumbnail
 from rifqa.reports.models import Report, ReportReason, ReportStatus, ReportTarget
 from rifqa.reports.targets import HANDLERS, ReportedContent
 
@@ -33,22 +36,31 @@ class ReportCase:
         return self.first_report.author.suspended_at is not None
 
 
-def list_cases(target: ReportTarget | None, cursor: str | None, limit: int) -> Page[ReportCase]:
-    """List the cases by their first open report, newest first."""
+@cache
+def select_first_reports() -> Select[Report]:
+    """Select the earliest open report of each target, with its author."""
     earlier = aliased(Report)
     has_earlier_report = exists().where(
         earlier.target_id == Report.target_id,
         earlier.status == ReportStatus.OPEN,
         tuple_(earlier.created_at, earlier.id) < tuple_(Report.created_at, Report.id),
     )
-    statement = (
+    load_author = load_columns(Report.author, User.name, User.suspended_at)
+    return (
         select(Report)
         .where(Report.status == ReportStatus.OPEN, ~has_earlier_report)
-        .options(joinedload(Report.author).joinedload(User.avatar))
+        .options(load_author.options(load_thumbnail(User.avatar)))
     )
+
+
+def list_cases(target: ReportTarget | None, cursor: str | None, limit: int) -> Page[ReportCase]:
+    """List the cases by their first open report, oldest first."""
+    statement = select_first_reports()
     if target:
         statement = statement.where(Report.target == target)
-    page = paginate(statement, [Report.created_at, Report.id], cursor=cursor, limit=limit)
+    page = paginate(
+        statement, [Report.created_at, Report.id], cursor=cursor, limit=limit, descending=False
+    )
 
     target_ids = [report.target_id for report in page.items]
     reasons = count_reasons(target_ids)

@@ -2,17 +2,19 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy import Select, select
+from sqlalchemy.orm import aliased, joinedload, load_only
 
 from rifqa.accounts.models import User
 from rifqa.chat.messages import hide_message
 from rifqa.chat.models import Message
 from rifqa.core.clock import get_now
 from rifqa.core.database import db, get_or_404, lock_row
+from rifqa.core.loaders import load_columns
 from rifqa.core.localization import LocalizedText
 from rifqa.media.models import Media
 from rifqa.providers.models import Provider
@@ -49,19 +51,27 @@ class TargetHandler(Protocol):
     def hide_content(self, target_id: UUID) -> None: ...
 
 
+@cache
+def select_comment_contents() -> Select[Comment, str]:
+    """Select each comment with its reel, and the text of its parent."""
+    parent = aliased(Comment)
+    return (
+        select(Comment, parent.body)
+        .outerjoin(parent, parent.id == Comment.parent_id)
+        .options(
+            load_only(Comment.body, Comment.hidden_at, Comment.deleted_at, raiseload=True),
+            load_columns(Comment.reel, Reel.caption).joinedload(Reel.media),
+        )
+    )
+
+
 class CommentHandler:
     def get_author_id(self, reporter: User, target_id: UUID) -> UUID:
         comment, _ = lock_visible_comment(reporter, target_id)
         return comment.author_id
 
     def load_contents(self, target_ids: Sequence[UUID]) -> dict[UUID, ReportedContent]:
-        parent = aliased(Comment)
-        rows = db.session.execute(
-            select(Comment, parent.body)
-            .outerjoin(parent, parent.id == Comment.parent_id)
-            .where(Comment.id.in_(target_ids))
-            .options(joinedload(Comment.reel).joinedload(Reel.media))
-        )
+        rows = db.session.execute(select_comment_contents().where(Comment.id.in_(target_ids)))
         return {
             comment.id: ReportedContent(
                 comment.body,

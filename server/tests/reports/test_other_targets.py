@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -121,6 +122,14 @@ def test_queue_holds_every_target(owner_client, moderator_client, comment, reel,
         send_report(owner_client, row, target)
 
     assert {case["target"] for case in list_cases(moderator_client)} == set(rows)
+
+
+def test_queue_lists_the_oldest_case_first(owner_client, moderator_client, comment, reel, clock):
+    send_report(owner_client, comment)
+    clock.shift(timedelta(minutes=1))
+    send_report(owner_client, reel, "reel")
+
+    assert [case["target"] for case in list_cases(moderator_client)] == ["comment", "reel"]
 
 
 def test_queue_is_filtered_by_target(owner_client, moderator_client, comment, reel):
