@@ -1,17 +1,19 @@
 import { useState } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Media } from '@/api/generated';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { MediaImage } from '@/components/MediaImage';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { useCloseOnBlur } from '@/components/useCloseOnBlur';
 import { t } from '@/i18n';
 import { ThemeScope } from '@/theme/ThemeScope';
 
-import { getMediaLabel, MediaTile } from './MediaTile';
+import { getMediaLabel } from './MediaTile';
 import { VideoPlayback } from './VideoPlayback';
 import { ZoomableView } from './ZoomableView';
 
@@ -60,9 +62,12 @@ export function MediaViewer({ items, initialIndex = 0, onClose }: MediaViewerPro
             ) : (
               <ZoomableView
                 key={media.id}
+                aspectRatio={(media.width ?? 1) / (media.height ?? 1)}
                 onSwipe={(step) => items[index + step] && setIndex(index + step)}
                 onDismiss={onClose}
               >
+                {/* The thumbnail is usually cached, and shows until the larger file loads. */}
+                <MediaImage media={media} contentFit="contain" />
                 <MediaImage media={media} size="display" contentFit="contain" />
               </ZoomableView>
             )}
@@ -80,23 +85,27 @@ interface FilmstripProps {
   onSelect: (index: number) => void;
 }
 
+/** It wraps, so that the selected thumbnail is never scrolled out of view. */
 function Filmstrip({ items, index: selectedIndex, onSelect }: FilmstripProps) {
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-center gap-1 px-4"
-      >
-        {items.map((media, index) => (
-          <View
-            key={media.id}
-            className={`w-[72px] rounded-2xl border-2 p-0.5 ${index === selectedIndex ? 'border-accent' : 'border-transparent'}`}
-          >
-            <MediaTile media={media} index={index} onPress={() => onSelect(index)} />
+    <View className="flex-row flex-wrap justify-center px-4">
+      {items.map((media, index) => (
+        <Touchable
+          key={media.id}
+          label={getMediaLabel(media, index)}
+          onPress={() => onSelect(index)}
+          className={`h-[54px] w-[54px] rounded-2xl border-2 p-0.5 ${index === selectedIndex ? 'border-accent' : 'border-transparent'}`}
+        >
+          <View className="flex-1 items-center justify-center overflow-hidden rounded-xl bg-header-control">
+            <MediaImage media={media} />
+            {media.kind === 'video' && (
+              <View className="rounded-full bg-scrim p-1.5">
+                <Icon name="play" size={12} color="white" />
+              </View>
+            )}
           </View>
-        ))}
-      </ScrollView>
+        </Touchable>
+      ))}
     </View>
   );
 }

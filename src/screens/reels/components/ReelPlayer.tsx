@@ -4,12 +4,11 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Easing, type SharedValue, withTiming } from 'react-native-reanimated';
 
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import { useColors } from '@/theme/useColors';
 
 import { claimPlayback } from '../../media/playback';
+import { PlaybackFailure } from '../../media/PlaybackFailure';
 import { useIsMuted } from '../playbackState';
 
 const PROGRESS_INTERVAL_MS = 250;
@@ -73,14 +72,7 @@ export function ReelPlayer({
           <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.white} />
         )}
       </View>
-      {status === 'error' && (
-        <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
-          <View className="mx-12 gap-3 rounded-2xl bg-surface p-4">
-            <Text align="center">{t('media.playbackFailed')}</Text>
-            <Button size="small" label={t('common.retry')} onPress={onRetry} />
-          </View>
-        </View>
-      )}
+      {status === 'error' && <PlaybackFailure onRetry={onRetry} />}
     </>
   );
 }
