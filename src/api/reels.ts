@@ -18,7 +18,7 @@ import {
 import { PAGING_OPTIONS } from './queryClient';
 
 const FEED_PAGE_SIZE = 10;
-// A refetch can insert reels above the one being watched, so a brief app switch causes none.
+// A refetch requests every loaded page, so a brief app switch causes none.
 const FEED_STALE_TIME_MS = 30 * 60 * 1000;
 
 export function useReels(providerId?: string) {

@@ -50,7 +50,7 @@ export const reels: Arabic<typeof english> = {
   replyingTo: 'الرد على %{name}',
   cancelReply: 'إلغاء الرد',
   send: 'إرسال',
-  commentOffline: 'لا يوجد اتصال. اتصل بالإنترنت لتعلّق.',
+  commentOffline: 'اتصل بالإنترنت لتعلّق.',
   reply: 'رد',
   votes: { like: 'أعجبني، %{number}', dislike: 'لم يعجبني، %{number}' },
   pinned: 'مثبّت',

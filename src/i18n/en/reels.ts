@@ -40,7 +40,7 @@ export const reels = {
   replyingTo: 'Replying to %{name}',
   cancelReply: 'Cancel reply',
   send: 'Send',
-  commentOffline: 'You’re offline. Connect to comment.',
+  commentOffline: 'Go online to comment.',
   reply: 'Reply',
   votes: { like: 'Like, %{number}', dislike: 'Dislike, %{number}' },
   pinned: 'Pinned',

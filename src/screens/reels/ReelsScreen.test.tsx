@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, FlatList } from 'react-native';
 
 import { mockApi } from '@/testing/api';
 import { buildReel } from '@/testing/reels';
-import { renderScreen } from '@/testing/render';
+import { PROFILE, renderScreen } from '@/testing/render';
 
 import { useIsMuted } from './playbackState';
 import { ReelsScreen } from './ReelsScreen';
@@ -51,15 +51,23 @@ async function openFeed() {
   const requests = mockApi({
     'GET /reels': ({ query }) => [
       200,
-      query.cursor ? { items: [buildReel('5')], nextCursor: null } : { items, nextCursor: 'next' },
+      query.cursor
+        ? { items: [buildReel('5')], nextCursor: null }
+        : { items: [...items], nextCursor: 'next' },
     ],
   });
-  renderScreen(ReelsScreen);
+  const { queryClient } = renderScreen(ReelsScreen);
   const layout = { width: 390, height: PAGE_HEIGHT };
   fireEvent(await screen.findByTestId('reel-feed', {}, { timeout: 10_000 }), 'layout', {
     nativeEvent: { layout },
   });
-  return requests;
+  const insertReel = async (reel) => {
+    items.unshift(reel);
+    await act(() => queryClient.invalidateQueries({ queryKey: [{ _id: 'listReels' }] }));
+    // react-query notifies its observers from a timer.
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+  };
+  return { requests, insertReel };
 }
 
 async function scrollToReel(index) {
@@ -102,11 +110,24 @@ test('after scrolling, three players are alive and only the visible one plays', 
 });
 
 test('the next page is requested before the last reel', async () => {
-  const requests = await openFeed();
+  const { requests } = await openFeed();
 
   await scrollToReel(2);
 
   expect(requests.at(-1).query.cursor).toBe('next');
+});
+
+test.each([
+  ['another user’s new reel keeps the current one on screen', { id: 'other' }, 2],
+  ['the user’s own new reel restarts the feed', PROFILE, 0],
+])('%s', async (_title, author, expectedIndex) => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  const { insertReel } = await openFeed();
+  await scrollToReel(1);
+
+  await insertReel(buildReel('new', { author }));
+
+  expect(scrollToOffset.mock.lastCall[0].offset).toBe(expectedIndex * PAGE_HEIGHT);
 });
 
 test('a tap pauses the reel', async () => {

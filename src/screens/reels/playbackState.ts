@@ -19,7 +19,7 @@ export function useIsInForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }
 
-/** Leaves the recording audio mode, in which iOS plays through the earpiece. */
+/** Leaves the recording audio mode, in which iOS plays at a lower volume. */
 export function usePlaybackAudioMode(isEnabled: boolean): void {
   useEffect(() => {
     if (isEnabled) void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });

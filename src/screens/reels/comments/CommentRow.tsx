@@ -55,8 +55,8 @@ export const CommentRow = memo(function CommentRow({
             </Text>
           </View>
         )}
-        <View className="flex-row items-center gap-1.5 pe-8">
-          <Text isStrong numberOfLines={1} className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 pe-9">
+          <Text isStrong numberOfLines={1} className="max-w-full">
             {name}
           </Text>
           {isByReelAuthor && (
@@ -66,11 +66,11 @@ export const CommentRow = memo(function CommentRow({
               </Text>
             </View>
           )}
-          <Text variant="caption" color="secondaryText" className="shrink-0">
+          <Text variant="caption" color="secondaryText">
             {formatElapsedTime(comment.createdAt)}
           </Text>
         </View>
-        <Text className="pe-2">{comment.body}</Text>
+        <Text>{comment.body}</Text>
         <View className="-mt-1.5 flex-row gap-1">
           <VoteButton comment={comment} value="like" onVote={onVote} />
           <VoteButton comment={comment} value="dislike" onVote={onVote} />

@@ -14,6 +14,8 @@ import { t } from '@/i18n';
 import { AuthorAvatar, getAuthorName } from './Author';
 
 const COLLAPSED_LINE_COUNT = 2;
+// A caption of many line breaks would otherwise push the controls off the screen.
+const EXPANDED_LINE_COUNT = 12;
 
 /** The author, the link to their listing, and the caption. */
 export function ReelCaption({ reel }: { reel: Reel }) {
@@ -73,7 +75,10 @@ export function ReelCaption({ reel }: { reel: Reel }) {
           onPress={() => setIsExpanded(!isExpanded)}
           className="-mb-2 min-h-11 justify-center py-2"
         >
-          <Text color="white" numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+          <Text
+            color="white"
+            numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : COLLAPSED_LINE_COUNT}
+          >
             {caption}
           </Text>
         </Touchable>

@@ -1,9 +1,10 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Reel } from '@/api/generated';
+import { useProfile } from '@/api/profile';
 import { usePullToRefresh } from '@/components/ScreenScroll';
 import { t } from '@/i18n';
 
@@ -30,9 +31,12 @@ export function ReelFeed({
   initialCommentsReelId,
 }: ReelFeedProps) {
   const listRef = useRef<FlatList<Reel>>(null);
+  const userId = useProfile().id;
   const windowHeight = useWindowDimensions().height;
   const [pageHeight, setPageHeight] = useState(0);
   const [scrolledIndex, setScrolledIndex] = useState(0);
+  // Undefined at the top of the feed, where a refresh shows the newest reel.
+  const [scrolledReelId, setScrolledReelId] = useState<string>();
   const [commentsReelId, setCommentsReelId] = useState(initialCommentsReelId);
   const sheetTop = useSharedValue(windowHeight);
   const refreshProps = usePullToRefresh(onRefresh);
@@ -41,13 +45,22 @@ export function ReelFeed({
   usePlaybackAudioMode(isFocused);
   useScrollToTop(listRef);
 
-  const activeIndex = Math.min(scrolledIndex, reels.length - 1);
   const commentsReel = isFocused ? reels.find(({ id }) => id === commentsReelId) : undefined;
   const isSheetOpen = commentsReel !== undefined;
+  const anchorIndex = reels.findIndex(({ id }) => id === (commentsReel?.id ?? scrolledReelId));
+  const activeIndex = anchorIndex >= 0 ? anchorIndex : Math.min(scrolledIndex, reels.length - 1);
 
-  // A newly posted or fetched reel shifts every page, so the feed restarts from it.
-  const newestReelId = reels[0]?.id;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [newestReelId]);
+  // A refetch can insert or remove reels above the active one, which must stay on screen.
+  useLayoutEffect(() => {
+    if (activeIndex === scrolledIndex) return;
+    listRef.current?.scrollToOffset({ offset: activeIndex * pageHeight, animated: false });
+  }, [activeIndex, scrolledIndex, pageHeight]);
+
+  // The feed restarts from a reel that the user has just posted.
+  const ownNewestReelId = reels[0]?.author.id === userId ? reels[0].id : undefined;
+  useEffect(() => {
+    if (ownNewestReelId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [ownNewestReelId]);
 
   // A sheet that unmounts while open leaves its last position in `sheetTop`.
   useEffect(() => {
@@ -61,6 +74,7 @@ export function ReelFeed({
     const index = Math.max(0, Math.round(offset / pageHeight));
     if (index === scrolledIndex) return;
     setScrolledIndex(index);
+    setScrolledReelId(index > 0 ? reels[index]?.id : undefined);
     requestMoreReels(index);
   };
 

@@ -106,17 +106,11 @@ export const ReelPage = memo(function ReelPage({
         style={styles.topShade}
       />
       <Animated.View pointerEvents="box-none" style={[styles.bottom, captionStyle]}>
-        <LinearGradient
-          pointerEvents="none"
-          colors={[applyOpacity(black, 0), applyOpacity(black, 0.55), applyOpacity(black, 0.8)]}
-          style={styles.bottomShade}
-        />
-        <View
-          pointerEvents="box-none"
-          className="gap-4 px-4"
-          style={{ paddingBottom: bottomInset + 16 }}
-        >
+        <View pointerEvents="box-none" className="z-10 px-4 pb-4">
           {!isSheetOpen && <ReelControls reel={reel} onShowComments={onShowComments} />}
+        </View>
+        <View pointerEvents="box-none" className="px-4" style={{ paddingBottom: bottomInset + 16 }}>
+          <CaptionShade />
           <ReelCaption reel={reel} />
         </View>
       </Animated.View>
@@ -124,6 +118,25 @@ export const ReelPage = memo(function ReelPage({
     </View>
   );
 });
+
+/** Gives white text a contrast of 4.5:1 over a white video, at any height of the caption. */
+function CaptionShade() {
+  const { black } = useColors();
+  return (
+    <>
+      <LinearGradient
+        pointerEvents="none"
+        colors={[applyOpacity(black, 0), applyOpacity(black, 0.2), applyOpacity(black, 0.55)]}
+        style={styles.captionFade}
+      />
+      <LinearGradient
+        pointerEvents="none"
+        colors={[applyOpacity(black, 0.55), applyOpacity(black, 0.75)]}
+        style={styles.captionShade}
+      />
+    </>
+  );
+}
 
 function PausedMark() {
   return (
@@ -138,6 +151,7 @@ function PausedMark() {
 const styles = StyleSheet.create({
   topShade: { position: 'absolute', top: 0, width: '100%', height: 150 },
   bottom: { position: 'absolute', bottom: 0, width: '100%' },
+  captionFade: { position: 'absolute', top: -96, start: 0, end: 0, height: 96 },
   // It extends below the caption, behind the rounded corners of the comments sheet.
-  bottomShade: { position: 'absolute', top: -48, bottom: -24, width: '100%' },
+  captionShade: { position: 'absolute', top: 0, bottom: -24, start: 0, end: 0 },
 });

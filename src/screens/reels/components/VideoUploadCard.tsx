@@ -15,6 +15,7 @@ import { t } from '@/i18n';
 
 import { formatClockDuration } from '../../media/duration';
 import { MediaViewer } from '../../media/MediaViewer';
+import { isFileRejected } from '../../media/uploadMedia';
 import type { QueuedUpload } from '../../media/useUploadQueue';
 
 const PREVIEW_CLASSES =
@@ -55,7 +56,7 @@ export function VideoUploadCard({ media, upload, onRetry, onChange }: VideoUploa
       {media ? <UploadedPreview media={media} /> : upload && <LocalPreview uri={upload.file.uri} />}
       <View className="flex-1 gap-4">
         {media && (
-          <View className="gap-1">
+          <View className="items-start gap-1">
             <Icon name="checkmark-circle" size={28} color="link" />
             <Text variant="cardTitle">{t('reels.uploaded')}</Text>
             <Text color="secondaryText">{formatClockDuration(media.durationSeconds ?? 0)}</Text>
@@ -110,7 +111,9 @@ function UploadStatus({ upload, onRetry }: { upload: QueuedUpload; onRetry: () =
         <Text role="alert" color="danger">
           {getErrorMessage(upload.error)}
         </Text>
-        <Button size="small" label={t('common.retry')} onPress={onRetry} />
+        {!isFileRejected(upload.error) && (
+          <Button size="small" label={t('common.retry')} onPress={onRetry} />
+        )}
       </>
     );
   }
