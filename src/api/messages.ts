@@ -13,6 +13,7 @@ import { listMessagesQueryKey } from './generated/@tanstack/react-query.gen';
 
 /** How many messages stay cached after the thread closes. It equals the server's page size. */
 const RETAINED_MESSAGE_COUNT = 50;
+const MIN_URL_LIFETIME_MS = 15 * 60_000;
 
 const getHistoryKey = (id: string) => listMessagesQueryKey({ path: { id } });
 
@@ -83,15 +84,23 @@ function updateHistory(
   queryClient.setQueryData<MessagePage>(getHistoryKey(id), (history) => history && update(history));
 }
 
-/** Keeps the older cached messages only when they join `page` without a gap. */
+/** Keeps the older cached messages only when they join `page` without a gap, and their URLs work. */
 function mergeLatestPage(history: MessagePage | undefined, page: MessagePage): MessagePage {
   if (!history) return page;
   const oldestSequence = page.items.at(-1)?.sequence ?? 0;
   const merged = mergeMessages(history.items, page.items);
   const isContiguous = history.items.some(({ sequence }) => sequence === oldestSequence - 1);
-  return page.nextCursor && isContiguous
+  return page.nextCursor && isContiguous && !merged.some(hasExpiringUrl)
     ? { items: merged, nextCursor: history.nextCursor }
     : { ...page, items: merged.filter(({ sequence }) => sequence >= oldestSequence) };
+}
+
+/** A signed URL names its expiry, in seconds since the epoch. */
+function hasExpiringUrl({ media }: Message): boolean {
+  const expirySeconds = media?.url.match(/[?&]expires=(\d+)/)?.[1];
+  return (
+    expirySeconds !== undefined && Number(expirySeconds) * 1000 < Date.now() + MIN_URL_LIFETIME_MS
+  );
 }
 
 /** A socket event can reach the cache between the end of a fetch and the write of its result. */

@@ -15,6 +15,8 @@ export interface OutgoingMessage {
   createdAt: string;
   /** The translated reason why the message waits for Retry. */
   failure?: string;
+  /** True when `file` is the cause of `failure`, so that Retry would fail again. */
+  isFileRejected?: boolean;
 }
 
 /** The messages that the server has not yet acknowledged, oldest first. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listMessagesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { endSession, useSession } from '@/stores/session';
@@ -11,7 +11,7 @@ import {
   setOnline,
 } from '@/testing/conversation';
 import { fakeServer } from '@/testing/fakeSocket';
-import { buildMessage, CONVERSATION_ID, PEER_ID } from '@/testing/messages';
+import { buildMessage, buildVoiceMessage, CONVERSATION_ID, PEER_ID } from '@/testing/messages';
 
 jest.mock('socket.io-client', () => jest.requireActual('@/testing/fakeSocket'));
 
@@ -60,6 +60,27 @@ test('more missed messages than one page leave no gap in the history', async () 
     listMessagesQueryKey({ path: { id: CONVERSATION_ID } }),
   );
   expect(items.map(({ sequence }) => sequence)).toEqual(items.map((_, index) => 100 - index));
+});
+
+test('an older message whose URL has expired is fetched again', async () => {
+  const signMessage = (lifetimeSeconds) => {
+    const message = buildVoiceMessage(1);
+    const url = `voice.m4a?expires=${Math.floor(Date.now() / 1000) + lifetimeSeconds}`;
+    return { ...message, media: { ...message.media, url } };
+  };
+  fakeServer.messages = [signMessage(-60), buildMessage(2)];
+  const { queryClient } = await renderConversation({ pageSize: 2 });
+  await setOnline(false);
+  fakeServer.messages = [signMessage(3600), buildMessage(2), buildMessage(3)];
+
+  await setOnline(true);
+  screen.queryAllByText('Show earlier messages').forEach((button) => fireEvent.press(button));
+  await advanceTime();
+
+  const { items } = queryClient.getQueryData(
+    listMessagesQueryKey({ path: { id: CONVERSATION_ID } }),
+  );
+  expect(items.at(-1).media.url).toBe(fakeServer.messages[0].media.url);
 });
 
 test('resource.changed invalidates only the queries with its tags', async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { InputError } from '@/api/errors';
 import { uploadMedia } from '@/screens/media/uploadMedia';
 import { queueMessage, useOutgoingMessages } from '@/stores/outgoingMessages';
 import { loadUserData } from '@/stores/userStorage';
@@ -15,7 +16,10 @@ import { CONVERSATION_ID } from '@/testing/messages';
 import { PROFILE } from '@/testing/render';
 
 jest.mock('socket.io-client', () => jest.requireActual('@/testing/fakeSocket'));
-jest.mock('@/screens/media/uploadMedia');
+jest.mock('@/screens/media/uploadMedia', () => ({
+  ...jest.requireActual('@/screens/media/uploadMedia'),
+  uploadMedia: jest.fn(),
+}));
 
 const PHOTO = { uri: 'file:///cat.jpg', kind: 'photo' };
 
@@ -120,6 +124,28 @@ test('Retry sends a photo whose upload failed', async () => {
   await advanceTime();
 
   expect(fakeServer.listReceived('message.send')).toMatchObject([{ mediaId: 'photo' }]);
+});
+
+test('a rejected file offers no Retry', async () => {
+  uploadMedia.mockRejectedValue(new InputError('file', 'corrupt_file'));
+  await renderConversation();
+
+  await sendPhoto();
+
+  expect(screen.getByText(/This file is damaged/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('unsent text is kept when its deletion is not confirmed', async () => {
+  await renderConversation();
+  fakeServer.reply.mockReturnValueOnce({ error: { code: 'conversation_blocked' } });
+  await sendText('hello');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await advanceTime();
+
+  expect(screen.getByText('hello')).toBeOnTheScreen();
 });
 
 test('cancelling an upload aborts it', async () => {

@@ -3,7 +3,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { Message } from '@/api/generated';
 import type { AppSocket } from '@/api/socket';
 import { findCodeText, t } from '@/i18n';
-import { type LocalFile, uploadMedia } from '@/screens/media/uploadMedia';
+import { isFileRejected, type LocalFile, uploadMedia } from '@/screens/media/uploadMedia';
 import {
   type OutgoingMessage,
   updateOutgoingMessage,
@@ -97,6 +97,10 @@ async function uploadFile(clientId: string, file: LocalFile, signal: AbortSignal
     const media = await uploadMedia(file, { onProgress, signal });
     updateOutgoingMessage(clientId, { mediaId: media.id });
   } catch (error) {
-    if (!signal.aborted) updateOutgoingMessage(clientId, { failure: getErrorMessage(error) });
+    if (signal.aborted) return;
+    updateOutgoingMessage(clientId, {
+      failure: getErrorMessage(error),
+      isFileRejected: isFileRejected(error),
+    });
   }
 }

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { AppState } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { setLanguage } from '@/i18n';
 import { uploadMedia } from '@/screens/media/uploadMedia';
 import { advanceTime, renderConversation, resetConversation } from '@/testing/conversation';
 import { fakeServer } from '@/testing/fakeSocket';
@@ -32,7 +34,15 @@ function createRecorder() {
 }
 
 function createPlayer() {
-  const methods = ['play', 'pause', 'remove', 'release', 'addListener', 'removeAllListeners'];
+  const methods = [
+    'play',
+    'pause',
+    'seekTo',
+    'remove',
+    'release',
+    'addListener',
+    'removeAllListeners',
+  ];
   return Object.fromEntries(methods.map((name) => [name, jest.fn()]));
 }
 
@@ -46,6 +56,8 @@ beforeEach(async () => {
   uploadMedia.mockResolvedValue({ id: 'voice' });
   await resetConversation();
 });
+
+afterEach(() => setLanguage('en'));
 
 async function pressButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name })[0]);
@@ -78,6 +90,18 @@ test('sliding away discards the recording', async () => {
 
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(listSentMediaIds()).toEqual([]);
+});
+
+test.each([
+  [120, []],
+  [-120, ['voice']],
+])('in Arabic, a slide by %d px sends %j', async (translationX, expectedMediaIds) => {
+  setLanguage('ar');
+  await renderConversation();
+
+  await holdRecordButton({ milliseconds: 2000, translationX });
+
+  expect(listSentMediaIds()).toEqual(expectedMediaIds);
 });
 
 test('a recording of a fraction of a second is not sent', async () => {
@@ -185,4 +209,36 @@ test('the player leaves the audio session active for a recording that follows', 
   await pressButton('Play voice message');
 
   expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
+});
+
+test('a tap on the waveform plays from exactly that position', async () => {
+  fakeServer.messages = [buildVoiceMessage(1)];
+  await renderConversation();
+
+  act(() => getByGestureTestId('seek').handlers.onStart({ x: 68 }));
+
+  expect(createAudioPlayer.mock.results[0].value.seekTo).toHaveBeenCalledWith(5, 0, 0);
+});
+
+describe('a message that was playing when the app entered the background', () => {
+  beforeEach(async () => {
+    fakeServer.messages = [buildVoiceMessage(1)];
+    await renderConversation();
+    await pressButton('Play voice message');
+    const [, reportStatus] = createAudioPlayer.mock.results[0].value.addListener.mock.lastCall;
+    act(() => reportStatus({ currentTime: 4, playing: true }));
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+  });
+
+  test('leaves no player that the system could resume', () => {
+    expect(createAudioPlayer.mock.results[0].value.release).toHaveBeenCalled();
+  });
+
+  test('continues from its position on Play', async () => {
+    await pressButton('Play voice message');
+
+    expect(createAudioPlayer.mock.results[1].value.seekTo).toHaveBeenCalledWith(4, 0, 0);
+  });
 });

@@ -1,5 +1,8 @@
 // The one voice player. It lives outside the rows, which are recycled while a message plays.
+import { useFocusEffect } from '@react-navigation/native';
 import { type AudioMode, type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { useCallback } from 'react';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { showToast } from '@/components/Toast';
@@ -35,14 +38,16 @@ let player: AudioPlayer | undefined;
 let releasePlayback: (() => void) | undefined;
 
 export function playVoice(messageId: string, url: string): void {
-  if (useVoicePlayback.getState().messageId !== messageId) {
-    stopVoice();
+  if (useVoicePlayback.getState().messageId !== messageId) stopVoice();
+  if (!player) {
     player = createVoicePlayer(messageId, url);
+    const { positionSeconds } = useVoicePlayback.getState();
+    if (positionSeconds > 0) seekVoice(positionSeconds);
   }
   releasePlayback = claimPlayback(pauseVoice);
   useVoicePlayback.setState({ messageId, isPlaying: true });
   void setAudioModeAsync(PLAYBACK_MODE);
-  player?.play();
+  player.play();
 }
 
 export function pauseVoice(): void {
@@ -53,18 +58,40 @@ export function pauseVoice(): void {
 }
 
 export function seekVoice(positionSeconds: number): void {
-  void player?.seekTo(positionSeconds);
+  // On iOS both tolerances default to infinity, which allows any position.
+  void player?.seekTo(positionSeconds, 0, 0);
   useVoicePlayback.setState({ positionSeconds });
 }
 
-export function stopVoice(): void {
+/** Stops the player when the screen loses focus, and pauses it in the background. */
+export function useVoicePlayerCleanup(): void {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', (state) => {
+        // expo-audio would resume a merely paused player as soon as the app returns.
+        if (state === 'background') releasePlayer();
+      });
+      return () => {
+        subscription.remove();
+        stopVoice();
+      };
+    }, []),
+  );
+}
+
+function stopVoice(): void {
+  releasePlayer();
+  useVoicePlayback.setState(STOPPED);
+}
+
+/** Frees the native player, and keeps the position for the next `playVoice`. */
+function releasePlayer(): void {
   pauseVoice();
   player?.removeAllListeners('playbackStatusUpdate');
   player?.remove();
   // `remove` only unregisters the player, and keeps its decoder until garbage collection.
   player?.release();
   player = undefined;
-  useVoicePlayback.setState(STOPPED);
 }
 
 function createVoicePlayer(messageId: string, url: string): AudioPlayer {

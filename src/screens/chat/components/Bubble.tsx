@@ -22,8 +22,11 @@ interface BubbleProps extends PropsWithChildren {
 export function Bubble({ isOwn, body, time, status, children }: BubbleProps) {
   return (
     <View
-      className={`shrink rounded-2xl border p-1 ${isOwn ? 'rounded-ee-md border-button bg-button' : 'rounded-es-md border-border bg-surface'}`}
-      style={{ maxWidth: children ? MEDIA_WIDTH + 10 : undefined }}
+      className={`shrink rounded-2xl border p-1 ${isOwn ? 'border-button bg-button' : 'border-border bg-surface'}`}
+      style={[
+        isOwn ? { borderBottomEndRadius: 6 } : { borderBottomStartRadius: 6 },
+        { maxWidth: children ? MEDIA_WIDTH + 10 : undefined },
+      ]}
     >
       {children}
       <View className="gap-0.5 px-2.5 py-1">

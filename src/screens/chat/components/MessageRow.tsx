@@ -14,6 +14,9 @@ import { MediaFrame } from './MediaFrame';
 import { getDeliveryStatus } from './StatusTicks';
 import { VoicePlayer } from './VoicePlayer';
 
+// A focusable wrapper would hide the media's own button from screen readers.
+const MEDIA_WRAPPER_PROPS = { accessible: false, role: 'none', tabIndex: -1 } as const;
+
 interface MessageRowProps {
   message: Message;
   isOwn: boolean;
@@ -28,13 +31,21 @@ export const MessageRow = memo(function MessageRow({
   onOpenMenu,
 }: MessageRowProps) {
   const { media } = message;
-  const isRemoved = !message.body && !media;
-  const openMenu = isOwn || isRemoved ? undefined : () => onOpenMenu(message);
+  const alignmentClasses = isOwn ? 'items-end ps-12' : 'items-start pe-12';
+  if (!message.body && !media) {
+    return (
+      <View testID="message" className={alignmentClasses}>
+        <RemovedMessage />
+      </View>
+    );
+  }
+
+  const openMenu = isOwn ? undefined : () => onOpenMenu(message);
 
   const bubble = (
     <Bubble
       isOwn={isOwn}
-      body={isRemoved ? t('chat.removed') : message.body}
+      body={message.body}
       time={message.sentAt}
       status={isOwn ? getDeliveryStatus(message) : undefined}
     >
@@ -54,9 +65,10 @@ export const MessageRow = memo(function MessageRow({
   );
 
   return (
-    <View testID="message" className={isOwn ? 'items-end ps-12' : 'items-start pe-12'}>
-      {openMenu && !media ? (
+    <View testID="message" className={alignmentClasses}>
+      {openMenu ? (
         <Touchable
+          {...(media && MEDIA_WRAPPER_PROPS)}
           accessibilityHint={t('chat.menuHint')}
           accessibilityActions={[{ name: 'longpress', label: t('chat.options') }]}
           onAccessibilityAction={openMenu}
@@ -71,6 +83,17 @@ export const MessageRow = memo(function MessageRow({
     </View>
   );
 });
+
+function RemovedMessage() {
+  return (
+    <View className="max-w-full flex-row items-center gap-2 rounded-2xl bg-track px-3.5 py-2.5">
+      <Icon name="ban-outline" size={16} color="secondaryText" />
+      <Text color="secondaryText" className="shrink">
+        {t('chat.removed')}
+      </Text>
+    </View>
+  );
+}
 
 interface PictureProps {
   media: Media;

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { askConfirmation } from '@/components/Dialog';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -23,7 +24,11 @@ export function OutgoingRow({ message }: { message: OutgoingMessage }) {
   const { clientId, file, failure } = message;
   const percent = useUploadProgress((progress) => Math.round((progress[clientId] ?? 0) * 100));
   const progressLabel = percent > 0 && t('chat.uploaded', { percent });
-  const discardMessage = () => removeOutgoingMessage(clientId);
+
+  const discardMessage = async () => {
+    const needsConfirmation = Boolean(message.body) || file?.kind === 'voice';
+    if (!needsConfirmation || (await confirmDiscard())) removeOutgoingMessage(clientId);
+  };
 
   return (
     <View className="items-end gap-1 ps-12">
@@ -44,7 +49,7 @@ export function OutgoingRow({ message }: { message: OutgoingMessage }) {
       {failure ? (
         <View role="alert" className="items-end">
           <Text variant="caption" color="danger" align="end" isStrong>
-            {joinFacts([t('chat.status.failed'), progressLabel])}
+            {joinFacts([t('chat.status.failed'), percent < 100 && progressLabel])}
           </Text>
           <Text variant="caption" color="secondaryText" align="end">
             {failure}
@@ -56,13 +61,15 @@ export function OutgoingRow({ message }: { message: OutgoingMessage }) {
               label={t('common.delete')}
               onPress={discardMessage}
             />
-            <Button
-              size="small"
-              variant="text"
-              icon="refresh"
-              label={t('common.retry')}
-              onPress={() => retryOutgoingMessage(clientId)}
-            />
+            {!message.isFileRejected && (
+              <Button
+                size="small"
+                variant="text"
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => retryOutgoingMessage(clientId)}
+              />
+            )}
           </View>
         </View>
       ) : (
@@ -74,6 +81,15 @@ export function OutgoingRow({ message }: { message: OutgoingMessage }) {
       )}
     </View>
   );
+}
+
+function confirmDiscard(): Promise<boolean> {
+  return askConfirmation({
+    title: t('chat.discardTitle'),
+    message: t('chat.discardMessage'),
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
+  });
 }
 
 interface FilePreviewProps {
@@ -103,7 +119,9 @@ function FilePreview({ file, percent, onCancel }: FilePreviewProps) {
         <Image accessibilityLabel="" source={file.uri} style={StyleSheet.absoluteFill} />
       )}
       <View className="absolute inset-0 bg-scrim" />
-      {cancelButton ?? (file.kind === 'video' && <Icon name="videocam" size={32} color="white" />)}
+      {cancelButton ?? (
+        <Icon name={file.kind === 'video' ? 'videocam' : 'image'} size={32} color="white" />
+      )}
       <View className="absolute bottom-0 start-0 h-1 bg-accent" style={{ width: `${percent}%` }} />
     </MediaFrame>
   );

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -18,7 +17,7 @@ import { useOutgoingMessages } from '@/stores/outgoingMessages';
 import { useColors } from '@/theme/useColors';
 
 import { useReadReceipts } from '../useReadReceipts';
-import { stopVoice } from '../voicePlayback';
+import { useVoicePlayerCleanup } from '../voicePlayback';
 import { MessageList } from './MessageList';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
@@ -38,7 +37,7 @@ export function Thread({ conversationId, peerId }: { conversationId: string; pee
   const { items: messages = NO_MESSAGES, nextCursor } = historyQuery.data ?? {};
 
   useReadReceipts(conversationId, peerId, messages);
-  useFocusEffect(useCallback(() => stopVoice, []));
+  useVoicePlayerCleanup();
 
   const loadOlder = () => {
     if (nextCursor && !olderMessages.isPending) olderMessages.mutate(nextCursor);
@@ -65,17 +64,27 @@ export function Thread({ conversationId, peerId }: { conversationId: string; pee
 
   return (
     <>
+      {!historyQuery.data && (
+        <View className="px-4 pt-2">
+          <QueryFallback isInline query={historyQuery} skeleton={null} />
+        </View>
+      )}
       <MessageList
         userId={profile.id}
         messages={messages}
         outgoingMessages={outgoingMessages}
         header={
-          <View className={`justify-center ${nextCursor ? 'h-14' : 'h-2'}`}>
+          <View className={`justify-center ${nextCursor ? 'min-h-14 px-4' : 'h-2'}`}>
             {olderMessages.isPending && (
               <ActivityIndicator aria-label={t('common.loading')} color={colors.link} />
             )}
             {nextCursor && !olderMessages.isPending ? (
-              <Button size="small" variant="text" label={t('chat.loadOlder')} onPress={loadOlder} />
+              <Button
+                size="small"
+                variant="text"
+                label={t(olderMessages.isError ? 'chat.loadOlderFailed' : 'chat.loadOlder')}
+                onPress={loadOlder}
+              />
             ) : null}
           </View>
         }

@@ -27,7 +27,7 @@ export function ThreadHeader({ detail }: { detail: ConversationDetail }) {
   const unblockUser = useUnblockUser();
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2">
       <BackButton />
       <PeerPicture conversation={conversation} size={44} />
       <View className="flex-1">

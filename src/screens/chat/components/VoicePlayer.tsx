@@ -41,6 +41,7 @@ export function VoicePlayer({ messageId, media, isOwn, isNew, onLongPress }: Voi
   const fillClass = isOwn ? 'bg-on-button' : 'bg-button';
 
   const seek = Gesture.Tap()
+    .withTestId('seek')
     .enabled(!isRecording)
     .runOnJS(true)
     .onStart(({ x }) => {
@@ -70,6 +71,7 @@ export function VoicePlayer({ messageId, media, isOwn, isNew, onLongPress }: Voi
       </Touchable>
       <GestureDetector gesture={seek} touchAction="pan-y">
         <View
+          testID="waveform"
           aria-hidden
           collapsable={false}
           className={`h-11 items-center justify-between ${directionClass}`}
