@@ -26,14 +26,15 @@ export const reports: Arabic<typeof english> = {
   blockTitle: 'حظر %{name}؟',
   blockMessage:
     'لن يرى أحدكما مقاطع الآخر أو تعليقاته، وتتوقف الرسائل بينكما إلا أثناء حجز أو طلب قائم.',
-  blocked: 'تم حظر %{name}.',
+  blocked: 'تم حظر الحساب.',
   unblock: 'إلغاء الحظر',
   unblockUser: 'إلغاء حظر %{name}',
   unblockTitle: 'إلغاء حظر %{name}؟',
   unblockMessage: 'سيرى كل منكما مقاطع الآخر وتعليقاته من جديد، ويمكنكما تبادل الرسائل.',
-  unblocked: 'تم إلغاء حظر %{name}.',
+  unblocked: 'تم إلغاء الحظر.',
+  keepBlocked: 'إبقاء الحظر',
   blockedUsers: 'الحسابات المحظورة',
-  blockedSince: 'محظور منذ %{date}',
+  blockedSince: 'منذ %{date}',
   noBlocksTitle: 'لم تحظر أحدًا',
   noBlocksMessage: 'لحظر حساب، افتح القائمة في مقطعه أو تعليقه أو محادثته.',
 

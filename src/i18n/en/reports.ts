@@ -23,14 +23,15 @@ export const reports = {
   blockTitle: 'Block %{name}?',
   blockMessage:
     'You won’t see each other’s reels or comments. Messages stop too, except during an active booking or order.',
-  blocked: '%{name} is blocked.',
+  blocked: 'Account blocked.',
   unblock: 'Unblock',
   unblockUser: 'Unblock %{name}',
   unblockTitle: 'Unblock %{name}?',
   unblockMessage: 'You’ll see each other’s reels and comments again, and can exchange messages.',
-  unblocked: '%{name} is no longer blocked.',
+  unblocked: 'Account unblocked.',
+  keepBlocked: 'Keep blocked',
   blockedUsers: 'Blocked accounts',
-  blockedSince: 'Blocked on %{date}',
+  blockedSince: 'Since %{date}',
   noBlocksTitle: 'You haven’t blocked anyone',
   noBlocksMessage: 'To block someone, open the menu on their reel, comment or chat.',
 

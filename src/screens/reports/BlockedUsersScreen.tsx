@@ -19,7 +19,7 @@ export function BlockedUsersScreen() {
     <Screen title={t('reports.blockedUsers')}>
       <PagedList
         query={blocksQuery}
-        skeleton={<ListSkeleton count={3} pictureClassName="h-11 w-11" />}
+        skeleton={<ListSkeleton count={3} pictureClassName="h-11 w-11 !rounded-full" />}
         empty={
           <EmptyState
             illustration="shield"
@@ -38,7 +38,7 @@ export function BlockedUsersScreen() {
                 subtitle={t('reports.blockedSince', { date: formatFullDate(createdAt) })}
                 trailing={
                   <Button
-                    variant="outline"
+                    variant="text"
                     size="small"
                     label={t('reports.unblock')}
                     accessibilityLabel={t('reports.unblockUser', { name })}

@@ -22,10 +22,7 @@ export function useBlockUser() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    mutate(
-      { path: { id: user.id } },
-      { onSuccess: () => showToast(t('reports.blocked', { name })) },
-    );
+    mutate({ path: { id: user.id } }, { onSuccess: () => showToast(t('reports.blocked')) });
   };
 }
 
@@ -38,11 +35,9 @@ export function useUnblockUser() {
       title: t('reports.unblockTitle', { name }),
       message: t('reports.unblockMessage'),
       confirmLabel: t('reports.unblock'),
+      cancelLabel: t('reports.keepBlocked'),
     });
     if (!isConfirmed) return;
-    mutate(
-      { path: { id: user.id } },
-      { onSuccess: () => showToast(t('reports.unblocked', { name })) },
-    );
+    mutate({ path: { id: user.id } }, { onSuccess: () => showToast(t('reports.unblocked')) });
   };
 }
