@@ -5,9 +5,9 @@ import { callApi, callControl, createProvider, createUser } from './api';
 import { expect, fillField, findText, tapButton } from './test';
 
 /** Creates an owner, a provider and their empty conversation. */
-export async function createConversation() {
+export async function createConversation({ providerAttributes = {} } = {}) {
   const owner = await createUser({ name: 'Noura' });
-  const provider = await createProvider();
+  const provider = await createProvider({ provider: providerAttributes });
   const { conversation } = await callApi(owner, 'POST', '/conversations', {
     providerId: provider.providerId,
   });
@@ -66,4 +66,19 @@ export async function createApiSwitch(page) {
     },
     restore: () => (isCut = false),
   };
+}
+
+/** Reports the message with `sequence` as its recipient. */
+export async function reportMessage(recipient, conversationId, sequence) {
+  const { items } = await callApi(recipient, 'GET', `/conversations/${conversationId}/messages`);
+  const { id } = items.find((message) => message.sequence === sequence);
+  await callApi(recipient, 'POST', '/reports', { target: 'message', targetId: id, reason: 'spam' });
+}
+
+/** Hides the reported message of `sender`, as a moderator. */
+export async function hideReportedMessage(sender) {
+  const moderator = await createUser({ role: 'moderator' });
+  const { items } = await callApi(moderator, 'GET', '/reports?target=message&limit=50');
+  const { id } = items.find(({ author }) => author.id === sender.userId);
+  await callApi(moderator, 'POST', `/reports/${id}/hide`, {});
 }

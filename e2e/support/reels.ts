@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 
+import { API_URL } from './addresses';
 import { callApi } from './api';
 import { createMedia } from './media';
 
@@ -31,4 +32,16 @@ export function findVote(comment, value: 'like' | 'dislike', count) {
 export async function chooseCommentOption(page, name, label) {
   await page.getByRole('button', { name: t('reels.commentMenu', { name }) }).click();
   await page.getByRole('dialog', { name }).getByRole('button', { name: label }).click();
+}
+
+/** Answers the page's requests for the list at `apiPath` with no items. */
+export function stubEmptyList(page, apiPath) {
+  return page.route(
+    (url) => url.origin === API_URL && url.pathname === apiPath,
+    (route) =>
+      route.fulfill({
+        json: { items: [], nextCursor: null },
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      }),
+  );
 }
