@@ -170,3 +170,16 @@ test('a provider’s feed plays only the visible reel, and Book stops it', async
   await expect(page).toHaveURL(new RegExp(`booking-form\\?providerId=${provider.providerId}`));
   await expect(page.locator('video')).toHaveCount(0);
 });
+
+test('Back closes the comments, and keeps the reel and the draft', async ({ openApp }) => {
+  const reel = await createReel(await createUser());
+  const page = await openApp(await createUser(), `/reel?id=${reel.id}`);
+  await fillField(page, 'Add a comment', 'Unfinished');
+
+  await page.getByRole('textbox', { name: 'Add a comment' }).blur();
+  // The preview's stand-in for Android's Back.
+  await page.keyboard.press('Escape');
+  await tapButton(page, '0 comments');
+
+  await expect(page.getByRole('textbox', { name: 'Add a comment' })).toHaveValue('Unfinished');
+});

@@ -118,7 +118,7 @@ test('the next page is requested before the last reel', async () => {
 });
 
 test.each([
-  ['another user’s new reel keeps the current one on screen', { id: 'other' }, 2],
+  ['another user’s new reel keeps the current one on screen', buildReel('new').author, 2],
   ['the user’s own new reel restarts the feed', PROFILE, 0],
 ])('%s', async (_title, author, expectedIndex) => {
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
