@@ -87,7 +87,7 @@ def commit_service(provider: Provider, service: Service) -> Service:
     if service.kind == ServiceKind.TRANSPORT and service.price_minor < min_price_minor:
         min_price = min_price_minor / 10 ** get_currency_precision(get_config().currency)
         raise InvalidFieldError("priceMinor", "below_transport_minimum", min_price)
-    if service.kind == ServiceKind.STAY:
+    if service.kind == ServiceKind.STAY and service.is_active:
         ensure_room_exists(provider)
     commit_edit(provider)
     return service

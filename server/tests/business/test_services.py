@@ -93,6 +93,12 @@ def test_first_stay_service_creates_a_room(client):
     assert get_business(client)["roomCount"] == 1
 
 
+def test_inactive_stay_service_creates_no_room(client):
+    create_service(client, kind="stay", durationMinutes=None, isActive=False)
+
+    assert get_business(client)["roomCount"] == 0
+
+
 def test_kind_cannot_change(service, client):
     assert update_service(client, service, kind="stay").json["fields"] == {
         "kind": {"code": "kind_is_fixed"}
