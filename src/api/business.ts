@@ -10,6 +10,7 @@ import {
   createTimeOffMutation,
   deleteServiceMutation,
   deleteTimeOffMutation,
+  getBookingOptions,
   getBusinessOptions,
   getCalendarDayOptions,
   getEarningQuoteOptions,
@@ -25,7 +26,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { PAGING_OPTIONS, SEARCH_GC_TIME_MS } from './queryClient';
 
-// A booking's allowed actions change with the time, and no socket event announces that.
+// The date and a booking's allowed actions change with the time, which no socket event announces.
 const AGENDA_REFETCH_INTERVAL_MS = 60_000;
 
 const EDIT_META = { invalidates: ['business', 'providers'] };
@@ -33,7 +34,11 @@ const FORM_META = { ...EDIT_META, handlesError: true };
 
 /** `data` is null until the provider creates a listing. */
 export function useBusiness() {
-  return useQuery({ ...getBusinessOptions(), select: (response) => response.business });
+  return useQuery({
+    ...getBusinessOptions(),
+    select: (response) => response.business,
+    refetchInterval: AGENDA_REFETCH_INTERVAL_MS,
+  });
 }
 
 export function useCreateListing() {
@@ -121,4 +126,9 @@ export function useCalendarDay(date: string, isFocused: boolean) {
     refetchInterval: AGENDA_REFETCH_INTERVAL_MS,
     subscribed: isFocused,
   });
+}
+
+/** Returns the status that the booking's screen last loaded, without a request. */
+export function useCachedBookingStatus(id: string) {
+  return useQuery({ ...getBookingOptions({ path: { id } }), enabled: false }).data?.booking.status;
 }

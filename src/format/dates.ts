@@ -90,8 +90,8 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** Formats minutes past midnight: 1050 is "5:30 PM". */
-export function formatMinuteOfDay(minute: number): string {
-  return formatPattern(addMinutes(MONDAY, minute), 'h:mm a');
+export function formatMinuteOfDay(minute: number, pattern = 'h:mm a'): string {
+  return formatPattern(addMinutes(MONDAY, minute), pattern);
 }
 
 /** Formats the API's weekday, where 0 is Monday. */

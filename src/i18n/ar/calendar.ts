@@ -4,6 +4,7 @@ import type { Arabic } from '../types';
 export const calendar: Arabic<typeof english> = {
   invitation: 'ستظهر حجوزاتك هنا يومًا بيوم بعد نشر صفحتك.',
   chooseDate: 'الانتقال إلى تاريخ',
+  goToToday: 'الانتقال إلى اليوم',
   previousWeek: 'الأسبوع السابق',
   nextWeek: 'الأسبوع التالي',
   moreStaff: 'عرض بقية الفريق',

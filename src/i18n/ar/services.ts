@@ -22,6 +22,7 @@ export const services: Arabic<typeof english> = {
   duration: 'المدة',
   durationUnit: 'دقيقة',
   species: 'الحيوانات التي تستقبلها',
+  allSpecies: 'كل الحيوانات',
   cancelWindow: 'مهلة الإلغاء',
   cancelWindowHint: 'يسترد العميل كامل المبلغ إذا ألغى قبل الموعد بهذه المدة.',
   untilStart: 'بلا مهلة',
@@ -32,6 +33,7 @@ export const services: Arabic<typeof english> = {
   activeHint: 'عطّلها لإخفائها عن العملاء',
   hiddenTag: 'مخفية',
   delete: 'حذف الخدمة',
+  deleted: 'حُذفت الخدمة',
   deleteTitle: 'حذف %{name}؟',
   deleteMessage: 'لن يتمكن العملاء من حجزها. تبقى الحجوزات الحالية كما هي.',
   earning: {

@@ -4,7 +4,6 @@ import type { Arabic } from '../types';
 export const team: Arabic<typeof english> = {
   title: 'الفريق والغرف',
   name: 'الاسم',
-  roomName: 'غرفة %{number}',
   ownShifts: 'مناوبات خاصة',
   ownShiftsHint: 'من دونها يُتاح الحجز طوال ساعات العمل',
   dayOff: 'إجازة',
@@ -17,6 +16,7 @@ export const team: Arabic<typeof english> = {
     many: 'مناوبات خاصة، %{count} يومًا في الأسبوع',
     other: 'مناوبات خاصة، %{count} يوم في الأسبوع',
   },
+  removed: 'تمت الإزالة',
   removeTitle: 'إزالة %{name}؟',
   removeMessage: 'تتوقف الحجوزات الجديدة. تبقى الحجوزات الحالية، وسنعرضها عليك.',
   staff: {

@@ -13,9 +13,12 @@ export const timeOff: Arabic<typeof english> = {
   lastDay: 'آخر يوم',
   from: 'من',
   until: 'إلى',
+  continuous:
+    'يتوقف الحجز دون انقطاع من %{start} إلى %{end}. لاستراحة يومية، قسّم ساعات العمل إلى فترتين.',
   reason: 'السبب',
   reasonHint: 'لا يراه أحد غيرك.',
   remove: 'إتاحة الوقت',
+  removed: 'عاد هذا الوقت متاحًا للحجز.',
   removeTitle: 'إتاحة هذا الوقت؟',
   removeMessage: '%{name}: %{range}. سيتمكن العملاء من حجزه من جديد.',
   fieldErrors: {

@@ -9,7 +9,6 @@ export const today: Arabic<typeof english> = {
   recentEarnings: 'آخر 7 أيام',
   rating: 'التقييم',
   requests: 'بانتظار ردّك',
-  note: '«%{note}»',
   answerBy: 'آخر موعد للرد: %{time}',
   moreRequests: 'تظهر بقية الطلبات بعد ردّك على هذه.',
   noRequestsTitle: 'لا طلبات بانتظارك',

@@ -10,7 +10,8 @@ export const business = {
     verified: 'Verified',
     suspendedMessage:
       'Rifqa has suspended your listing, so owners can’t find or book it. To appeal, write to %{email}.',
-    pausedMessage: 'Your listing is paused. Turn on “Show in search” in Business to take bookings.',
+    pausedMessage: 'Your listing is paused, so owners can’t find or book you.',
+    resume: 'Resume',
     visible: 'Show in search',
     visibleHint: 'Turn off to pause new bookings and orders',
     pauseTitle: 'Pause your listing?',
@@ -48,7 +49,8 @@ export const business = {
       one: 'Saved. 1 booking clashes with this change.',
       other: 'Saved. %{count} bookings clash with this change.',
     },
-    message: 'Nothing was cancelled. Keep each one, or open it to message the customer or cancel.',
+    message:
+      'Your change doesn’t cancel them. Keep each one, or open it to message the customer or cancel.',
     more: 'The rest are in your calendar.',
   },
   fieldErrors: {

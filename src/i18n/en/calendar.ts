@@ -1,6 +1,7 @@
 export const calendar = {
   invitation: 'Your bookings will appear here, day by day, once your listing is up.',
   chooseDate: 'Go to a date',
+  goToToday: 'Go to today',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   moreStaff: 'Show other staff',

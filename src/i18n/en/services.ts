@@ -19,6 +19,7 @@ export const services = {
   duration: 'Duration',
   durationUnit: 'minutes',
   species: 'Pets you accept',
+  allSpecies: 'All pets',
   cancelWindow: 'Cancellation notice',
   cancelWindowHint: 'Owners can cancel for a full refund until this long before the start.',
   untilStart: 'None',
@@ -29,6 +30,7 @@ export const services = {
   activeHint: 'Turn off to hide it from owners',
   hiddenTag: 'Hidden',
   delete: 'Delete service',
+  deleted: 'Service deleted',
   deleteTitle: 'Delete %{name}?',
   deleteMessage: 'Owners can no longer book it. Existing bookings stay as they are.',
   earning: {

@@ -1,12 +1,12 @@
 export const team = {
   title: 'Staff and rooms',
   name: 'Name',
-  roomName: 'Room %{number}',
   ownShifts: 'Works their own shifts',
   ownShiftsHint: 'Otherwise they can be booked whenever you are open',
   dayOff: 'Day off',
   followsOpeningHours: 'Whenever you are open',
   shiftDays: { one: 'Own shifts, 1 day a week', other: 'Own shifts, %{count} days a week' },
+  removed: 'Removed',
   removeTitle: 'Remove %{name}?',
   removeMessage: 'No new bookings will go there. Existing bookings stay, and we’ll list them.',
   staff: {

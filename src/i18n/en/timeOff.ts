@@ -10,9 +10,12 @@ export const timeOff = {
   lastDay: 'Last day',
   from: 'From',
   until: 'Until',
+  continuous:
+    'This blocks all the time from %{start} to %{end}. For a daily break, split your opening hours instead.',
   reason: 'Reason',
   reasonHint: 'Only you see this.',
   remove: 'Unblock',
+  removed: 'Unblocked. Owners can book this time.',
   removeTitle: 'Unblock this time?',
   removeMessage: '%{name}: %{range}. Owners will be able to book it again.',
   fieldErrors: {

@@ -6,7 +6,6 @@ export const today = {
   recentEarnings: 'Last 7 days',
   rating: 'Rating',
   requests: 'Needs your answer',
-  note: '“%{note}”',
   answerBy: 'Answer by %{time}',
   moreRequests: 'More requests appear as you answer these.',
   noRequestsTitle: 'You’re all caught up',

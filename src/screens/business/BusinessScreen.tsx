@@ -12,6 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProviderCover } from '@/components/ProviderCover';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
+import { ListSkeleton } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/Toast';
@@ -34,7 +35,11 @@ export function BusinessScreen() {
     />
   );
   return (
-    <BusinessGate title={t('common.tabs.Business')} headerAction={settingsButton}>
+    <BusinessGate
+      title={t('common.tabs.Business')}
+      headerAction={settingsButton}
+      skeleton={<ListSkeleton count={6} pictureClassName="h-10 w-10" />}
+    >
       {(business) => (
         <Screen
           header={

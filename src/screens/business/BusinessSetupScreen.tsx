@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { useBusiness, useCreateListing, useCreateService, useUpdateListing } from '@/api/business';
 import type { ListingRequest, ListingUpdate } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,12 +9,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SetupSummary } from './components/SetupSummary';
 import { StepBar } from './components/StepBar';
 import { DetailsForm } from './forms/DetailsForm';
-import { EditorScreen } from './forms/EditorScreen';
+import { type EditorFrame, EditorScreen } from './forms/EditorScreen';
 import { GalleryForm } from './forms/GalleryForm';
 import { HoursForm } from './forms/HoursForm';
 import { LocationForm } from './forms/LocationForm';
 import { getDefaultServiceKind, ServiceForm } from './forms/ServiceForm';
-import { FORM_STEPS, type FormStep } from './setupSteps';
+import { FORM_STEPS, getNextStep } from './setupSteps';
 
 /** Each step saves, so the set-up can be left and resumed from the checklist. */
 export function BusinessSetupScreen({ route, navigation }: ScreenProps<'BusinessSetup'>) {
@@ -25,24 +23,32 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
   const updateListing = useUpdateListing();
   const createService = useCreateService();
   const business = businessQuery.data;
-  const title = t('setup.title');
-  if (business === undefined) return <PendingScreen title={title} query={businessQuery} />;
+  if (business === undefined)
+    return <PendingScreen title={t('setup.title')} query={businessQuery} />;
   if (business && route.params?.step === 'summary') return <SetupSummary business={business} />;
 
   const step = (business && FORM_STEPS.find((name) => name === route.params?.step)) ?? 'details';
+  const stepNumber = FORM_STEPS.indexOf(step) + 1;
   const previousStep = FORM_STEPS[FORM_STEPS.indexOf(step) - 1];
-  const frame = {
-    title,
-    header: <StepHeader step={step} />,
+  const frame: EditorFrame = {
+    title: t('setup.stepNumber', { number: stepNumber, total: FORM_STEPS.length }),
+    header: <StepBar variant="header" stepCount={FORM_STEPS.length} filledCount={stepNumber} />,
+    heading: (
+      <Text role="heading" variant="title">
+        {t(`setup.steps.${step}`)}
+      </Text>
+    ),
     submitLabel: t(step === 'offer' ? 'setup.publish' : 'common.continue'),
-    onPrevious: previousStep && (() => navigation.replace('BusinessSetup', { step: previousStep })),
+    secondaryAction: previousStep && {
+      label: t('setup.previous'),
+      onPress: () => navigation.replace('BusinessSetup', { step: previousStep }),
+    },
   };
 
   async function openNextStep() {
     const { data: savedBusiness } = await businessQuery.refetch();
-    const nextStep = FORM_STEPS[FORM_STEPS.indexOf(step) + 1] ?? 'summary';
-    const isComplete = savedBusiness?.missingRequirements.length === 0;
-    navigation.replace('BusinessSetup', { step: isComplete ? 'summary' : nextStep });
+    const nextStep = getNextStep(step, savedBusiness?.missingRequirements);
+    navigation.replace('BusinessSetup', { step: nextStep });
   }
 
   const saveListing = (body: ListingUpdate) =>
@@ -71,7 +77,11 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
   return (
     <EditorScreen
       frame={{ ...frame, submitLabel: t('setup.addProduct') }}
-      submit={() => navigation.navigate('AddProduct')}
+      formState={{
+        submit: () => navigation.navigate('AddProduct'),
+        isSubmitting: false,
+        hasUnsavedChanges: false,
+      }}
     >
       <EmptyState
         illustration="bags"
@@ -80,22 +90,5 @@ export function BusinessSetupScreen({ route, navigation }: ScreenProps<'Business
         message={t('setup.firstProductMessage')}
       />
     </EditorScreen>
-  );
-}
-
-function StepHeader({ step }: { step: FormStep }) {
-  const number = FORM_STEPS.indexOf(step) + 1;
-  return (
-    <View className="gap-3">
-      <StepBar variant="header" stepCount={FORM_STEPS.length} filledCount={number} />
-      <View>
-        <Text variant="caption" color="onHeader">
-          {t('setup.stepNumber', { number, total: FORM_STEPS.length })}
-        </Text>
-        <Text role="heading" variant="title" color="onHeader">
-          {t(`setup.steps.${step}`)}
-        </Text>
-      </View>
-    </View>
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { useCalendarDay } from '@/api/business';
@@ -8,10 +7,12 @@ import type { Business } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { ScreenScroll } from '@/components/ScreenScroll';
 import { ListSkeleton } from '@/components/Skeleton';
 import { t } from '@/i18n';
 
-import { DayView } from './calendar/DayView';
+import { type CalendarSelection, DayView } from './calendar/DayView';
+import { ScheduleSkeleton } from './calendar/ScheduleSkeleton';
 import { WeekStrip } from './calendar/WeekStrip';
 import { BusinessGate } from './components/BusinessGate';
 
@@ -19,7 +20,8 @@ export function CalendarScreen() {
   return (
     <BusinessGate
       title={t('common.tabs.Calendar')}
-      promise={{ illustration: 'calendar', message: t('calendar.invitation') }}
+      skeleton={<ScheduleSkeleton />}
+      noListingState={{ illustration: 'calendar', message: t('calendar.invitation') }}
     >
       {(business) => <Calendar business={business} />}
     </BusinessGate>
@@ -31,13 +33,17 @@ function Calendar({ business }: { business: Business }) {
   const { DatePicker } = getAdapters();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [kind, setKind] = useState<'staff' | 'room'>(
-    business.listing.category === 'boarding' ? 'room' : 'staff',
-  );
+  // `DayView` unmounts while another day loads, so its selection is kept here.
+  const [selection, setSelection] = useState<CalendarSelection>({
+    kind: business.listing.category === 'boarding' ? 'room' : 'staff',
+    staff: { pageIndex: 0, focusedId: null },
+  });
   const date = chosenDate ?? business.today;
   const dayQuery = useCalendarDay(date, useIsFocused());
   // While another day loads, its predecessor's data still fills the week strip.
   const day = dayQuery.isPlaceholderData ? undefined : dayQuery.data;
+  // Null follows `business.today` past midnight.
+  const chooseDate = (value: string) => setChosenDate(value === business.today ? null : value);
 
   return (
     <Screen
@@ -46,7 +52,7 @@ function Calendar({ business }: { business: Business }) {
           date={date}
           today={business.today}
           summaries={dayQuery.data?.week ?? []}
-          onChange={setChosenDate}
+          onChange={chooseDate}
           onOpenPicker={() => setIsPickerOpen(true)}
           action={
             <IconButton
@@ -63,20 +69,23 @@ function Calendar({ business }: { business: Business }) {
         <DayView
           day={day}
           business={business}
-          kind={kind}
-          onKindChange={setKind}
+          selection={selection}
+          onSelectionChange={setSelection}
           onRefresh={dayQuery.refetch}
         />
       ) : (
-        <View className="p-4">
-          <QueryFallback query={dayQuery} skeleton={<ListSkeleton />} />
-        </View>
+        <ScreenScroll>
+          <QueryFallback
+            query={dayQuery}
+            skeleton={selection.kind === 'room' ? <ListSkeleton /> : <ScheduleSkeleton />}
+          />
+        </ScreenScroll>
       )}
       {isPickerOpen && (
         <DatePicker
           title={t('calendar.chooseDate')}
           value={date}
-          onSelect={setChosenDate}
+          onSelect={chooseDate}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -5,7 +5,6 @@ import {
   useUpdateResource,
 } from '@/api/business';
 import { selectTranslation } from '@/components/BilingualField';
-import { Button } from '@/components/Button';
 import { askConfirmation } from '@/components/Dialog';
 import { PendingScreen } from '@/components/PendingScreen';
 import { t } from '@/i18n';
@@ -14,32 +13,26 @@ import type { ScreenProps } from '@/navigation/routes';
 import { BusinessGate } from './components/BusinessGate';
 import { MissingRecordScreen } from './components/MissingRecordScreen';
 import { ResourceForm } from './forms/ResourceForm';
+import { suggestRoomName } from './roomNames';
+import { useCloseEditor } from './useCloseEditor';
 import { useEditResult } from './useEditResult';
-
-function suggestRoomName(number: number) {
-  return {
-    ar: t('team.roomName', { number, locale: 'ar' }),
-    en: t('team.roomName', { number, locale: 'en' }),
-  };
-}
 
 export function AddResourceScreen({ route }: ScreenProps<'AddResource'>) {
   const kind = route.params?.kind === 'room' ? 'room' : 'staff';
   const title = t(`team.${kind}.add`);
+  const resourcesQuery = useResources();
   const createResource = useCreateResource();
-  const { finishEdit } = useEditResult();
+  const closeEditor = useCloseEditor();
+  if (!resourcesQuery.data) return <PendingScreen title={title} query={resourcesQuery} />;
+  const name = kind === 'room' ? suggestRoomName(resourcesQuery.data.items) : {};
   return (
     <BusinessGate title={title}>
-      {({ listing, roomCount }) => (
+      {({ listing }) => (
         <ResourceForm
-          title={title}
-          resource={{
-            kind,
-            name: kind === 'room' ? suggestRoomName(roomCount + 1) : {},
-            hours: null,
-          }}
+          frame={{ title }}
+          resource={{ kind, name, hours: null }}
           openingHours={listing.hours}
-          onSave={(body) => createResource.mutateAsync({ body }).then(() => finishEdit())}
+          onSave={(body) => createResource.mutateAsync({ body }).then(() => closeEditor())}
         />
       )}
     </BusinessGate>
@@ -67,25 +60,27 @@ export function EditResourceScreen({ route }: ScreenProps<'EditResource'>) {
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removeResource.mutate({ path }, { onSuccess: finishEdit });
+    if (!isConfirmed) return;
+    removeResource.mutate(
+      { path },
+      { onSuccess: (result) => finishEdit(result, t('team.removed')) },
+    );
+  };
+  const deleteAction = {
+    label: t(`team.${resource.kind}.remove`),
+    isLoading: removeResource.isPending || removeResource.isSuccess,
+    onPress: confirmRemoval,
   };
 
   return (
     <BusinessGate title={name}>
       {({ listing }) => (
         <ResourceForm
-          title={name}
+          frame={{ title: name, deleteAction }}
           resource={resource}
           openingHours={listing.hours}
           onSave={(body) => updateResource.mutateAsync({ path, body }).then(finishEdit)}
-        >
-          <Button
-            variant="dangerText"
-            label={t(`team.${resource.kind}.remove`)}
-            isLoading={removeResource.isPending}
-            onPress={confirmRemoval}
-          />
-        </ResourceForm>
+        />
       )}
     </BusinessGate>
   );

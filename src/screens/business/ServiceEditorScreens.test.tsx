@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setCurrency } from '@/format/money';
 import { mockApi } from '@/testing/api';
@@ -39,15 +39,18 @@ async function openEditor() {
   return savedBodies;
 }
 
-function savePrice(text) {
+const pressSave = () =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+
+async function savePrice(text) {
   fireEvent.changeText(screen.getByLabelText('Price'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressSave();
 }
 
 test('a discounted service saved unchanged sends its stored values', async () => {
   const savedBodies = await openEditor();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressSave();
 
   await waitFor(() => expect(savedBodies).toEqual([SERVICE_REQUEST]));
 });
@@ -64,7 +67,7 @@ test.each([
 ])('typed price %s is sent as %i minor units', async (text, expectedMinor) => {
   const savedBodies = await openEditor();
 
-  savePrice(text);
+  await savePrice(text);
 
   await waitFor(() => expect(savedBodies[0]?.priceMinor).toBe(expectedMinor));
 });
@@ -72,7 +75,7 @@ test.each([
 test('a price with three decimals shows an error that names the limit', async () => {
   const savedBodies = await openEditor();
 
-  savePrice('50.005');
+  await savePrice('50.005');
 
   expect(await screen.findByText('Use at most 2 decimals.')).toBeOnTheScreen();
   expect(savedBodies).toEqual([]);

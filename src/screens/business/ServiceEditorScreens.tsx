@@ -5,7 +5,6 @@ import {
   useUpdateService,
 } from '@/api/business';
 import { selectTranslation } from '@/components/BilingualField';
-import { Button } from '@/components/Button';
 import { askConfirmation } from '@/components/Dialog';
 import { PendingScreen } from '@/components/PendingScreen';
 import { t } from '@/i18n';
@@ -14,19 +13,19 @@ import type { ScreenProps } from '@/navigation/routes';
 import { BusinessGate } from './components/BusinessGate';
 import { MissingRecordScreen } from './components/MissingRecordScreen';
 import { getDefaultServiceKind, ServiceForm } from './forms/ServiceForm';
-import { useEditResult } from './useEditResult';
+import { useCloseEditor } from './useCloseEditor';
 
 export function AddServiceScreen() {
   const title = t('services.add');
   const createService = useCreateService();
-  const { finishEdit } = useEditResult();
+  const closeEditor = useCloseEditor();
   return (
     <BusinessGate title={title}>
       {({ listing }) => (
         <ServiceForm
           defaultKind={getDefaultServiceKind(listing.category)}
           frame={{ title }}
-          onSave={(body) => createService.mutateAsync({ body }).then(() => finishEdit())}
+          onSave={(body) => createService.mutateAsync({ body }).then(() => closeEditor())}
         />
       )}
     </BusinessGate>
@@ -39,7 +38,7 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
   const servicesQuery = useOwnServices();
   const updateService = useUpdateService();
   const deleteService = useDeleteService();
-  const { finishEdit } = useEditResult();
+  const closeEditor = useCloseEditor();
   if (!servicesQuery.data) return <PendingScreen title={title} query={servicesQuery} />;
   const service = servicesQuery.data.items.find(({ id }) => id === path.id);
   if (!service) return <MissingRecordScreen title={title} />;
@@ -51,21 +50,20 @@ export function EditServiceScreen({ route }: ScreenProps<'EditService'>) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deleteService.mutate({ path }, { onSuccess: () => finishEdit() });
+    if (!isConfirmed) return;
+    deleteService.mutate({ path }, { onSuccess: () => closeEditor(t('services.deleted')) });
+  };
+  const deleteAction = {
+    label: t('services.delete'),
+    isLoading: deleteService.isPending || deleteService.isSuccess,
+    onPress: confirmDeletion,
   };
 
   return (
     <ServiceForm
       service={service}
-      frame={{ title }}
-      onSave={(body) => updateService.mutateAsync({ path, body }).then(() => finishEdit())}
-    >
-      <Button
-        variant="dangerText"
-        label={t('services.delete')}
-        isLoading={deleteService.isPending}
-        onPress={confirmDeletion}
-      />
-    </ServiceForm>
+      frame={{ title, deleteAction }}
+      onSave={(body) => updateService.mutateAsync({ path, body }).then(() => closeEditor())}
+    />
   );
 }

@@ -19,7 +19,7 @@ import { formatDuration } from '@/format/dates';
 import { formatPrice } from '@/format/money';
 import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
-import { SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
+import { ALL_SPECIES, type Species, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
 const KIND_ICONS = { visit: 'paw', stay: 'moon', transport: 'car' } as const;
 
@@ -68,8 +68,8 @@ function ServiceCard({ service, onPress }: { service: OwnService; onPress: () =>
     <Card className="flex-row gap-3 p-3" onPress={onPress}>
       <IconTile icon={KIND_ICONS[kind]} tone={isActive ? 'success' : 'neutral'} />
       <View className="flex-1 gap-1">
-        <View className="flex-row gap-2">
-          <Text variant="cardTitle" className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="cardTitle" className="shrink">
             {selectTranslation(service.title)}
           </Text>
           <Text variant="cardTitle" color={isActive ? 'link' : 'secondaryText'}>
@@ -82,16 +82,27 @@ function ServiceCard({ service, onPress }: { service: OwnService; onPress: () =>
             kind === 'stay' ? t('services.perNight') : formatDuration(service.durationMinutes),
           ])}
         </Text>
-        <View className="min-h-6 flex-row flex-wrap items-center gap-1">
-          {service.species.map((species) => (
-            <Illustration key={species} name={SPECIES_ILLUSTRATIONS[species]} size={20} />
-          ))}
-          <View className="ms-auto flex-row gap-1">
-            {service.isPremiumEligible && <Pill tone="warning" label={t('services.premiumTag')} />}
-            {!isActive && <Pill tone="neutral" label={t('services.hiddenTag')} />}
-          </View>
+        <View className="flex-row flex-wrap items-center gap-1">
+          <SpeciesSummary species={service.species} />
+          {service.isPremiumEligible && <Pill tone="warning" label={t('services.premiumTag')} />}
+          {!isActive && <Pill tone="neutral" label={t('services.hiddenTag')} />}
         </View>
       </View>
     </Card>
+  );
+}
+
+function SpeciesSummary({ species }: { species: Species[] }) {
+  if (species.length === ALL_SPECIES.length) return <Pill label={t('services.allSpecies')} />;
+  return (
+    <View
+      role="img"
+      aria-label={joinFacts(species.map((name) => t(`common.species.${name}`)))}
+      className="me-1 min-h-6 flex-row items-center gap-1"
+    >
+      {species.map((name) => (
+        <Illustration key={name} name={SPECIES_ILLUSTRATIONS[name]} size={20} />
+      ))}
+    </View>
   );
 }

@@ -13,7 +13,6 @@ import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { Section } from '@/components/Section';
-import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { t } from '@/i18n';
 import { useBookingActions } from '@/screens/bookings/useBookingActions';
@@ -23,7 +22,8 @@ import { OrderQueue } from '@/screens/orders/OrderQueue';
 import { BusinessGate } from './components/BusinessGate';
 import { ListingStatus } from './components/ListingStatus';
 import { ActionCard } from './today/ActionCard';
-import { IdleCard } from './today/IdleCard';
+import { AgendaSkeleton } from './today/AgendaSkeleton';
+import { EmptySectionCard } from './today/EmptySectionCard';
 import { TodayHeader } from './today/TodayHeader';
 import { UpcomingRow } from './today/UpcomingRow';
 
@@ -35,7 +35,11 @@ export function TodayScreen() {
   }, [hasNoListing, navigation]);
 
   return (
-    <BusinessGate title={t('common.tabs.Today')} headerAction={<NotificationBell />}>
+    <BusinessGate
+      title={t('common.tabs.Today')}
+      headerAction={<NotificationBell />}
+      skeleton={<AgendaSkeleton />}
+    >
       {(business) => <Dashboard business={business} />}
     </BusinessGate>
   );
@@ -51,7 +55,7 @@ function Dashboard({ business }: { business: Business }) {
         {todayQuery.data ? (
           <Agenda business={business} today={todayQuery.data} />
         ) : (
-          <QueryFallback query={todayQuery} skeleton={<ListSkeleton />} />
+          <QueryFallback query={todayQuery} skeleton={<AgendaSkeleton />} />
         )}
       </ScreenScroll>
     </Screen>
@@ -77,7 +81,7 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
             </Text>
           )}
           {requestCount === 0 && (
-            <IdleCard
+            <EmptySectionCard
               illustration="check"
               title={t('today.noRequestsTitle')}
               message={t('today.noRequestsMessage')}
@@ -106,7 +110,7 @@ function Agenda({ business, today }: { business: Business; today: Today }) {
               ))}
             </RowCard>
           ) : (
-            <IdleCard
+            <EmptySectionCard
               illustration="calendar"
               title={t('today.noUpcomingTitle')}
               message={t('today.noUpcomingMessage')}

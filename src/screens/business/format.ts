@@ -8,7 +8,6 @@ import {
   formatDateTime,
   formatIsoDate,
   formatMinuteOfDay,
-  formatPattern,
   formatTime,
   parseTime,
 } from '@/format/dates';
@@ -22,9 +21,9 @@ export function countDaysBetween(firstDate: string, secondDate: string): number 
   return differenceInCalendarDays(parseTime(secondDate), parseTime(firstDate));
 }
 
-/** "Wed" */
-export function formatShortWeekday(date: string): string {
-  return formatPattern(date, 'EEE');
+/** "10 AM" on the hour, and "10:30" otherwise. */
+export function formatAxisLabel(minute: number): string {
+  return formatMinuteOfDay(minute, minute % 60 === 0 ? 'h a' : 'h:mm');
 }
 
 /** "10:00 AM – 10:30 AM" */

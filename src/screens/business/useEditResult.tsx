@@ -5,10 +5,10 @@ import type { EditResult } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenScroll } from '@/components/ScreenScroll';
-import { showToast } from '@/components/Toast';
 import { t } from '@/i18n';
 
 import { AffectedBookings } from './components/AffectedBookings';
+import { useCloseEditor } from './useCloseEditor';
 
 /**
  * `finishEdit` leaves an editor after a save. If the edit conflicts with bookings, the editor
@@ -16,12 +16,12 @@ import { AffectedBookings } from './components/AffectedBookings';
  */
 export function useEditResult() {
   const navigation = useNavigation();
+  const closeEditor = useCloseEditor();
   const [result, setResult] = useState<EditResult | null>(null);
 
-  function finishEdit(editResult?: EditResult) {
-    if (editResult?.affectedBookingCount) return setResult(editResult);
-    showToast(t('business.saved'));
-    navigation.goBack();
+  function finishEdit(editResult: EditResult, message?: string) {
+    if (editResult.affectedBookingCount > 0) setResult(editResult);
+    else closeEditor(message);
   }
 
   const resultScreen = result && (

@@ -1,6 +1,7 @@
 import { useDeleteTimeOff } from '@/api/business';
 import type { TimeOff } from '@/api/generated';
 import { askConfirmation } from '@/components/Dialog';
+import { showToast } from '@/components/Toast';
 import { t } from '@/i18n';
 
 import { formatTimeOff } from './format';
@@ -17,6 +18,10 @@ export function useTimeOffRemoval() {
       }),
       confirmLabel: t('timeOff.remove'),
     });
-    if (isConfirmed) deleteTimeOff.mutate({ path: { id: timeOff.id } });
+    if (!isConfirmed) return;
+    deleteTimeOff.mutate(
+      { path: { id: timeOff.id } },
+      { onSuccess: () => showToast(t('timeOff.removed')) },
+    );
   };
 }

@@ -3,34 +3,36 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Business, CalendarDay, EditResult, Resource } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import { t } from '@/i18n';
-import { BookingActionButtons } from '@/screens/bookings/components/BookingActionButtons';
-import { BookingStatusPill } from '@/screens/bookings/components/BookingStatusPill';
 import { useBookingActions } from '@/screens/bookings/useBookingActions';
 
 import { AffectedBookings } from '../components/AffectedBookings';
-import { BookingSummary } from '../components/BookingSummary';
 import { useTimeOffRemoval } from '../useTimeOffRemoval';
 import { type BlockTarget, buildRoomTarget, buildStaffTarget } from './blockTargets';
 import { BlockTimeSheet } from './BlockTimeSheet';
+import { BookingSheet } from './BookingSheet';
 import { RoomCard } from './RoomCard';
-import { StaffSchedule } from './StaffSchedule';
+import { StaffSchedule, type StaffSelection } from './StaffSchedule';
+
+export interface CalendarSelection {
+  kind: Resource['kind'];
+  staff: StaffSelection;
+}
 
 interface DayViewProps {
   day: CalendarDay;
   business: Business;
-  kind: Resource['kind'];
-  onKindChange: (kind: Resource['kind']) => void;
+  selection: CalendarSelection;
+  onSelectionChange: (selection: CalendarSelection) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 /** One day, by staff member or by room, with the sheets that its entries open. */
-export function DayView({ day, business, kind, onKindChange, onRefresh }: DayViewProps) {
+export function DayView({ day, business, selection, onSelectionChange, onRefresh }: DayViewProps) {
   const navigation = useNavigation();
   const actions = useBookingActions();
   const confirmRemoval = useTimeOffRemoval();
@@ -60,8 +62,8 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
       {rooms.length > 0 && (
         <View className="px-4 pt-4">
           <SegmentedControl
-            value={kind}
-            onChange={onKindChange}
+            value={selection.kind}
+            onChange={(kind) => onSelectionChange({ ...selection, kind })}
             options={[
               { value: 'room', label: t('team.room.title') },
               { value: 'staff', label: t('team.staff.title') },
@@ -69,7 +71,7 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
           />
         </View>
       )}
-      {kind === 'room' && rooms.length > 0 ? (
+      {selection.kind === 'room' && rooms.length > 0 ? (
         <ScreenScroll className="gap-3 p-4" onRefresh={onRefresh}>
           {rooms.map((room) => (
             <RoomCard
@@ -89,6 +91,8 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
         <StaffSchedule
           day={day}
           columns={staff}
+          selection={selection.staff}
+          onSelectionChange={(value) => onSelectionChange({ ...selection, staff: value })}
           onRefresh={onRefresh}
           onBookingPress={setBookingId}
           onTimeOffPress={confirmRemoval}
@@ -96,19 +100,12 @@ export function DayView({ day, business, kind, onKindChange, onRefresh }: DayVie
         />
       )}
       {booking && (
-        <Sheet title={booking.pet.name} onClose={() => setBookingId(null)}>
-          <View className="flex-row">
-            <BookingStatusPill booking={booking} />
-          </View>
-          <BookingSummary booking={booking} />
-          <BookingActionButtons booking={booking} actions={actions} size="small" />
-          <Button
-            variant="text"
-            size="small"
-            label={t('calendar.openBooking')}
-            onPress={() => openBookingDetail(booking.id)}
-          />
-        </Sheet>
+        <BookingSheet
+          booking={booking}
+          actions={actions}
+          onOpen={openBookingDetail}
+          onClose={() => setBookingId(null)}
+        />
       )}
       {blockTarget && (
         <BlockTimeSheet

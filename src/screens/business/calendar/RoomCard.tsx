@@ -12,8 +12,9 @@ import { formatIsoDate, formatTime, parseTime } from '@/format/dates';
 import { joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 
-import { countDaysBetween, formatShortWeekday, formatTimeOff } from '../format';
+import { countDaysBetween, formatTimeOff } from '../format';
 import { getStatusStyle } from './statusStyles';
+import { WeekdayLabel } from './WeekdayLabel';
 
 const NIGHT_STYLES = {
   free: { tone: 'neutral', barClass: 'bg-track' },
@@ -48,7 +49,7 @@ export function RoomCard({ room, date, isPast, ...handlers }: RoomCardProps) {
   const state = getNightState(room.nights.find((night) => night.date === date));
   return (
     <Card className="px-3 pb-1 pt-1">
-      <View className="min-h-11 flex-row items-center gap-2">
+      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
         <Text role="heading" variant="cardTitle" className="shrink">
           {room.resource.name}
         </Text>
@@ -104,16 +105,11 @@ function NightBar({ nights, date }: { nights: RoomNight[]; date: string }) {
         return (
           <View key={night.date} className="flex-1 gap-1">
             <View className={`h-3 ${barClass} ${startClasses} ${endClasses}`} />
-            <Text
-              variant="caption"
-              align="center"
+            <WeekdayLabel
+              date={night.date}
               isStrong={night.date === date}
               color={night.date === date ? 'link' : 'secondaryText'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-            >
-              {formatShortWeekday(night.date)}
-            </Text>
+            />
           </View>
         );
       })}

@@ -17,7 +17,7 @@ import { t } from '@/i18n';
 import { applyOpacity, useColors, useScheme } from '@/theme/useColors';
 
 import { formatMinuteRange } from '../format';
-import { getFrame, type Rows, listFreeCells, ROW_HEIGHT } from './grid';
+import { getFrame, type Grid, listFreeCells } from './grid';
 import { getStatusStyle } from './statusStyles';
 
 // Time outside the shifts is darker than the screen in both schemes.
@@ -30,13 +30,13 @@ export interface ColumnHandlers {
 }
 
 interface StaffColumnProps extends ColumnHandlers {
-  rows: Rows;
+  grid: Grid;
   column: CalendarColumn;
   elapsedMinutes: number;
 }
 
 /** Layers, from the back: working time, row lines, free cells, time off and bookings. */
-export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: StaffColumnProps) {
+export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: StaffColumnProps) {
   return (
     <View
       className="flex-1 overflow-hidden rounded-xl"
@@ -46,17 +46,17 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
         <View
           key={range.startMinute}
           className="absolute w-full bg-surface"
-          style={getFrame(rows, range)}
+          style={getFrame(grid, range)}
         />
       ))}
-      {rows.map((row) => (
+      {grid.rows.map((row) => (
         <View
           key={row.startMinute}
           className="border-b border-border"
-          style={{ height: ROW_HEIGHT }}
+          style={{ height: grid.rowHeight }}
         />
       ))}
-      {listFreeCells(rows, column, elapsedMinutes).map((cell) => (
+      {listFreeCells(grid.rows, column, elapsedMinutes).map((cell) => (
         <Touchable
           key={cell.startMinute}
           label={t('calendar.block.cell', {
@@ -65,7 +65,7 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
           })}
           onPress={() => handlers.onCellPress(column, cell)}
           className="absolute w-full items-center justify-center active:bg-selected"
-          style={getFrame(rows, cell)}
+          style={getFrame(grid, cell)}
         >
           <View className="opacity-40">
             <Icon name="add" size={16} color="placeholder" />
@@ -73,11 +73,11 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
         </Touchable>
       ))}
       {column.timeOff
-        .filter((entry) => getFrame(rows, entry.minutes).height > 0)
+        .filter((entry) => getFrame(grid, entry.minutes).height > 0)
         .map((entry) => (
           <TimeOffBlock
             key={entry.timeOff.id}
-            rows={rows}
+            grid={grid}
             entry={entry}
             onPress={() => handlers.onTimeOffPress(entry.timeOff)}
           />
@@ -85,7 +85,7 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
       {column.bookings.map((entry) => (
         <BookingBlock
           key={entry.booking.id}
-          rows={rows}
+          grid={grid}
           entry={entry}
           onPress={() => handlers.onBookingPress(entry.booking.id)}
         />
@@ -95,24 +95,24 @@ export function StaffColumn({ rows, column, elapsedMinutes, ...handlers }: Staff
 }
 
 interface BlockProps<Entry> {
-  rows: Rows;
+  grid: Grid;
   entry: Entry;
   onPress: () => void;
 }
 
-function TimeOffBlock({ rows, entry, onPress }: BlockProps<CalendarTimeOff>) {
+function TimeOffBlock({ grid, entry, onPress }: BlockProps<CalendarTimeOff>) {
   const title = entry.timeOff.reason ?? t('calendar.blocked');
   return (
     <Touchable
       label={`${title}: ${formatMinuteRange(entry.minutes)}`}
       onPress={onPress}
       className="absolute w-full p-0.5"
-      style={getFrame(rows, entry.minutes)}
+      style={getFrame(grid, entry.minutes)}
     >
       <View className="flex-1 overflow-hidden rounded-lg border border-dashed border-placeholder bg-neutral-fill">
-        <View className="flex-row items-center gap-1 p-1.5">
+        <View className="flex-row items-center gap-1 px-1.5 py-0.5">
           <Icon name="lock-closed" size={12} color="secondaryText" />
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+          <Text variant="caption" numberOfLines={2} className="shrink">
             {title}
           </Text>
         </View>
@@ -121,11 +121,11 @@ function TimeOffBlock({ rows, entry, onPress }: BlockProps<CalendarTimeOff>) {
   );
 }
 
-function BookingBlock({ rows, entry: { booking, minutes }, onPress }: BlockProps<CalendarBooking>) {
+function BookingBlock({ grid, entry: { booking, minutes }, onPress }: BlockProps<CalendarBooking>) {
   const { tone, icon, label } = getStatusStyle(booking.status);
   const { fillClass, color } = TONES[tone];
-  const frame = getFrame(rows, minutes);
-  const lineProps = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.15 } as const;
+  const frame = getFrame(grid, minutes);
+  const isTall = frame.height >= 2 * grid.rowHeight;
   return (
     <Touchable
       label={joinFacts([booking.pet.name, booking.title, formatMinuteRange(minutes), label])}
@@ -136,16 +136,20 @@ function BookingBlock({ rows, entry: { booking, minutes }, onPress }: BlockProps
       <View className="flex-1 overflow-hidden rounded-lg bg-surface">
         <View className={`flex-1 flex-row ${fillClass}`}>
           <View className="w-1" style={{ backgroundColor: useColors()[color] }} />
-          <View className="flex-1 px-1.5 py-1">
+          <View className="flex-1 px-1 py-1">
             <View className="flex-row items-center gap-1">
-              <Text {...lineProps} isStrong className="flex-1">
+              <Text variant="caption" numberOfLines={1} isStrong className="flex-1">
                 {booking.pet.name}
               </Text>
               {icon && <Icon name={icon} size={13} color={color} />}
             </View>
-            <Text {...lineProps}>{booking.title}</Text>
-            {frame.height > ROW_HEIGHT && (
-              <Text {...lineProps}>{formatMinuteOfDay(minutes.startMinute)}</Text>
+            <Text variant="caption" numberOfLines={isTall ? 2 : 1}>
+              {booking.title}
+            </Text>
+            {isTall && (
+              <Text variant="caption" numberOfLines={1}>
+                {formatMinuteOfDay(minutes.startMinute)}
+              </Text>
             )}
           </View>
         </View>

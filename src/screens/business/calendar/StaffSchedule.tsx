@@ -1,36 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalendarColumn, CalendarDay } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { ScreenScroll, usePullToRefresh } from '@/components/ScreenScroll';
+import { Icon } from '@/components/Icon';
+import { ScreenScroll } from '@/components/ScreenScroll';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatMinuteOfDay } from '@/format/dates';
 import { t } from '@/i18n';
 
-import { computeRows, getOffset, type Rows, ROW_HEIGHT } from './grid';
-import { type ColumnHandlers, StaffColumn } from './StaffColumn';
+import { computeRows, listFreeRanges } from './grid';
+import type { ColumnHandlers } from './StaffColumn';
+import { Timeline } from './Timeline';
 
 // More columns than this would be too narrow to read on a phone.
-const COLUMNS_PER_PAGE = 3;
+const MAX_COLUMNS_PER_PAGE = 3;
+
+export interface StaffSelection {
+  pageIndex: number;
+  /** The staff member whose column is shown alone. */
+  focusedId: string | null;
+}
 
 interface StaffScheduleProps extends ColumnHandlers {
   day: CalendarDay;
   columns: CalendarColumn[];
+  selection: StaffSelection;
+  onSelectionChange: (selection: StaffSelection) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 /** A timeline with a column for each staff member. Tapping a name shows that column alone. */
-export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffScheduleProps) {
+export function StaffSchedule({
+  day,
+  columns,
+  selection: { pageIndex, focusedId },
+  onSelectionChange,
+  onRefresh,
+  ...handlers
+}: StaffScheduleProps) {
   const navigation = useNavigation();
-  const [pageIndex, setPageIndex] = useState(0);
-  const [focusedId, setFocusedId] = useState<string | null>(null);
-  const pageCount = Math.ceil(columns.length / COLUMNS_PER_PAGE);
-  const firstIndex = (pageIndex % pageCount) * COLUMNS_PER_PAGE;
-  const pageColumns = columns.slice(firstIndex, firstIndex + COLUMNS_PER_PAGE);
+  const pageCount = Math.ceil(columns.length / MAX_COLUMNS_PER_PAGE);
+  const pageSize = Math.ceil(columns.length / pageCount);
+  const firstIndex = (pageIndex % pageCount) * pageSize;
+  const pageColumns = columns.slice(firstIndex, firstIndex + pageSize);
   const focusedColumn = pageColumns.find((column) => column.resource.id === focusedId);
   const rows = computeRows(columns);
 
@@ -53,16 +66,19 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
   }
   return (
     <>
-      <View className="flex-row items-center gap-1 border-b border-border px-2 py-2">
-        <View className="w-[60px] items-center">
+      <View className="flex-row gap-1 border-b border-border px-2 py-2">
+        <View className="w-14 justify-center">
           {pageCount > 1 && (
-            <IconButton
-              icon="people"
-              variant="tinted"
+            <Touchable
               label={t('calendar.moreStaff')}
-              badgeCount={columns.length - pageColumns.length}
-              onPress={() => setPageIndex(pageIndex + 1)}
-            />
+              onPress={() => onSelectionChange({ pageIndex: pageIndex + 1, focusedId: null })}
+              className="min-h-12 items-center justify-center rounded-xl border border-border bg-surface"
+            >
+              <Icon name="people" size={18} color="link" />
+              <Text variant="caption" color="link" isStrong>
+                {`${(pageIndex % pageCount) + 1}/${pageCount}`}
+              </Text>
+            </Touchable>
           )}
         </View>
         {pageColumns.map((column) => (
@@ -70,7 +86,12 @@ export function StaffSchedule({ day, columns, onRefresh, ...handlers }: StaffSch
             key={column.resource.id}
             column={column}
             isFocused={column === focusedColumn}
-            onPress={() => setFocusedId(column === focusedColumn ? null : column.resource.id)}
+            onPress={() =>
+              onSelectionChange({
+                pageIndex,
+                focusedId: column === focusedColumn ? null : column.resource.id,
+              })
+            }
           />
         ))}
       </View>
@@ -93,18 +114,18 @@ interface ColumnHeadingProps {
 }
 
 function ColumnHeading({ column, isFocused, onPress }: ColumnHeadingProps) {
-  const isOff = column.workingMinutes.length === 0 && column.bookings.length === 0;
+  const isOff = column.bookings.length === 0 && listFreeRanges(column).length === 0;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isFocused}
       onPress={onPress}
-      className={`min-h-12 flex-1 justify-center rounded-xl px-1 ${isFocused ? 'bg-button' : 'bg-transparent'}`}
+      className={`min-h-12 flex-1 justify-center rounded-xl ${isFocused ? 'bg-button' : 'bg-transparent'}`}
     >
       <Text
         isStrong
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         color={isFocused ? 'onButton' : 'primaryText'}
       >
         {column.resource.name}
@@ -118,78 +139,5 @@ function ColumnHeading({ column, isFocused, onPress }: ColumnHeadingProps) {
         {isOff ? t('team.dayOff') : t('calendar.bookingCount', { count: column.bookings.length })}
       </Text>
     </Touchable>
-  );
-}
-
-interface TimelineProps extends ColumnHandlers {
-  rows: Rows;
-  columns: CalendarColumn[];
-  elapsedMinutes: number;
-  onRefresh: () => Promise<unknown>;
-}
-
-function Timeline({ rows, columns, elapsedMinutes, onRefresh, ...handlers }: TimelineProps) {
-  const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
-  const isInProgress =
-    rows.some((row) => row.startMinute <= elapsedMinutes && elapsedMinutes < row.endMinute) &&
-    elapsedMinutes > 0;
-  const bookingStarts = columns.flatMap(({ bookings }) =>
-    bookings.map((entry) => entry.minutes.startMinute),
-  );
-  const firstBookingMinute = bookingStarts.length > 0 ? Math.min(...bookingStarts) : 0;
-
-  /** Opens at the current time, or at the first booking of another day. */
-  function scrollToInitialRow() {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    const offset = getOffset(rows, isInProgress ? elapsedMinutes : firstBookingMinute);
-    scrollRef.current?.scrollTo({ y: Math.max(0, offset - 2 * ROW_HEIGHT), animated: false });
-  }
-
-  return (
-    <ScrollView
-      ref={scrollRef}
-      tabIndex={0}
-      onContentSizeChange={scrollToInitialRow}
-      refreshControl={<RefreshControl {...usePullToRefresh(onRefresh)} />}
-    >
-      <View className="mx-2 my-4 flex-row gap-1">
-        <View aria-hidden className="w-[60px]">
-          {rows.map(({ startMinute }) => (
-            <View key={startMinute} className="pe-1" style={{ height: ROW_HEIGHT }}>
-              <Text
-                variant="caption"
-                align="end"
-                color={startMinute % 60 === 0 ? 'primaryText' : 'secondaryText'}
-                maxFontSizeMultiplier={1}
-                className="-mt-2"
-              >
-                {formatMinuteOfDay(startMinute)}
-              </Text>
-            </View>
-          ))}
-        </View>
-        {columns.map((column) => (
-          <StaffColumn
-            key={column.resource.id}
-            rows={rows}
-            column={column}
-            elapsedMinutes={elapsedMinutes}
-            {...handlers}
-          />
-        ))}
-        {isInProgress && (
-          <View
-            pointerEvents="none"
-            className="absolute end-0 start-[60px] h-2 flex-row items-center"
-            style={{ top: getOffset(rows, elapsedMinutes) - 4 }}
-          >
-            <View className="h-2 w-2 rounded-full bg-danger" />
-            <View className="h-px flex-1 bg-danger" />
-          </View>
-        )}
-      </View>
-    </ScrollView>
   );
 }

@@ -9,7 +9,8 @@ import { Touchable } from '@/components/Touchable';
 import { formatDate, formatPattern, parseTime } from '@/format/dates';
 import { t } from '@/i18n';
 
-import { formatShortWeekday, shiftDate } from '../format';
+import { shiftDate } from '../format';
+import { WeekdayLabel } from './WeekdayLabel';
 
 const MAX_DOT_COUNT = 3;
 
@@ -34,26 +35,30 @@ export function WeekStrip({
   const weekDates = Array.from({ length: 7 }, (_, index) => shiftDate(sunday, index));
   return (
     <>
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row items-center gap-1">
         <Touchable
           label={t('calendar.chooseDate')}
           onPress={onOpenPicker}
           className="min-h-11 flex-1 flex-row items-center gap-1"
         >
-          <Text variant="header" color="onHeader" numberOfLines={1} className="shrink">
+          <Text
+            variant="header"
+            color="onHeader"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="shrink"
+          >
             {formatPattern(date, date.slice(0, 4) === today.slice(0, 4) ? 'MMMM' : 'MMM yyyy')}
           </Text>
           <Icon name="chevron-down" size={16} color="onHeader" />
         </Touchable>
         {date !== today && (
-          <Touchable
+          <IconButton
+            icon="today-outline"
+            variant="header"
+            label={t('calendar.goToToday')}
             onPress={() => onChange(today)}
-            className="h-11 justify-center rounded-full bg-header-tile px-3"
-          >
-            <Text variant="caption" color="onHeader" isStrong maxFontSizeMultiplier={1.2}>
-              {t('common.today')}
-            </Text>
-          </Touchable>
+          />
         )}
         <IconButton
           icon="chevron-back"
@@ -107,10 +112,8 @@ function DayTile({ date, summary, isSelected, isToday, onPress }: DayTileProps) 
       onPress={onPress}
       className={`flex-1 items-center rounded-2xl py-2 ${isSelected ? 'bg-white' : restingFill}`}
     >
-      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {formatShortWeekday(date)}
-      </Text>
-      <Text variant="cardTitle" color={color} maxFontSizeMultiplier={1.3}>
+      <WeekdayLabel date={date} color={color} />
+      <Text variant="cardTitle" color={color}>
         {formatPattern(date, 'd')}
       </Text>
       <View className="h-1.5 flex-row gap-0.5">

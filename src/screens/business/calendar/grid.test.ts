@@ -1,4 +1,4 @@
-import { computeRows, getFrame, listFreeCells, ROW_HEIGHT } from './grid';
+import { computeRowHeight, computeRows, getFrame, getInitialMinute, listFreeCells } from './grid';
 
 const buildRange = ([startMinute, endMinute]) => ({ startMinute, endMinute });
 
@@ -31,10 +31,28 @@ test('a short booking splits only its own half hour', () => {
   expect(rows.map((row) => row.startMinute)).toEqual([600, 630, 645]);
 });
 
-test('a short booking is a full row tall', () => {
-  const rows = computeRows([buildColumn({ bookings: [[630, 645]] })]);
+test.each([10, 15, 30])('a booking of %i minutes is a full row tall', (minutes) => {
+  const booking = [630, 630 + minutes];
+  const grid = { rows: computeRows([buildColumn({ bookings: [booking] })]), rowHeight: 48 };
 
-  expect(getFrame(rows, buildRange([630, 645]))).toEqual({ top: ROW_HEIGHT, height: ROW_HEIGHT });
+  expect(getFrame(grid, buildRange(booking))).toEqual({ top: 48, height: 48 });
+});
+
+test.each([
+  [16, 48],
+  [26, 64],
+])('lines of %i px make a row %i px tall', (lineHeight, expectedHeight) => {
+  expect(computeRowHeight(lineHeight)).toBe(expectedHeight);
+});
+
+test.each([
+  ['today opens at the current time', [[600, 630]], 900, 900],
+  ['a future day opens at its first booking', [[600, 630]], 0, 600],
+  ['a future day without bookings opens in the morning', [], 0, 540],
+])('%s', (_, bookings, elapsedMinutes, expectedMinute) => {
+  const columns = [buildColumn({ working: [[0, 1440]], bookings })];
+
+  expect(getInitialMinute(computeRows(columns), columns, elapsedMinutes)).toBe(expectedMinute);
 });
 
 test('free cells exclude bookings and time off', () => {

@@ -1,13 +1,25 @@
 // The geometry of the staff schedule, in minutes past midnight.
 import type { CalendarColumn, MinuteRange } from '@/api/generated';
 
-export const ROW_HEIGHT = 48;
+const MIN_ROW_HEIGHT = 48;
+// A booking's block has two lines of text inside this much padding.
+const BLOCK_PADDING = 12;
 const MINUTES_PER_HOUR = 60;
 const ROW_MINUTES = 30;
-const SHORT_ROW_MINUTES = 15;
+// The lengths into which a row can be split, longest first.
+const PART_MINUTES = [ROW_MINUTES, 15];
+const MIN_PART_MINUTES = 10;
+const MORNING_MINUTE = 9 * MINUTES_PER_HOUR;
 
-/** Consecutive ranges of time. Each is drawn ROW_HEIGHT tall, whatever its length. */
-export type Rows = MinuteRange[];
+export interface Grid {
+  /** Consecutive ranges of time. Each is drawn `rowHeight` tall, whatever its length. */
+  rows: MinuteRange[];
+  rowHeight: number;
+}
+
+export function computeRowHeight(lineHeight: number): number {
+  return Math.max(MIN_ROW_HEIGHT, 2 * lineHeight + BLOCK_PADDING);
+}
 
 function getLength({ startMinute, endMinute }: MinuteRange): number {
   return endMinute - startMinute;
@@ -36,9 +48,9 @@ function subtractRange(range: MinuteRange, removed: MinuteRange): MinuteRange[] 
 
 /**
  * Returns half-hour rows over the whole hours that cover every shift and booking. A half hour
- * with a shorter booking has two rows, which keeps that booking large enough to read and tap.
+ * with a shorter booking is split, which keeps that booking large enough to read and tap.
  */
-export function computeRows(columns: CalendarColumn[]): Rows {
+export function computeRows(columns: CalendarColumn[]): MinuteRange[] {
   const bookings = columns.flatMap((column) => column.bookings.map((entry) => entry.minutes));
   const ranges = [...bookings, ...columns.flatMap((column) => column.workingMinutes)];
   if (ranges.length === 0) return [];
@@ -48,38 +60,65 @@ export function computeRows(columns: CalendarColumn[]): Rows {
     startMinute: Math.floor(firstMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
     endMinute: Math.ceil(lastMinute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR,
   };
-  const shortBookings = bookings.filter((booking) => getLength(booking) < ROW_MINUTES);
-  return splitRange(bounds, ROW_MINUTES).flatMap((row) =>
-    shortBookings.some((booking) => getLength(intersectRanges(row, booking)) > 0)
-      ? splitRange(row, SHORT_ROW_MINUTES)
-      : [row],
-  );
+  return splitRange(bounds, ROW_MINUTES).flatMap((row) => {
+    const rowBookings = bookings.filter((booking) => getLength(intersectRanges(row, booking)) > 0);
+    const shortestMinutes = Math.min(...rowBookings.map(getLength));
+    const partMinutes = PART_MINUTES.find((minutes) => minutes <= shortestMinutes);
+    return splitRange(row, partMinutes ?? MIN_PART_MINUTES);
+  });
 }
 
-/** Returns the distance from the top of `rows` to `minute`, clamped to their height. */
-export function getOffset(rows: Rows, minute: number): number {
+/** Returns the distance from the top of the grid to `minute`, clamped to its height. */
+export function getOffset({ rows, rowHeight }: Grid, minute: number): number {
   return rows.reduce((offset, row) => {
     const fraction = (minute - row.startMinute) / getLength(row);
-    return offset + Math.min(Math.max(fraction, 0), 1) * ROW_HEIGHT;
+    return offset + Math.min(Math.max(fraction, 0), 1) * rowHeight;
   }, 0);
 }
 
-export function getFrame(rows: Rows, range: MinuteRange): { top: number; height: number } {
-  const top = getOffset(rows, range.startMinute);
-  return { top, height: getOffset(rows, range.endMinute) - top };
+export function getFrame(grid: Grid, range: MinuteRange): { top: number; height: number } {
+  const top = getOffset(grid, range.startMinute);
+  return { top, height: getOffset(grid, range.endMinute) - top };
 }
 
-/** Returns the parts of each row that are working time, free, not over and long enough to tap. */
-export function listFreeCells(
-  rows: Rows,
-  column: CalendarColumn,
+/** `elapsedMinutes` is 0 on every future day, so 0 is within no row. */
+export function isWithinRows(rows: MinuteRange[], elapsedMinutes: number): boolean {
+  return (
+    elapsedMinutes > 0 &&
+    rows.some((row) => row.startMinute <= elapsedMinutes && elapsedMinutes < row.endMinute)
+  );
+}
+
+/** Returns the minute that the timeline opens at: now, the first booking, or the morning. */
+export function getInitialMinute(
+  rows: MinuteRange[],
+  columns: CalendarColumn[],
   elapsedMinutes: number,
-): MinuteRange[] {
-  const freeRanges = [...column.bookings, ...column.timeOff].reduce(
+): number {
+  if (isWithinRows(rows, elapsedMinutes)) return elapsedMinutes;
+  const bookings = columns.flatMap((column) => column.bookings);
+  if (bookings.length === 0) return MORNING_MINUTE;
+  return Math.min(...bookings.map((entry) => entry.minutes.startMinute));
+}
+
+/** Returns the working time that is neither booked nor blocked. */
+export function listFreeRanges(column: CalendarColumn): MinuteRange[] {
+  return [...column.bookings, ...column.timeOff].reduce(
     (ranges, entry) => ranges.flatMap((range) => subtractRange(range, entry.minutes)),
     column.workingMinutes,
   );
-  return rows
-    .flatMap((row) => freeRanges.map((range) => intersectRanges(row, range)))
-    .filter((cell) => getLength(cell) >= SHORT_ROW_MINUTES && cell.endMinute > elapsedMinutes);
+}
+
+/** Returns the free parts of each row that have not ended and fill at least half of it. */
+export function listFreeCells(
+  rows: MinuteRange[],
+  column: CalendarColumn,
+  elapsedMinutes: number,
+): MinuteRange[] {
+  const freeRanges = listFreeRanges(column);
+  return rows.flatMap((row) =>
+    freeRanges
+      .map((range) => intersectRanges(row, range))
+      .filter((cell) => getLength(cell) >= getLength(row) / 2 && cell.endMinute > elapsedMinutes),
+  );
 }

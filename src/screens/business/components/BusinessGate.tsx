@@ -13,13 +13,20 @@ import type { IllustrationName } from '@/theme/illustrations';
 interface BusinessGateProps {
   title: string;
   headerAction?: ReactNode;
-  /** What the screen will show once there is a listing. */
-  promise?: { illustration: IllustrationName; message: string };
+  skeleton?: ReactNode;
+  /** Replaces the default picture and message of the no-listing state. */
+  noListingState?: { illustration: IllustrationName; message: string };
   children: (business: Business) => ReactNode;
 }
 
 /** Renders a screen that needs the listing, or its loading, error and no-listing states. */
-export function BusinessGate({ title, headerAction, promise, children }: BusinessGateProps) {
+export function BusinessGate({
+  title,
+  headerAction,
+  skeleton,
+  noListingState,
+  children,
+}: BusinessGateProps) {
   const navigation = useNavigation();
   const businessQuery = useBusiness();
   if (businessQuery.data) return children(businessQuery.data);
@@ -28,17 +35,17 @@ export function BusinessGate({ title, headerAction, promise, children }: Busines
       <ScreenScroll>
         {businessQuery.data === null ? (
           <EmptyState
-            illustration={promise?.illustration ?? 'store'}
+            illustration={noListingState?.illustration ?? 'store'}
             accent="sparkles"
             title={t('setup.title')}
-            message={promise?.message ?? t('setup.invitation')}
+            message={noListingState?.message ?? t('setup.invitation')}
             action={{
               label: t('setup.start'),
               onPress: () => navigation.navigate('BusinessSetup'),
             }}
           />
         ) : (
-          <QueryFallback query={businessQuery} />
+          <QueryFallback query={businessQuery} skeleton={skeleton} />
         )}
       </ScreenScroll>
     </Screen>

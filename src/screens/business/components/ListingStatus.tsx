@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { useUpdateListing } from '@/api/business';
 import type { Business } from '@/api/generated';
 import { useMarket } from '@/api/profile';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { showErrorToast } from '@/components/Toast';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 
@@ -25,8 +28,28 @@ export function ListingStatus({ business }: { business: Business }) {
     return <Notice tone="danger" icon="ban-outline" message={message} />;
   }
   if (business.missingRequirements.length > 0) return <Checklist business={business} />;
-  if (business.listing.isActive) return null;
-  return <Notice icon="pause-circle-outline" message={t('business.status.pausedMessage')} />;
+  return business.listing.isActive ? null : <PausedNotice />;
+}
+
+function PausedNotice() {
+  const updateListing = useUpdateListing();
+  return (
+    <Notice
+      icon="pause-circle-outline"
+      message={t('business.status.pausedMessage')}
+      action={
+        <Button
+          variant="text"
+          size="small"
+          label={t('business.status.resume')}
+          isLoading={updateListing.isPending}
+          onPress={() =>
+            updateListing.mutate({ body: { isActive: true } }, { onError: showErrorToast })
+          }
+        />
+      }
+    />
+  );
 }
 
 function Checklist({ business }: { business: Business }) {

@@ -36,7 +36,7 @@ export function BookingSettingsForm({ business: { listing }, frame, onSave }: Li
   }));
 
   return (
-    <EditorScreen frame={frame} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       <Section title={t('listing.settings.visits')}>
         <Card>
           <form.Field name="slotMinutes">

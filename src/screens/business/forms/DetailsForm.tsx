@@ -35,7 +35,7 @@ export function DetailsForm({ business, frame, onSave }: DetailsFormProps) {
   }));
 
   return (
-    <EditorScreen frame={frame} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       <form.Field name="category">
         {(field) => (
           <ChipField

@@ -1,19 +1,19 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 
 import type { Business, ListingUpdate } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { ScreenScroll } from '@/components/ScreenScroll';
-import { useDiscardGuard } from '@/forms/useDiscardGuard';
-import { t } from '@/i18n';
+import { Button, type ButtonProps } from '@/components/Button';
+import { FormScreen } from '@/forms/FormScreen';
 
-/** What differs between a form as a step of the guided set-up and as an editor of its own. */
-export interface EditorFrame {
-  title: string;
-  header?: ReactNode;
-  submitLabel?: string;
-  onPrevious?: () => void;
+type FormScreenProps = ComponentProps<typeof FormScreen>;
+
+/** What surrounds a form's fields: a step of the guided set-up, or an editor of its own. */
+export interface EditorFrame extends Pick<
+  FormScreenProps,
+  'title' | 'header' | 'submitLabel' | 'secondaryAction'
+> {
+  heading?: ReactNode;
+  /** A button below the fields. While it loads, leaving does not ask about unsaved changes. */
+  deleteAction?: ButtonProps;
 }
 
 export interface ListingFormProps {
@@ -22,44 +22,20 @@ export interface ListingFormProps {
   onSave: (update: ListingUpdate) => Promise<unknown>;
 }
 
-interface EditorScreenProps extends PropsWithChildren {
+interface EditorScreenProps extends Pick<
+  FormScreenProps,
+  'formState' | 'isUploading' | 'children'
+> {
   frame: EditorFrame;
-  submit: () => void;
-  isSubmitting?: boolean;
-  hasUnsavedChanges?: boolean;
-  disabledReason?: string | false;
 }
 
-export function EditorScreen({
-  frame,
-  submit,
-  isSubmitting,
-  hasUnsavedChanges = false,
-  disabledReason,
-  children,
-}: EditorScreenProps) {
-  useDiscardGuard(hasUnsavedChanges);
+export function EditorScreen({ frame, children, ...formProps }: EditorScreenProps) {
+  const { heading, deleteAction, ...screenProps } = frame;
   return (
-    <Screen
-      title={frame.title}
-      header={frame.header}
-      offlineMessage={t('common.offlineAction')}
-      footer={
-        <View className="flex-row gap-2">
-          {frame.onPrevious && (
-            <Button variant="outline" label={t('setup.previous')} onPress={frame.onPrevious} />
-          )}
-          <Button
-            className="flex-1"
-            label={frame.submitLabel ?? t('common.save')}
-            isLoading={isSubmitting}
-            disabledReason={disabledReason}
-            onPress={submit}
-          />
-        </View>
-      }
-    >
-      <ScreenScroll className="gap-5 p-4">{children}</ScreenScroll>
-    </Screen>
+    <FormScreen {...screenProps} {...formProps} isDeleted={deleteAction?.isLoading}>
+      {heading}
+      {children}
+      {deleteAction && <Button variant="dangerText" {...deleteAction} />}
+    </FormScreen>
   );
 }

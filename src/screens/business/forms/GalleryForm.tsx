@@ -16,12 +16,7 @@ export function GalleryForm({ business, frame, onSave }: ListingFormProps) {
     onSubmit: ({ gallery }) => onSave({ mediaIds: gallery.map((media) => media.id) }),
   });
   return (
-    <EditorScreen
-      frame={frame}
-      {...formState}
-      hasUnsavedChanges={formState.hasUnsavedChanges || isUploading}
-      disabledReason={isUploading && t('media.waitForUploads')}
-    >
+    <EditorScreen frame={frame} formState={formState} isUploading={isUploading}>
       <form.Field name="gallery">
         {(field) => (
           <MediaGalleryField

@@ -10,7 +10,7 @@ export function HoursForm({ business: { listing }, frame, onSave }: ListingFormP
     onSubmit: onSave,
   });
   return (
-    <EditorScreen frame={frame} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       <form.Field name="hours">
         {(field) => <WeeklyHoursField fieldErrors={fieldErrors} {...bindField(field)} />}
       </form.Field>

@@ -1,15 +1,13 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import type { OpeningInterval } from '@/api/generated';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatMinuteOfDay, formatWeekday } from '@/format/dates';
 import { t } from '@/i18n';
 
-import { formatMinuteRange } from '../format';
 import { endsNextDay, isAllDay } from '../weeklyHours';
 
 type Bound = 'openMinute' | 'closeMinute';
@@ -18,7 +16,7 @@ interface IntervalRowProps {
   interval: OpeningInterval;
   error?: string;
   onChange: (interval: OpeningInterval) => void;
-  onRemove?: () => void;
+  action: ReactNode;
 }
 
 function getNote(interval: OpeningInterval): string | undefined {
@@ -26,7 +24,7 @@ function getNote(interval: OpeningInterval): string | undefined {
   return endsNextDay(interval) ? t('listing.hours.endsNextDay') : undefined;
 }
 
-export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRowProps) {
+export function IntervalRow({ interval, error, onChange, action }: IntervalRowProps) {
   const { TimePicker } = getAdapters();
   const [editedBound, setEditedBound] = useState<Bound | null>(null);
   const day = formatWeekday(interval.weekday);
@@ -45,27 +43,14 @@ export function IntervalRow({ interval, error, onChange, onRemove }: IntervalRow
   );
 
   return (
-    <View className="gap-1 pb-2">
-      <View className="flex-row items-center gap-2">
+    <View className="gap-1 pb-3">
+      <View className="flex-row items-center gap-1.5">
         {renderTime('openMinute')}
         <Text aria-hidden color="secondaryText">
           –
         </Text>
         {renderTime('closeMinute')}
-        {onRemove && (
-          <IconButton
-            icon="close"
-            className="-mx-1"
-            label={t('listing.hours.removeInterval', {
-              day,
-              range: formatMinuteRange({
-                startMinute: interval.openMinute,
-                endMinute: interval.closeMinute,
-              }),
-            })}
-            onPress={onRemove}
-          />
-        )}
+        {action}
       </View>
       {note ? (
         <Text

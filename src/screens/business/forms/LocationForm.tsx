@@ -32,7 +32,7 @@ export function LocationForm({ business: { listing }, frame, onSave }: ListingFo
   const nearestTimeZone = useNearestTimeZone(useStore(form.store, (state) => state.values.point));
 
   return (
-    <EditorScreen frame={frame} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       <form.Field name="point" listeners={{ onChange: () => form.setFieldValue('timeZone', null) }}>
         {(field) => <PointField {...bindField(field)} />}
       </form.Field>

@@ -1,5 +1,3 @@
-import type { PropsWithChildren } from 'react';
-
 import type { OpeningInterval, OwnResource, ResourceRequest } from '@/api/generated';
 import { BilingualField, convertToBilingualText } from '@/components/BilingualField';
 import { RowCard } from '@/components/Card';
@@ -8,24 +6,18 @@ import { useApiForm } from '@/forms/useApiForm';
 import { t } from '@/i18n';
 
 import { DEFAULT_HOURS } from '../weeklyHours';
-import { EditorScreen } from './EditorScreen';
+import { type EditorFrame, EditorScreen } from './EditorScreen';
 import { WeeklyHoursField } from './WeeklyHoursField';
 
-interface ResourceFormProps extends PropsWithChildren {
-  title: string;
+interface ResourceFormProps {
+  frame: EditorFrame;
   resource: Omit<OwnResource, 'id'>;
   /** The starting value of a staff member's own shifts. */
   openingHours: OpeningInterval[];
   onSave: (request: ResourceRequest) => Promise<unknown>;
 }
 
-export function ResourceForm({
-  title,
-  resource,
-  openingHours,
-  onSave,
-  children,
-}: ResourceFormProps) {
+export function ResourceForm({ frame, resource, openingHours, onSave }: ResourceFormProps) {
   const { kind } = resource;
   const initialShifts = openingHours.length > 0 ? openingHours : DEFAULT_HOURS;
   const { form, bindField, fieldErrors, ...formState } = useApiForm({
@@ -34,7 +26,7 @@ export function ResourceForm({
   });
 
   return (
-    <EditorScreen frame={{ title }} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       <form.Field name="name">
         {(field) => (
           <BilingualField
@@ -73,7 +65,6 @@ export function ResourceForm({
           }}
         </form.Field>
       )}
-      {children}
     </EditorScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useStore } from '@tanstack/react-form';
-import type { PropsWithChildren } from 'react';
 
 import type { OwnService, ServiceRequest } from '@/api/generated';
 import { BilingualField, convertToBilingualText } from '@/components/BilingualField';
@@ -28,7 +27,7 @@ const DEFAULT_KINDS: Partial<Record<Category, ServiceKind>> = {
 const DEFAULT_SPECIES: Species[] = ['cat', 'dog'];
 const CANCEL_WINDOW_HOURS = [0, 2, 6, 12, 24, 48, 72, 168];
 
-interface ServiceFormProps extends PropsWithChildren {
+interface ServiceFormProps {
   defaultKind?: ServiceKind;
   service?: OwnService;
   frame: EditorFrame;
@@ -47,13 +46,7 @@ function formatCancelWindow(hours: number): string {
     : t('common.hours', { count: hours });
 }
 
-export function ServiceForm({
-  defaultKind = 'visit',
-  service,
-  frame,
-  onSave,
-  children,
-}: ServiceFormProps) {
+export function ServiceForm({ defaultKind = 'visit', service, frame, onSave }: ServiceFormProps) {
   const storedWindowHours = service?.cancelWindowHours ?? 24;
   const { form, bindField, ...formState } = useApiForm({
     defaultValues: {
@@ -77,7 +70,7 @@ export function ServiceForm({
   const { kind, priceMinor, isPremiumEligible } = useStore(form.store, (state) => state.values);
 
   return (
-    <EditorScreen frame={frame} {...formState}>
+    <EditorScreen frame={frame} formState={formState}>
       {!service && (
         <form.Field name="kind">
           {(field) => (
@@ -158,7 +151,6 @@ export function ServiceForm({
           </form.Field>
         )}
       </RowCard>
-      {children}
     </EditorScreen>
   );
 }

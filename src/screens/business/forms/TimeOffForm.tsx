@@ -6,13 +6,23 @@ import { selectTranslation } from '@/components/BilingualField';
 import { Card } from '@/components/Card';
 import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
+import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { TimeField } from '@/components/TimeField';
+import { formatDate, formatMinuteOfDay } from '@/format/dates';
 import { useApiForm } from '@/forms/useApiForm';
 import { t } from '@/i18n';
 
 import { EditorScreen } from './EditorScreen';
+
+const NOON_MINUTE = 12 * 60;
+const LAST_MINUTE = 24 * 60 - 1;
+const DEFAULT_DURATION_MINUTES = 60;
+
+function formatBound(date: string, minute: number): string {
+  return t('common.dateAndTime', { date: formatDate(date), time: formatMinuteOfDay(minute) });
+}
 
 interface TimeOffFormProps {
   resources: OwnResource[];
@@ -27,15 +37,18 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
       resourceId: null as string | null,
       isWholeDays: true,
       startDate: initialDate,
-      startMinute: 12 * 60,
+      startMinute: NOON_MINUTE,
       endDate: initialDate,
-      endMinute: 13 * 60,
+      endMinute: NOON_MINUTE + DEFAULT_DURATION_MINUTES,
       reason: '',
     },
     onSubmit: ({ isWholeDays, startMinute, endMinute, ...request }) =>
       onSave(isWholeDays ? request : { ...request, startMinute, endMinute }),
   });
-  const { isWholeDays, startDate, endDate } = useStore(form.store, (state) => state.values);
+  const { isWholeDays, startDate, startMinute, endDate, endMinute } = useStore(
+    form.store,
+    (state) => state.values,
+  );
   const resourceOptions = [
     { value: null, label: t('timeOff.everyone') },
     ...resources.map(({ id, name }) => ({ value: id, label: selectTranslation(name) })),
@@ -46,8 +59,15 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
     if (endDate < date) form.setFieldValue('endDate', date);
   }
 
+  function changeStartMinute(minute: number) {
+    form.setFieldValue('startMinute', minute);
+    if (startDate === endDate && endMinute <= minute) {
+      form.setFieldValue('endMinute', Math.min(minute + DEFAULT_DURATION_MINUTES, LAST_MINUTE));
+    }
+  }
+
   return (
-    <EditorScreen frame={{ title: t('timeOff.add') }} {...formState}>
+    <EditorScreen frame={{ title: t('timeOff.add') }} formState={formState}>
       <form.Field name="resourceId">
         {(field) => (
           <ChipField label={t('timeOff.scope')} options={resourceOptions} {...bindField(field)} />
@@ -81,7 +101,13 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
           <View className="flex-row gap-3">
             <View className="flex-1">
               <form.Field name="startMinute">
-                {(field) => <TimeField label={t('timeOff.from')} {...bindField(field)} />}
+                {(field) => (
+                  <TimeField
+                    label={t('timeOff.from')}
+                    {...bindField(field)}
+                    onChange={changeStartMinute}
+                  />
+                )}
               </form.Field>
             </View>
             <View className="flex-1">
@@ -90,6 +116,14 @@ export function TimeOffForm({ resources, today, initialDate, onSave }: TimeOffFo
               </form.Field>
             </View>
           </View>
+        )}
+        {!isWholeDays && startDate !== endDate && (
+          <Notice
+            message={t('timeOff.continuous', {
+              start: formatBound(startDate, startMinute),
+              end: formatBound(endDate, endMinute),
+            })}
+          />
         )}
       </Card>
       <form.Field name="reason">

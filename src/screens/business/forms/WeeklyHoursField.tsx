@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { OpeningInterval } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { type MenuOption, MenuSheet } from '@/components/MenuSheet';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import { formatWeekday, WEEKDAYS } from '@/format/dates';
 import { t } from '@/i18n';
 
+import { formatMinuteRange } from '../format';
 import {
   addInterval,
   closeDay,
@@ -21,7 +23,6 @@ import {
 import { CopyDaySheet } from './CopyDaySheet';
 import { IntervalRow } from './IntervalRow';
 
-type DayAction = 'addInterval' | 'setAllDay' | 'copy';
 type FieldErrors = Record<string, string | undefined>;
 
 interface WeeklyHoursFieldProps {
@@ -40,6 +41,7 @@ export function WeeklyHoursField({
   fieldErrors,
   closedLabel = t('listing.hours.closed'),
 }: WeeklyHoursFieldProps) {
+  const [menuWeekday, setMenuWeekday] = useState<number | null>(null);
   const [copiedWeekday, setCopiedWeekday] = useState<number | null>(null);
   // An edit shifts the indexes, so it hides the errors of the last submission.
   const [outdatedErrors, setOutdatedErrors] = useState<FieldErrors | null>(null);
@@ -51,22 +53,11 @@ export function WeeklyHoursField({
   }
 
   function renderDay(weekday: number) {
-    const day = formatWeekday(weekday);
     const intervals = listDayIntervals(hours, weekday);
-    const renderAction = (name: DayAction, icon: IconName, onPress: () => void) => (
-      <Button
-        variant="text"
-        size="small"
-        icon={icon}
-        label={t(`listing.hours.${name}`)}
-        accessibilityLabel={`${day}: ${t(`listing.hours.${name}`)}`}
-        onPress={onPress}
-      />
-    );
     return (
       <View key={weekday}>
         <SwitchRow
-          title={day}
+          title={formatWeekday(weekday)}
           subtitle={intervals.length === 0 ? closedLabel : undefined}
           value={intervals.length > 0}
           onChange={(isOpen) => changeHours((isOpen ? addInterval : closeDay)(hours, weekday))}
@@ -79,34 +70,72 @@ export function WeeklyHoursField({
             onChange={(changed) =>
               changeHours(hours.map((other) => (other === interval ? changed : other)))
             }
-            onRemove={
-              intervals.length > 1
-                ? () => changeHours(hours.filter((other) => other !== interval))
-                : undefined
-            }
+            action={index === 0 ? renderMenuButton(weekday) : renderRemoveButton(interval)}
           />
         ))}
-        {intervals.length > 0 && (
-          <View className="-mt-1 flex-row flex-wrap gap-x-4">
-            {!intervals.some(isAllDay) && (
-              <>
-                {renderAction('addInterval', 'add', () => changeHours(addInterval(hours, weekday)))}
-                {renderAction('setAllDay', 'infinite', () =>
-                  changeHours(setAllDay(hours, weekday)),
-                )}
-              </>
-            )}
-            {renderAction('copy', 'copy-outline', () => setCopiedWeekday(weekday))}
-          </View>
-        )}
       </View>
     );
+  }
+
+  function renderMenuButton(weekday: number) {
+    return (
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="tinted"
+        label={t('listing.hours.dayOptions', { day: formatWeekday(weekday) })}
+        onPress={() => setMenuWeekday(weekday)}
+      />
+    );
+  }
+
+  function renderRemoveButton(interval: OpeningInterval) {
+    const { weekday, openMinute: startMinute, closeMinute: endMinute } = interval;
+    return (
+      <IconButton
+        icon="close"
+        label={t('listing.hours.removeInterval', {
+          day: formatWeekday(weekday),
+          range: formatMinuteRange({ startMinute, endMinute }),
+        })}
+        onPress={() => changeHours(hours.filter((other) => other !== interval))}
+      />
+    );
+  }
+
+  function listMenuOptions(weekday: number): (MenuOption | false)[] {
+    const isOpenAllDay = listDayIntervals(hours, weekday).some(isAllDay);
+    return [
+      !isOpenAllDay && {
+        icon: 'add',
+        label: t('listing.hours.addInterval'),
+        description: t('listing.hours.addIntervalHint'),
+        onPress: () => changeHours(addInterval(hours, weekday)),
+      },
+      !isOpenAllDay && {
+        icon: 'infinite',
+        label: t('listing.hours.allDay'),
+        onPress: () => changeHours(setAllDay(hours, weekday)),
+      },
+      {
+        icon: 'copy-outline',
+        label: t('listing.hours.copy'),
+        onPress: () => setCopiedWeekday(weekday),
+      },
+    ];
   }
 
   return (
     <View className="gap-3">
       {error ? <Notice tone="danger" message={error} /> : null}
+      <Text color="secondaryText">{t('listing.hours.hint')}</Text>
       <RowCard>{WEEKDAYS.map(renderDay)}</RowCard>
+      {menuWeekday !== null && (
+        <MenuSheet
+          title={formatWeekday(menuWeekday)}
+          options={listMenuOptions(menuWeekday)}
+          onClose={() => setMenuWeekday(null)}
+        />
+      )}
       {copiedWeekday !== null && (
         <CopyDaySheet
           sourceWeekday={copiedWeekday}

@@ -26,25 +26,34 @@ export function TodayHeader({ business, today }: { business: Business; today?: T
           <Text variant="caption" color="onHeader">
             {formatPattern(business.today, 'EEEE d MMMM')}
           </Text>
-          <Text role="heading" variant="header" color="onHeader" numberOfLines={1}>
+          <Text role="heading" variant="header" color="onHeader" numberOfLines={2}>
             {selectTranslation(name)}
           </Text>
         </View>
         <NotificationBell />
       </View>
+      {/* An amount cannot wrap, so its tile keeps its width and the others share the rest. */}
       <View className="flex-row gap-2">
-        <StatTile
-          label={t(COUNT_LABELS[category] ?? 'today.visits')}
-          value={today && formatNumber(category === 'shop' ? today.orderCount : today.bookingCount)}
-        />
-        <StatTile
-          label={t('today.recentEarnings')}
-          value={today && formatPrice(today.recentEarningMinor)}
-        />
-        <StatTile
-          label={t('today.rating')}
-          value={ratingAverage === null ? t('discover.new') : formatNumber(ratingAverage, 1)}
-        />
+        <View className="flex-1">
+          <StatTile
+            label={t(COUNT_LABELS[category] ?? 'today.visits')}
+            value={
+              today && formatNumber(category === 'shop' ? today.orderCount : today.bookingCount)
+            }
+          />
+        </View>
+        <View className="min-w-[32%]">
+          <StatTile
+            label={t('today.recentEarnings')}
+            value={today && formatPrice(today.recentEarningMinor)}
+          />
+        </View>
+        <View className="flex-1">
+          <StatTile
+            label={t('today.rating')}
+            value={ratingAverage === null ? t('discover.new') : formatNumber(ratingAverage, 1)}
+          />
+        </View>
       </View>
     </>
   );

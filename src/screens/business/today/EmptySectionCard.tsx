@@ -3,14 +3,13 @@ import { Illustration } from '@/components/Illustration';
 import { Row } from '@/components/Row';
 import type { IllustrationName } from '@/theme/illustrations';
 
-interface IdleCardProps {
+interface EmptySectionCardProps {
   illustration: IllustrationName;
   title: string;
   message: string;
 }
 
-/** The compact empty state of one section. */
-export function IdleCard({ illustration, title, message }: IdleCardProps) {
+export function EmptySectionCard({ illustration, title, message }: EmptySectionCardProps) {
   return (
     <Card className="px-4 py-1">
       <Row
