@@ -2,8 +2,10 @@ import { callApi, createProvider, createUser } from './support/api';
 import { createBooking } from './support/bookings';
 import {
   buildHours,
+  chooseDayOption,
   chooseTime,
   createResource,
+  createTimeOff,
   getBusiness,
   updateListing,
 } from './support/business';
@@ -42,6 +44,31 @@ test('two taps block a time, and it is no longer offered', async ({ openApp }) =
   expect(startTimes).not.toContain(startAt);
 });
 
+test('a blocked time is unblocked from the calendar', async ({ openApp }) => {
+  const provider = await createProvider();
+  await createTimeOff(provider, 7, { startMinute: 600, endMinute: 630, reason: 'Walk-in' });
+  const page = await openApp(provider, '/calendar');
+  await tapButton(page, 'Next week');
+
+  await tapButton(page, 'Walk-in: 10:00 AM – 10:30 AM');
+  await tapButton(page, 'Unblock');
+
+  await expect(page.getByRole('button', { name: 'Block 10:00 AM for Staff 1' })).toBeVisible();
+});
+
+test('the time zone is taken from a chosen city', async ({ openApp }) => {
+  const provider = await createProvider({ provider: { address: { en: 'Palm Street' } } });
+  const page = await openApp(provider, '/edit-location');
+
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await page.getByRole('dialog').getByLabel('City or address').fill('Cairo');
+  await page.getByRole('dialog').getByRole('button', { name: /Cairo/ }).first().click();
+  await tapButton(page, 'Save');
+
+  await expect(findText(page, 'Saved')).toBeVisible();
+  expect((await getBusiness(provider)).listing.timeZone).toBe('Africa/Cairo');
+});
+
 test('a no-show is marked from Today', async ({ openApp }) => {
   const provider = await createProvider();
   await createBooking(await createUser(), provider, { startInHours: -2 });
@@ -60,9 +87,9 @@ test('a split shift is copied to the other open days', async ({ openApp }) => {
   const page = await openApp(provider, '/edit-hours');
 
   await chooseTime(page, 'Sunday, until', '13:00');
-  await tapButton(page, 'Sunday: Add hours');
+  await chooseDayOption(page, 'Sunday', 'Add more hours');
   await chooseTime(page, 'Sunday, until', '01:00', 1);
-  await tapButton(page, 'Sunday: Copy');
+  await chooseDayOption(page, 'Sunday', 'Copy to other days');
   await tapButton(page, 'Copy hours');
   await tapButton(page, 'Save');
 
@@ -77,7 +104,7 @@ test('overlapping hours are refused and stay entered', async ({ openApp }) => {
   await updateListing(provider, { hours: buildHours(9, 17, [6]) });
   const page = await openApp(provider, '/edit-hours');
 
-  await tapButton(page, 'Sunday: Add hours');
+  await chooseDayOption(page, 'Sunday', 'Add more hours');
   await chooseTime(page, 'Sunday, from', '16:00', 1);
   await tapButton(page, 'Save');
 
@@ -164,6 +191,17 @@ test('pausing takes the listing out of search', async ({ openApp }) => {
 
   await expect(findText(page, 'Your listing is paused')).toBeVisible();
   expect((await getBusiness(provider)).listing.isListed).toBe(false);
+});
+
+test('deleting an edited service does not ask about the edits', async ({ openApp }) => {
+  const page = await openApp(await createProvider(), '/services');
+  await page.getByRole('button', { name: /General check-up/ }).click();
+  await fillField(page, 'Price', '90');
+
+  await tapButton(page, 'Delete service');
+  await tapButton(page, 'Delete');
+
+  await expect(findText(page, 'No services yet')).toBeVisible();
 });
 
 test('deleting the only service brings back the checklist', async ({ openApp }) => {

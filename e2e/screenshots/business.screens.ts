@@ -1,12 +1,23 @@
 import { formatWeekday } from '@/format/dates';
 import { t } from '@/i18n';
+import { shiftDate } from '@/screens/business/format';
 
-import { callApi, createProvider, createUser, getSeededUser, RIYADH } from '../support/api';
-import { createBooking } from '../support/bookings';
+import {
+  callApi,
+  createPet,
+  createProvider,
+  createUser,
+  getSeededUser,
+  RIYADH,
+} from '../support/api';
+import { createBoardingHouse, createBooking } from '../support/bookings';
 import {
   buildHours,
+  chooseDayOption,
   chooseTime,
   createResource,
+  createTimeOff,
+  getBusiness,
   openTab,
   updateListing,
 } from '../support/business';
@@ -16,6 +27,23 @@ import { expect, fillField, findText, tapButton } from '../support/test';
 const tapRow = (page, title) => page.getByRole('button', { name: title }).last().click();
 const fillEnglishText = (page, labelKey, text) =>
   fillField(page, t('common.inLanguage.en', { label: t(labelKey) }), text);
+
+const LONG_BUSINESS_NAME = {
+  en: 'International Specialist Veterinary Hospital of North Riyadh',
+  ar: 'المستشفى البيطري التخصصي الدولي لرعاية الحيوانات شمال الرياض',
+};
+const LONG_SERVICE_TITLE = {
+  en: 'Full dental cleaning under anaesthetic, with X-rays',
+  ar: 'تنظيف كامل للأسنان تحت التخدير مع صور الأشعة',
+};
+const LONG_STAFF_NAMES = [
+  { en: 'Dr. Abdulrahman Al Sulaiman', ar: 'د. عبدالرحمن السليمان' },
+  { en: 'Dr. Sara', ar: 'د. سارة' },
+  { en: 'Dr. Mohammed Al Qahtani', ar: 'د. محمد القحطاني' },
+  { en: 'Dr. Omar', ar: 'د. عمر' },
+  { en: 'Dr. Lina', ar: 'د. لينا' },
+];
+const LONG_NOTE = 'He hides when he sees the carrier, and has not eaten since Thursday evening.';
 
 test('today', async ({ captureStates, capture }) => {
   const page = await captureStates(
@@ -58,6 +86,38 @@ test('calendar with shifts', async ({ openApp, capture }) => {
   await tapButton(page, t('calendar.block.confirm'));
   await expect(findText(page, t('calendar.block.done'))).toBeVisible();
   await capture(page, 'calendar-blocked');
+  await page.getByRole('button', { name: `${t('calendar.blocked')}:` }).click();
+  await capture(page, 'calendar-unblock');
+});
+
+test('long names', async ({ openApp, capture }) => {
+  const provider = await createProvider({
+    provider: { name: LONG_BUSINESS_NAME, staff_count: 0, is_verified: true },
+    service: { title: LONG_SERVICE_TITLE, price_minor: 1_250_050, duration_minutes: 60 },
+  });
+  const staff = [];
+  for (const name of LONG_STAFF_NAMES) {
+    staff.push(await createResource(provider, { kind: 'staff', name }));
+  }
+  await createTimeOff(provider, 0, { resourceId: staff[2].id, reason: LONG_SERVICE_TITLE.en });
+  const owner = await createUser({ name: 'Abdulrahman bin Abdulaziz Al Sulaiman' });
+  const { id: petId } = await createPet(owner, { name: 'Sir Whiskers Fluffington the Third' });
+  await createBooking(owner, provider, { petId, startInHours: 0 });
+  await createBooking(owner, provider, { startInHours: 0, status: 'completed' });
+  await createBooking(owner, provider, { petId, status: 'pending', note: LONG_NOTE });
+  const page = await openApp(provider, '/today');
+  await expect(findText(page, LONG_NOTE)).toBeVisible();
+  await capture(page, 'long-today');
+  await openTab(page, 'Calendar');
+  await capture(page, 'long-calendar');
+  await page.getByRole('checkbox').first().click();
+  await capture(page, 'long-calendar-focused');
+  await tapButton(page, t('calendar.moreStaff'));
+  await capture(page, 'long-calendar-page-2');
+  await openTab(page, 'Business');
+  await capture(page, 'long-tab');
+  await tapRow(page, t('services.title'));
+  await capture(page, 'long-services');
 });
 
 test('calendar by room', async ({ openApp, capture }) => {
@@ -68,13 +128,89 @@ test('calendar by room', async ({ openApp, capture }) => {
   await capture(page, 'today-boarding');
 });
 
+test('blocking a room', async ({ openApp, capture }) => {
+  const page = await openApp(await createBoardingHouse(), '/calendar');
+  await page.getByRole('button', { name: t('calendar.block.confirm') }).click();
+  await page.getByRole('radio', { name: t('calendar.block.reasons.repair') }).click();
+  await capture(page, 'calendar-block-room');
+  await tapButton(page, t('calendar.block.confirm'));
+  await expect(findText(page, t('calendar.nights.blocked'))).toBeVisible();
+  await capture(page, 'calendar-blocked-room');
+});
+
 test('business tab', async ({ captureStates, capture }) => {
   const page = await captureStates(await getSeededUser('clinic'), '/business', 'tab', '/business');
-  for (const editor of ['listing.hours', 'listing.settings', 'team', 'timeOff'] as const) {
+  for (const editor of ['listing.hours', 'listing.settings'] as const) {
     await tapRow(page, t(`${editor}.title`));
     await capture(page, editor.replace('listing.', ''));
     await tapButton(page, t('common.back'));
   }
+});
+
+test('team', async ({ captureStates }) => {
+  await captureStates(await getSeededUser('clinic'), '/team', 'team', '/business/resources');
+});
+
+test('time off', async ({ captureStates }) => {
+  const clinic = await getSeededUser('clinic');
+  await captureStates(clinic, '/time-off', 'time-off', '/business/time-off');
+});
+
+test('editing hours', async ({ openApp, capture }) => {
+  const provider = await createProvider();
+  await updateListing(provider, { hours: buildHours(9, 17, [6, 1]) });
+  const page = await openApp(provider, '/edit-hours');
+  const day = formatWeekday(6);
+  await tapButton(page, t('listing.hours.dayOptions', { day }));
+  await capture(page, 'hours-menu');
+  await tapRow(page, t('listing.hours.copy'));
+  await capture(page, 'hours-copy');
+  await tapButton(page, t('listing.hours.copyConfirm'));
+  await chooseDayOption(page, day, t('listing.hours.addInterval'));
+  await chooseTime(page, t('listing.hours.openMinute', { day }), '12:00', 1);
+  await tapButton(page, t('common.save'));
+  await expect(findText(page, t('listing.fieldErrors.overlapping_hours'))).toBeVisible();
+  await capture(page, 'hours-overlap');
+});
+
+test('editing the location', async ({ openApp, capture }) => {
+  const page = await openApp(await createProvider(), '/edit-location');
+  await tapButton(page, t('location.myPosition'));
+  await findText(page, t('location.refused')).scrollIntoViewIfNeeded();
+  await capture(page, 'editor-location-refused');
+  await tapRow(page, t('listing.location.timeZone'));
+  await capture(page, 'editor-time-zone');
+});
+
+test('paused listing', async ({ openApp, capture }) => {
+  const page = await openApp(await createProvider(), '/business');
+  await page.getByRole('switch', { name: t('business.status.visible') }).click();
+  await capture(page, 'pause-dialog');
+  await tapButton(page, t('business.status.pause'));
+  await expect(findText(page, t('business.status.pausedMessage'))).toBeVisible();
+  await capture(page, 'paused');
+  await tapButton(page, t('business.status.resume'));
+  await expect(findText(page, t('business.status.pausedMessage'))).toBeHidden();
+});
+
+test('empty lists and deletions', async ({ openApp, capture }) => {
+  const page = await openApp(await createProvider(), '/business');
+  await tapRow(page, t('timeOff.title'));
+  await capture(page, 'time-off-empty');
+  await tapButton(page, t('common.back'));
+  await tapRow(page, t('team.title'));
+  await tapRow(page, t('team.followsOpeningHours'));
+  await page.getByRole('switch', { name: t('team.ownShifts') }).click();
+  await capture(page, 'editor-staff-shifts');
+  await tapButton(page, t('team.staff.remove'));
+  await capture(page, 'editor-staff-remove');
+  await page.goto('/services');
+  await tapRow(page, t('services.premiumTag'));
+  await tapButton(page, t('services.delete'));
+  await capture(page, 'service-delete');
+  await tapButton(page, t('common.delete'));
+  await expect(findText(page, t('services.emptyTitle'))).toBeVisible();
+  await capture(page, 'services-empty');
 });
 
 test('other editors', async ({ openApp, capture }) => {
@@ -93,6 +229,12 @@ test('other editors', async ({ openApp, capture }) => {
   await page.goto('/add-service');
   await expect(findText(page, t('services.kind'))).toBeVisible();
   await capture(page, 'editor-new-service');
+  await page.getByRole('radio', { name: t('services.kinds.transport') }).click();
+  await fillField(page, t('services.price'), '60');
+  await findText(page, t('services.earning.courierShare')).scrollIntoViewIfNeeded();
+  await tapButton(page, t('common.save'));
+  await expect(findText(page, t('common.errors.invalid_input'))).toBeVisible();
+  await capture(page, 'editor-new-service-invalid');
 });
 
 test('services', async ({ captureStates, capture }) => {
@@ -162,7 +304,21 @@ test('time off over a booking', async ({ openApp, capture }) => {
   const page = await openApp(provider, '/add-time-off');
   await expect(findText(page, t('timeOff.wholeDays'))).toBeVisible();
   await capture(page, 'time-off-form');
+  await page.getByRole('switch', { name: t('timeOff.wholeDays') }).click();
+  await tapRow(page, t('timeOff.lastDay'));
+  await page.locator('input[type=date]').fill(shiftDate((await getBusiness(provider)).today, 2));
+  await tapButton(page, t('common.done'));
+  await findText(page, t('timeOff.reasonHint')).scrollIntoViewIfNeeded();
+  await capture(page, 'time-off-form-times');
   await tapButton(page, t('common.save'));
   await expect(findText(page, t('business.affected.title'))).toBeVisible();
   await capture(page, 'affected-bookings');
+  await tapRow(page, 'Mishmish');
+  await tapButton(page, t('bookings.actions.cancel_by_provider'));
+  await page.getByRole('dialog').getByText(t('bookings.confirm.reasons.fullyBooked')).click();
+  await tapButton(page, t('bookings.confirm.cancelButton'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, t('common.back'));
+  await expect(page.getByRole('button', { name: t('bookings.statuses.cancelled') })).toBeVisible();
+  await capture(page, 'affected-cancelled');
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { t } from '@/i18n';
+import { shiftDate } from '@/screens/business/format';
 
 import { callApi, callControl } from './api';
 import { tapButton } from './test';
@@ -30,6 +31,13 @@ export async function getBusiness(provider) {
   return (await callApi(provider, 'GET', '/business')).business;
 }
 
+/** Blocks the date that is `dayCount` days after the provider's today. */
+export async function createTimeOff(provider, dayCount, options = {}) {
+  const date = shiftDate((await getBusiness(provider)).today, dayCount);
+  const request = { startDate: date, endDate: date, ...options };
+  return callApi(provider, 'POST', '/business/time-off', request);
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name: t(`common.tabs.${name}`) }).click();
 }
@@ -43,4 +51,9 @@ export async function chooseTime(page, label, time, index = 0) {
   await page.locator('input[type=time]').fill(time);
   await tapButton(page, t('common.done'));
   await expect(page.locator('input[type=time]')).toBeHidden();
+}
+
+export async function chooseDayOption(page, day, option) {
+  await tapButton(page, t('listing.hours.dayOptions', { day }));
+  await page.getByRole('button', { name: option }).click();
 }
