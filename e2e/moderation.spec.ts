@@ -30,19 +30,43 @@ test('Confirm reports a pending charge, and succeeds once it is captured', async
   await expect(findText(page, name)).toBeHidden();
 });
 
-test('a withdrawal is marked paid with the bank reference', async ({ openApp }) => {
+test('a withdrawal is claimed, and then paid with the bank reference', async ({ openApp }) => {
   const name = createUniqueName();
   const provider = await createUser({ role: 'provider', name });
   await callControl('/moderation/withdrawals', { userId: provider.userId });
   const page = await openApp(await createModerator(), '/payments');
 
   await selectQueue(page, 'withdrawals');
-  await tapCardButton(page, name, 'Mark paid');
+  await tapCardButton(page, name, 'Start transfer');
   await fillField(page, 'Bank reference', 'FT27010');
   await tapButton(page, 'Record transfer');
 
   await expect(findText(page, 'Withdrawal paid')).toBeVisible();
   expect((await callApi(provider, 'GET', '/wallet')).totalMinor).toBe(0);
+});
+
+test('an absent colleague’s transfer is taken over and released', async ({ openApp }) => {
+  const name = createUniqueName();
+  const [provider, colleague] = [
+    await createUser({ role: 'provider', name }),
+    await createModerator(),
+  ];
+  const { id } = await callControl('/moderation/withdrawals', {
+    userId: provider.userId,
+    claimantId: colleague.userId,
+    claimAgeMinutes: 31,
+  });
+  const page = await openApp(await createModerator(), '/payments');
+
+  await selectQueue(page, 'withdrawals');
+  await tapCardButton(page, name, 'Take over');
+  await completeDecision(page, 'take_over_withdrawal');
+  await tapCardButton(page, name, 'Release to the team');
+  await completeDecision(page, 'release_withdrawal');
+
+  expect(await callApi(colleague, 'POST', `/moderation/withdrawals/${id}/claim`)).toMatchObject({
+    id,
+  });
 });
 
 test('a failed refund is retried and reaches the card', async ({ openApp }) => {

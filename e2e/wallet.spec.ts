@@ -1,7 +1,7 @@
-import { createProvider, createUser, callControl } from './support/api';
+import { createProvider, createUser, callApi, callControl } from './support/api';
 import { createBooking } from './support/bookings';
-import { submitWithdrawal, TYPED_IBAN } from './support/money';
-import { expect, fillField, findText, tapButton, test } from './support/test';
+import { submitClosure, submitWithdrawal } from './support/money';
+import { expect, findText, tapButton, test } from './support/test';
 
 test('AC-11 only earnings older than 72 hours can be withdrawn', async ({ openApp }) => {
   const owner = await createUser();
@@ -34,12 +34,14 @@ test('a courier withdraws from the Wallet tab', async ({ openApp }) => {
   await expect(findText(page, 'IBAN ending 7519')).toBeVisible();
 });
 
-test('an owner withdraws a small balance to close the account', async ({ openApp }) => {
-  const page = await openApp(await createUser({ walletMinor: 1200 }), '/withdraw-balance');
+test('an owner with a small balance withdraws it and is signed out', async ({ openApp }) => {
+  const owner = await createUser({ walletMinor: 1200 });
+  const page = await openApp(owner, '/delete-account');
 
-  await fillField(page, 'IBAN', TYPED_IBAN);
-  await fillField(page, 'Account holder', 'Sara Al Dosari');
-  await tapButton(page, 'Request withdrawal');
+  await tapButton(page, 'Enter bank details');
+  await submitClosure(page);
 
-  await expect(findText(page, /Withdrawal requested\s*SAR\s12\.00/)).toBeVisible();
+  await expect(findText(page, 'Your account is closed.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(callApi(owner, 'GET', '/me')).rejects.toThrow('401');
 });

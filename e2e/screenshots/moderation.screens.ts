@@ -1,8 +1,8 @@
 import { t } from '@/i18n';
 
 import { API_URL } from '../support/addresses';
-import { callApi, getSeededUser, LOGINS } from '../support/api';
-import { selectQueue } from '../support/moderation';
+import { callApi, callControl, createUser, getSeededUser, LOGINS } from '../support/api';
+import { createModerator, selectQueue } from '../support/moderation';
 import { test } from '../support/screenshots';
 import { expect, fillField, findText, tapButton } from '../support/test';
 
@@ -18,6 +18,15 @@ async function closeSheet(page) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** Keeps the items that match `isKept`, since all tests share the queues. */
+function filterQueue(page, path, isKept) {
+  return page.route(`${API_URL}/moderation/${path}`, async (route) => {
+    const response = await route.fetch({ url: `${route.request().url()}?limit=50` });
+    const items = (await response.json()).items.filter(isKept);
+    await route.fulfill({ response, json: { items, nextCursor: null } });
+  });
+}
+
 test('payments tab', async ({ captureStates, capture }) => {
   const moderator = await getSeededUser('moderator');
   const page = await captureStates(moderator, '/payments', 'review', '/moderation/payments');
@@ -26,26 +35,55 @@ test('payments tab', async ({ captureStates, capture }) => {
   await capture(page, 'refunds');
   await selectQueue(page, 'withdrawals');
   await capture(page, 'withdrawals');
-  await tapFirstButton(page, t('moderation.buttons.markPaid'));
-  await tapButton(page, t('moderation.withdrawal.submit'));
-  await expect(findText(page, t('common.fieldErrors.required'))).toBeVisible();
-  await capture(page, 'withdrawals-pay');
-  await closeSheet(page);
   await selectQueue(page, 'disputes');
   await capture(page, 'disputes');
   await tapFirstButton(page, t('moderation.buttons.refund'));
   await capture(page, 'disputes-refund');
 });
 
+test('withdrawal claims', async ({ openApp, capture }) => {
+  const [moderator, colleague] = [await createModerator(), await createModerator()];
+  const createWithdrawal = async (name, claim) => {
+    const { userId } = await createUser({ role: 'provider', name });
+    return (await callControl('/moderation/withdrawals', { userId, ...claim })).id;
+  };
+  const createClaim = (name, claimAgeMinutes) =>
+    createWithdrawal(name, { claimantId: colleague.userId, claimAgeMinutes });
+  const closingOwner = await createUser({
+    name: 'عبدالرحمن بن عبدالعزيز الشمري',
+    walletMinor: 1_245_000,
+  });
+  const closure = await callApi(closingOwner, 'POST', '/me/closure', {
+    amountMinor: 1_245_000,
+    iban: 'SA0380000000608010167519',
+    holderName: 'Abdulrahman Abdulaziz Al Shammari',
+  });
+  const ids = [closure.id, await createClaim('Rania Al Harbi', 45), await createClaim('Maha', 5)];
+  const page = await openApp(moderator, '/payments', {
+    beforeLoad: (newPage) => filterQueue(newPage, 'withdrawals', ({ id }) => ids.includes(id)),
+  });
+
+  await selectQueue(page, 'withdrawals');
+  await tapButton(page, t('moderation.buttons.startTransfer'));
+  await tapButton(page, t('moderation.withdrawal.submit'));
+  await expect(findText(page, t('common.fieldErrors.required'))).toBeVisible();
+  await capture(page, 'transfer');
+  await closeSheet(page);
+  await capture(page, 'transfer-own');
+  await tapButton(page, t('moderation.buttons.release'));
+  await capture(page, 'transfer-release');
+  await closeSheet(page);
+  await tapFirstButton(page, t('moderation.buttons.takeOver'));
+  await capture(page, 'transfer-takeover');
+  await closeSheet(page);
+  await page.mouse.move(180, 500);
+  await page.mouse.wheel(0, 2000);
+  await capture(page, 'transfer-colleague');
+});
+
 test('empty queue', async ({ openApp, capture }) => {
   const page = await openApp(await getSeededUser('moderator'), '/payments', {
-    beforeLoad: (newPage) =>
-      newPage.route(`${API_URL}/moderation/payments`, (route) =>
-        route.fulfill({
-          json: { items: [], nextCursor: null },
-          headers: { 'Access-Control-Allow-Origin': '*' },
-        }),
-      ),
+    beforeLoad: (newPage) => filterQueue(newPage, 'payments', () => false),
   });
   await expect(findText(page, t('moderation.queues.payments.emptyTitle'))).toBeVisible();
   await capture(page, 'review-empty');

@@ -4,7 +4,7 @@ import { callApi, callControl, createProvider, createUser } from './api';
 import { createBooking } from './bookings';
 import { fillField, tapButton } from './test';
 
-export const TYPED_IBAN = 'sa03 8000 0000 6080 1016 7519';
+const TYPED_IBAN = 'sa03 8000 0000 6080 1016 7519';
 
 /** Creates an owner, a provider, and their visit that was completed a few hours ago. */
 export async function createCompletedVisit() {
@@ -43,6 +43,13 @@ export async function submitWithdrawal(page, amount, iban = TYPED_IBAN) {
   await fillField(page, t('wallet.iban'), iban);
   await fillField(page, t('wallet.holderName'), 'Sara Al Dosari');
   await tapButton(page, t('wallet.requestWithdrawal'));
+}
+
+export async function submitClosure(page) {
+  await fillField(page, t('wallet.iban'), TYPED_IBAN);
+  await fillField(page, t('wallet.holderName'), 'Sara Al Dosari');
+  await tapButton(page, t('wallet.closure.submit'));
+  await tapButton(page, t('common.delete'));
 }
 
 export async function submitProblemReport(page) {

@@ -19,6 +19,7 @@ from rifqa.core.database import commit, db
 from rifqa.core.state_machine import Actor
 from rifqa.disputes.models import Dispute, DisputeCategory
 from rifqa.disputes.service import open_dispute
+from rifqa.moderation.withdrawals import claim_withdrawal
 from rifqa.payments.models import RefundStatus
 from rifqa.payments.settlement import sync_payment
 from rifqa.pets.models import Pet
@@ -82,3 +83,10 @@ def create_withdrawal(user: User, amount_minor: int = 80_000) -> Withdrawal:
     """Credit `amount_minor` to a provider or courier, and request all of it."""
     factories.credit_wallet(user, amount_minor)
     return request_withdrawal(user, WithdrawalRequest(uuid4(), amount_minor, IBAN, str(user.name)))
+
+
+def create_claimed_withdrawal(user: User, moderator: User, claim_age: timedelta) -> Withdrawal:
+    withdrawal = claim_withdrawal(moderator, create_withdrawal(user).id)
+    withdrawal.claimed_at = get_now() - claim_age
+    commit()
+    return withdrawal

@@ -11,8 +11,11 @@ import {
   performAccountAction,
   performListingAction,
   rejectWithdrawal,
+  releaseWithdrawal,
+  takeOverWithdrawal,
 } from './generated';
 import {
+  claimWithdrawalMutation,
   countQueuesOptions,
   findRecordsOptions,
   getAccountOptions,
@@ -46,6 +49,8 @@ export type Decision =
         | DisputeDecisionRequest['action']
         | ListingActionRequest['action']
         | 'reject_withdrawal'
+        | 'release_withdrawal'
+        | 'take_over_withdrawal'
         | 'cancel_trip'
         | 'suspend_account'
         | 'restore_account';
@@ -75,6 +80,10 @@ function sendDecision(decision: Decision, reason: string): Promise<unknown> {
       return performAccountAction({ path, body: { action: 'restore', reason } });
     case 'reject_withdrawal':
       return rejectWithdrawal({ path, body: { reason } });
+    case 'release_withdrawal':
+      return releaseWithdrawal({ path, body: { reason } });
+    case 'take_over_withdrawal':
+      return takeOverWithdrawal({ path, body: { reason } });
     case 'cancel_trip':
       return cancelTrip({ path, body: { reason } });
     case 'assign_trip':
@@ -87,6 +96,11 @@ export function useSendDecision(decision: Decision) {
     mutationFn: (reason: string) => sendDecision(decision, reason),
     meta: ACTION_META,
   });
+}
+
+/** Its result holds the whole IBAN, which no query returns and the phone never stores. */
+export function useClaimWithdrawal() {
+  return useMutation({ ...claimWithdrawalMutation(), meta: { invalidates: ['moderation'] } });
 }
 
 export function usePayWithdrawal() {

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from datetime import timedelta
 from typing import Any
 
 from flask import Blueprint, request
@@ -32,5 +33,11 @@ def create_test_case(queue: str) -> dict[str, Any]:
 
 @blueprint.post("/moderation/withdrawals")
 def create_test_withdrawal() -> dict[str, Any]:
-    user = db.session.get_one(User, request.get_json()["userId"])
-    return {"id": moderation_factories.create_withdrawal(user).id}
+    """Add a withdrawal by `userId`, which `claimantId` claimed `claimAgeMinutes` ago if given."""
+    body = request.get_json()
+    user = db.session.get_one(User, body["userId"])
+    if "claimantId" not in body:
+        return {"id": moderation_factories.create_withdrawal(user).id}
+    claimant = db.session.get_one(User, body["claimantId"])
+    claim_age = timedelta(minutes=body["claimAgeMinutes"])
+    return {"id": moderation_factories.create_claimed_withdrawal(user, claimant, claim_age).id}

@@ -53,6 +53,11 @@ class User(Record):
     )
 
     @property
+    def is_closing(self) -> bool:
+        """True while a deletion waits for the balance's bank transfer. Identifiers remain."""
+        return self.deleted_at is not None and bool(self.phone or self.email)
+
+    @property
     def is_premium(self) -> bool:
         return self.premium_until is not None and self.premium_until > get_now()
 

@@ -33,6 +33,8 @@ def sign_in(identifier: str, code: str, language: Language | None) -> SignInResu
     user = find_user(identifier) or create_user(identifier, get_request_language())
     if user.suspended_at:
         raise ForbiddenError("account_suspended", "A moderator suspended this account.")
+    if user.is_closing:
+        raise ForbiddenError("account_closing", "The account's deletion awaits a bank transfer.")
     user.language = language or user.language
     token = create_session(user)
     commit()

@@ -10,4 +10,6 @@ from rifqa.deletion.purge import purge_account
 @celery.task
 def purge_deleted_accounts() -> None:
     is_due = User.deleted_at <= get_now() - get_config().account_purge_delay
-    process_each(select(User.id).where(is_due, User.purged_at.is_(None)), purge_account)
+    # An account that still has an identifier is closing, and may yet be reactivated.
+    is_erased = User.phone.is_(None) & User.email.is_(None)
+    process_each(select(User.id).where(is_due, is_erased, User.purged_at.is_(None)), purge_account)

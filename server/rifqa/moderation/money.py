@@ -1,4 +1,4 @@
-"""Decisions that move money. Each commits together with its audit entry."""
+"""Decisions about payments, disputes and premium. Each commits together with its audit entry."""
 
 from collections.abc import Callable
 from datetime import timedelta
@@ -18,8 +18,6 @@ from rifqa.disputes import resolution
 from rifqa.payments import interventions
 from rifqa.payments.models import Payment
 from rifqa.premium import service as premium
-from rifqa.wallet import withdrawals
-from rifqa.wallet.models import Withdrawal
 
 
 class PaymentDecision(StrEnum):
@@ -47,9 +45,18 @@ DISPUTE_RESOLUTIONS = {
 
 
 def decide_payment(moderator: User, payment_id: UUID, action: PaymentDecision, reason: str) -> None:
+    if action == PaymentDecision.REFUND_TO_WALLET:
+        check_payer_is_active(payment_id)
     payment = PAYMENT_INTERVENTIONS[action](payment_id)
     record_payment_action(moderator, AuditAction(action), payment.id, payment.id, reason)
     commit()
+
+
+def check_payer_is_active(payment_id: UUID) -> None:
+    """A late capture can start a refund after the deletion, when nobody can reach the wallet."""
+    payer = get_or_404(select(User).join(Payment).where(Payment.id == payment_id))
+    if payer.deleted_at:
+        raise ConflictError("payer_deleted", "The payer's account is deleted or closing.")
 
 
 def decide_dispute(moderator: User, dispute_id: UUID, action: DisputeDecision, reason: str) -> None:
@@ -68,27 +75,6 @@ def record_payment_action(
     }
     record_moderator_action(
         moderator, action, subject_id, reason, user_id=payment.user_id, summary=summary
-    )
-
-
-def pay_withdrawal(moderator: User, withdrawal_id: UUID, bank_reference: str) -> None:
-    withdrawal = withdrawals.pay_withdrawal(withdrawal_id, bank_reference)
-    record_withdrawal_action(moderator, AuditAction.PAY_WITHDRAWAL, withdrawal, bank_reference)
-    commit()
-
-
-def reject_withdrawal(moderator: User, withdrawal_id: UUID, reason: str) -> None:
-    withdrawal = withdrawals.reject_withdrawal(withdrawal_id, reason)
-    record_withdrawal_action(moderator, AuditAction.REJECT_WITHDRAWAL, withdrawal, reason)
-    commit()
-
-
-def record_withdrawal_action(
-    moderator: User, action: AuditAction, withdrawal: Withdrawal, reason: str
-) -> None:
-    summary = localize_amount(withdrawal.amount_minor)
-    record_moderator_action(
-        moderator, action, withdrawal.id, reason, user_id=withdrawal.user_id, summary=summary
     )
 
 

@@ -1,6 +1,7 @@
 """The work that waits for a moderator. Every queue lists its oldest item first."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
@@ -12,6 +13,11 @@ from rifqa.core.database import RecordT, db
 from rifqa.core.pagination import Page, paginate
 from rifqa.disputes.models import Dispute, DisputeStatus
 from rifqa.moderation.purchases import Purchase, load_purchases
+from rifqa.moderation.withdrawals import (
+    WithdrawalAction,
+    get_takeover_time,
+    list_withdrawal_actions,
+)
 from rifqa.payments.models import IS_REFUND_STALLED, Payment, PaymentStatus
 from rifqa.providers.models import Provider
 from rifqa.trips.models import Trip, TripStatus
@@ -49,6 +55,13 @@ class DisputeCase:
     purchase: Purchase
 
 
+@dataclass(frozen=True)
+class WithdrawalCase:
+    withdrawal: Withdrawal
+    allowed_actions: list[WithdrawalAction]
+    takeover_at: datetime | None
+
+
 def count_queues() -> dict[str, int]:
     counts = [
         select(func.count())
@@ -71,9 +84,16 @@ def list_purchases(queue: Queue, **paging: Any) -> Page[Purchase]:
     return Page(load_purchases(page.items), page.next_cursor)
 
 
-def list_withdrawals(**paging: Any) -> Page[Withdrawal]:
-    statement = select(Withdrawal).options(joinedload(Withdrawal.user).joinedload(User.avatar))
-    return paginate_queue(Queue.WITHDRAWALS, statement, **paging)
+def list_withdrawals(moderator: User, **paging: Any) -> Page[WithdrawalCase]:
+    statement = select(Withdrawal).options(
+        joinedload(Withdrawal.user).joinedload(User.avatar), joinedload(Withdrawal.claimant)
+    )
+    page = paginate_queue(Queue.WITHDRAWALS, statement, **paging)
+    cases = [
+        WithdrawalCase(item, list_withdrawal_actions(item, moderator), get_takeover_time(item))
+        for item in page.items
+    ]
+    return Page(cases, page.next_cursor)
 
 
 def list_disputes(**paging: Any) -> Page[DisputeCase]:

@@ -12,11 +12,12 @@ from rifqa.disputes.models import DisputeCategory, DisputeStatus
 from rifqa.media.schemas import PersonSchema
 from rifqa.moderation.accounts import AccountAction
 from rifqa.moderation.listings import ListingAction
+from rifqa.moderation.withdrawals import WithdrawalAction
 from rifqa.orders.models import OrderStatus
 from rifqa.payments.schemas import PaymentSchema
 from rifqa.providers.schemas import ProviderSummarySchema
 from rifqa.trips.schemas import TripSchema
-from rifqa.wallet.schemas import BalanceSchema
+from rifqa.wallet.schemas import BalanceSchema, BankAccountSchema
 
 
 class QueueCountsSchema(ResponseSchema):
@@ -39,6 +40,7 @@ class AccountSchema(PersonSchema):
     created_at = Instant()
     suspended_at = Instant(allow_none=True)
     deleted_at = Instant(allow_none=True)
+    is_closing = fields.Boolean()
 
 
 class ModeratedListingSchema(ProviderSummarySchema):
@@ -103,14 +105,26 @@ class DisputeCaseSchema(ResponseSchema):
     purchase = fields.Nested(PurchaseSchema)
 
 
+class ClaimantSchema(ResponseSchema):
+    name = fields.String(allow_none=True)
+
+
 class RequestedWithdrawalSchema(ResponseSchema):
+    id = fields.UUID(attribute="withdrawal.id")
+    amount_minor = fields.Integer(attribute="withdrawal.amount_minor")
+    iban_suffix = fields.String(attribute="withdrawal.iban_suffix")
+    holder_name = fields.String(attribute="withdrawal.holder_name", allow_none=True)
+    is_account_closure = fields.Boolean(attribute="withdrawal.is_account_closure")
+    created_at = Instant(attribute="withdrawal.created_at")
+    user = fields.Nested(AccountSchema, attribute="withdrawal.user")
+    claimant = fields.Nested(ClaimantSchema, attribute="withdrawal.claimant", allow_none=True)
+    takeover_at = Instant(allow_none=True)
+    allowed_actions = fields.List(Choice(WithdrawalAction))
+
+
+class ClaimedWithdrawalSchema(BankAccountSchema):
     id = fields.UUID()
     amount_minor = fields.Integer()
-    iban = fields.String(allow_none=True)
-    holder_name = fields.String(allow_none=True)
-    is_account_closure = fields.Boolean()
-    created_at = Instant()
-    user = fields.Nested(AccountSchema)
 
 
 class QueuedTripSchema(TripSchema):

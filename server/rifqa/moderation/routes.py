@@ -17,6 +17,7 @@ from rifqa.moderation import (
     purchases,
     queues,
     trips,
+    withdrawals,
 )
 from rifqa.moderation import request_schemas as requests
 from rifqa.moderation import response_schemas as responses
@@ -70,8 +71,31 @@ def decide_payment(body: dict[str, Any], id: UUID) -> None:
 @authorize(Role.MODERATOR)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, responses.RequestedWithdrawalPageSchema)
-def list_requested_withdrawals(query: dict[str, Any]) -> Page[Withdrawal]:
-    return queues.list_withdrawals(**query)
+def list_requested_withdrawals(query: dict[str, Any]) -> Page[queues.WithdrawalCase]:
+    return queues.list_withdrawals(get_current_user(), **query)
+
+
+@blueprint.post("/withdrawals/<uuid:id>/claim")
+@authorize(Role.MODERATOR)
+@blueprint.response(200, responses.ClaimedWithdrawalSchema)
+def claim_withdrawal(id: UUID) -> Withdrawal:
+    return withdrawals.claim_withdrawal(get_current_user(), id)
+
+
+@blueprint.post("/withdrawals/<uuid:id>/release")
+@authorize(Role.MODERATOR)
+@blueprint.arguments(requests.ModerationReasonSchema)
+@blueprint.response(204)
+def release_withdrawal(body: dict[str, Any], id: UUID) -> None:
+    withdrawals.release_withdrawal(get_current_user(), id, **body)
+
+
+@blueprint.post("/withdrawals/<uuid:id>/take-over")
+@authorize(Role.MODERATOR)
+@blueprint.arguments(requests.ModerationReasonSchema)
+@blueprint.response(204)
+def take_over_withdrawal(body: dict[str, Any], id: UUID) -> None:
+    withdrawals.take_over_withdrawal(get_current_user(), id, **body)
 
 
 @blueprint.post("/withdrawals/<uuid:id>/pay")
@@ -79,7 +103,7 @@ def list_requested_withdrawals(query: dict[str, Any]) -> Page[Withdrawal]:
 @blueprint.arguments(requests.BankTransferRequestSchema)
 @blueprint.response(204)
 def pay_withdrawal(body: dict[str, Any], id: UUID) -> None:
-    money.pay_withdrawal(get_current_user(), id, **body)
+    withdrawals.pay_withdrawal(get_current_user(), id, **body)
 
 
 @blueprint.post("/withdrawals/<uuid:id>/reject")
@@ -87,7 +111,7 @@ def pay_withdrawal(body: dict[str, Any], id: UUID) -> None:
 @blueprint.arguments(requests.ModerationReasonSchema)
 @blueprint.response(204)
 def reject_withdrawal(body: dict[str, Any], id: UUID) -> None:
-    money.reject_withdrawal(get_current_user(), id, **body)
+    withdrawals.reject_withdrawal(get_current_user(), id, **body)
 
 
 @blueprint.get("/disputes")

@@ -23,6 +23,7 @@ from rifqa.payments.models import (
 )
 from rifqa.payments.settlement import sync_open_payment
 from rifqa.payments.transitions import PaymentAction, apply_payment_action
+from rifqa.profiles.service import lock_active_user
 from rifqa.wallet.ledger import get_balance, record_transaction
 from rifqa.wallet.models import TransactionKind
 
@@ -54,7 +55,7 @@ def find_repeated_payment(
     user: User, purpose: PaymentPurpose, checkout: Checkout
 ) -> Payment | None:
     """Lock the user, which serialises their checkouts, and return the key's earlier payment."""
-    lock_row(User, user.id)
+    lock_active_user(user)
     payment = db.session.scalar(
         select(Payment).where(
             Payment.user_id == user.id, Payment.idempotency_key == checkout.idempotency_key

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rifqa.core.clock import get_now
@@ -56,6 +56,13 @@ class Payment(Record):
         UniqueConstraint("user_id", "idempotency_key"),
         CheckConstraint("amount_minor > 0", name="positive_amount"),
         Index(None, "status", "created_at", "id"),
+        # The moderator's queue of stalled refunds.
+        Index(
+            None,
+            "created_at",
+            "id",
+            postgresql_where=text("refund_status = 'processing' AND refund_retry_at IS NULL"),
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -32,8 +32,9 @@ def update_profile(user: User, attributes: dict[str, Any]) -> User:
 
 
 def lock_active_user(user: User) -> None:
-    """Lock the user's row. Raise if the account was deleted since the request was authenticated."""
-    if lock_row(User, user.id).deleted_at:
+    """Lock the user's row. Raise if the account was deleted or suspended since authentication."""
+    locked_user = lock_row(User, user.id)
+    if locked_user.deleted_at or locked_user.suspended_at:
         raise UnauthorizedError("invalid_token", "The token's session was revoked.")
 
 

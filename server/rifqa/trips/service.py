@@ -7,11 +7,12 @@ from uuid import UUID
 
 from rifqa.accounts.models import Role, User
 from rifqa.addresses.models import AddressSnapshot
-from rifqa.core.database import commit, db, get_or_404, lock_row
+from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from rifqa.core.pagination import Page
 from rifqa.core.state_machine import Actor, StatusChange, list_status_changes
 from rifqa.payments.models import Payment
+from rifqa.profiles.service import lock_active_user
 from rifqa.trips import queries
 from rifqa.trips.lifecycle import apply_trip_action, lock_trip
 from rifqa.trips.models import ACTIVE_STATUSES, OPEN_STATUSES, Trip, TripStatus
@@ -95,7 +96,7 @@ def perform_action(
     if action == TripAction.FAIL and not reason:
         raise InvalidFieldError("reason", "required")
     # Account deletion and suspension take this lock before they look for the courier's trips.
-    lock_row(User, courier.id)
+    lock_active_user(courier)
     trip = lock_trip(trip_id)
     if trip.courier_id != courier.id and trip.status != TripStatus.UNASSIGNED:
         if action == TripAction.TAKE:

@@ -61,16 +61,20 @@ class Withdrawal(Record):
     idempotency_key: Mapped[UUID]
     amount_minor: Mapped[int]
     status: Mapped[WithdrawalStatus] = mapped_column(default=WithdrawalStatus.REQUESTED)
-    # True for the whole balance of an account that is about to be deleted.
+    # True for the whole balance of an account, withdrawn for its deletion.
     is_account_closure: Mapped[bool] = mapped_column(default=False)
     # Both are null once the account is purged.
     iban: Mapped[str | None]
     holder_name: Mapped[str | None]
+    # The moderator who makes the transfer, and the time of the claim's latest renewal.
+    claimant_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    claimed_at: Mapped[datetime | None]
     bank_reference: Mapped[str | None]
     rejection_reason: Mapped[str | None]
     decided_at: Mapped[datetime | None]
 
-    user: Mapped[User] = relationship(lazy="raise")
+    user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
+    claimant: Mapped[User | None] = relationship(foreign_keys=claimant_id, lazy="raise")
 
     @property
     def iban_suffix(self) -> str:

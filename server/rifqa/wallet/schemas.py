@@ -1,6 +1,6 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields
+from marshmallow import ValidationError, fields, post_load, validate
 from stdnum import iban
 
 from rifqa.core.pagination import build_page_schema
@@ -28,12 +28,23 @@ class Iban(Text):
         return iban.compact(number)
 
 
-class WithdrawalRequestSchema(RequestSchema):
-    idempotency_key = fields.UUID(required=True)
+class PayoutSchema(RequestSchema):
     amount_minor = Amount(minimum=1, required=True, strict=True)
     iban = Iban(80, required=True)
     holder_name = Text(70, required=True)
-    is_account_closure = fields.Boolean(load_default=False)
+
+
+class WithdrawalRequestSchema(PayoutSchema):
+    idempotency_key = fields.UUID(required=True)
+    is_account_closure = fields.Boolean(
+        validate=validate.Equal(False, error="invalid"),
+        metadata={"deprecated": True, "description": "Must be false. See POST /me/closure."},
+    )
+
+    @post_load
+    def remove_deprecated_field(self, data: dict[str, Any], **_: Any) -> dict[str, Any]:
+        data.pop("is_account_closure", None)
+        return data
 
 
 class BalanceSchema(ResponseSchema):

@@ -26,7 +26,6 @@ class WithdrawalRequest:
     amount_minor: int
     iban: str
     holder_name: str
-    is_account_closure: bool = False
 
 
 def request_withdrawal(user: User, request: WithdrawalRequest) -> Withdrawal:
@@ -38,10 +37,7 @@ def request_withdrawal(user: User, request: WithdrawalRequest) -> Withdrawal:
         )
     )
     if withdrawal is None:
-        if request.is_account_closure:
-            check_closing_amount(user, request.amount_minor)
-        else:
-            check_amount(user, request.amount_minor)
+        check_amount(user, request.amount_minor)
         withdrawal = insert_row(Withdrawal(user_id=user.id, **asdict(request)))
         publish_change(user.id, "wallet")
     commit()
@@ -50,21 +46,11 @@ def request_withdrawal(user: User, request: WithdrawalRequest) -> Withdrawal:
 
 def check_amount(user: User, amount_minor: int) -> None:
     if user.role not in EARNING_ROLES:
-        raise ForbiddenError("forbidden", "This role withdraws only with isAccountClosure.")
+        raise ForbiddenError("forbidden", "This role withdraws only through POST /me/closure.")
     if amount_minor < get_config().min_withdrawal_minor:
         raise InvalidFieldError("amountMinor", "below_min_withdrawal")
     if amount_minor > get_balance(user.id).withdrawable_minor:
         raise InvalidFieldError("amountMinor", "exceeds_withdrawable")
-
-
-def check_closing_amount(user: User, amount_minor: int) -> None:
-    balance = get_balance(user.id)
-    if balance.pending_minor > 0:
-        raise ConflictError("earnings_pending", f"pendingMinor is {balance.pending_minor}, not 0.")
-    if amount_minor != balance.withdrawable_minor:
-        raise ConflictError(
-            "balance_changed", f"amountMinor is {amount_minor}, not {balance.withdrawable_minor}."
-        )
 
 
 def pay_withdrawal(withdrawal_id: UUID, bank_reference: str) -> Withdrawal:

@@ -14,12 +14,14 @@ from dev import factories, shop_factories
 from rifqa.accounts.models import Role
 from rifqa.chat.messages import send_message
 from rifqa.chat.models import Conversation
-from rifqa.core.database import commit, db
+from rifqa.core.database import commit, db, insert_row
 from rifqa.disputes.models import Dispute
 from rifqa.disputes.resolution import reject_dispute
 from rifqa.providers.models import ServiceKind
 from rifqa.scheduling.models import ResourceKind
 from rifqa.trips.models import Trip
+from rifqa.wallet.ledger import get_balance
+from rifqa.wallet.models import Withdrawal
 from rifqa.wallet.withdrawals import pay_withdrawal
 from tests.support.api import ApiClient
 from tests.support.bookings import START_AT, build_checkout
@@ -155,14 +157,16 @@ def record_posts(owner, provider, listing):
 
 
 def withdraw_balance(participant):
-    request = {
-        "idempotencyKey": str(uuid4()),
-        "amountMinor": participant.send("GET", "/wallet")["withdrawableMinor"],
-        "iban": IBANS[participant.client.user.role],
-        "holderName": participant.marker,
-        "isAccountClosure": True,
-    }
-    pay_withdrawal(UUID(participant.send("POST", "/wallet/withdrawals", request)["id"]), "FT-1")
+    """The row is inserted directly, since neither an owner nor a small balance can request it."""
+    user = participant.client.user
+    withdrawal = Withdrawal(
+        user_id=user.id,
+        idempotency_key=uuid4(),
+        amount_minor=get_balance(user.id).withdrawable_minor,
+        iban=IBANS[user.role],
+        holder_name=participant.marker,
+    )
+    pay_withdrawal(insert_row(withdrawal).id, "FT-1")
     commit()
 
 

@@ -1,9 +1,9 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 
 from dev import factories, shop_factories
+from dev.moderation_factories import create_withdrawal
 from rifqa.accounts.models import Role
 from rifqa.accounts.service import find_user
 from tests.support.api import ApiClient, get_error, run_concurrently
@@ -115,19 +115,12 @@ def test_earning_blocks_while_pending_and_then_as_a_balance(clock, hours, expect
     assert list_kinds(ApiClient(courier)) == [expected_kind]
 
 
-def test_requested_withdrawal_blocks(owner, owner_client):
-    factories.credit_wallet(owner, 700)
-    request = {
-        "idempotencyKey": str(uuid4()),
-        "amountMinor": 700,
-        "iban": "SA0380000000608010167519",
-        "holderName": "Noura",
-        "isAccountClosure": True,
-    }
+def test_requested_withdrawal_blocks():
+    courier = factories.create_user(Role.COURIER)
 
-    owner_client.post("/wallet/withdrawals", request)
+    create_withdrawal(courier)
 
-    assert list_kinds(owner_client) == ["withdrawal"]
+    assert list_kinds(ApiClient(courier)) == ["withdrawal"]
 
 
 @pytest.mark.parametrize("role", ["owner", "provider"])

@@ -3,9 +3,13 @@ from functools import partial
 import pytest
 
 from dev.moderation_factories import create_booking_in_review, create_failed_refund
+from rifqa.accounts.models import User
+from rifqa.core.clock import get_now
+from rifqa.core.database import commit
 from rifqa.payments.refunds import process_refunds
 from rifqa.payments.tasks import review_payments
 from tests.support.api import get_error, run_concurrently, run_job
+from tests.support.database import reload_row
 from tests.support.moderation import REASON, decide, get_purchase, list_audit_actions, list_ids
 
 
@@ -103,3 +107,12 @@ def test_refund_is_credited_to_the_wallet_once(console, owner_client, refund_id)
 
     assert [response.status_code for response in responses] == [204, 409]
     assert owner_client.get("/wallet").json["totalMinor"] == 20_500
+
+
+def test_refund_is_not_credited_to_a_deleted_account(console, owner, refund_id):
+    reload_row(User, owner.id).deleted_at = get_now()
+    commit()
+
+    response = decide(console, "payments", refund_id, "refund_to_wallet")
+
+    assert get_error(response) == (409, "payer_deleted")

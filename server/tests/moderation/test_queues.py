@@ -2,11 +2,25 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
 
 from dev import factories, moderation_factories, shop_factories
 from rifqa.accounts.models import Role
+from rifqa.core.database import db
 from tests.support.database import record_queries
 from tests.support.moderation import REASON, decide, list_ids
+
+INDEX_NAMES = {
+    "payments": "ix_payments_status_created_at_id",
+    "refunds": "ix_payments_created_at_id",
+    "disputes": "ix_disputes_status_created_at_id",
+    "withdrawals": "ix_withdrawals_status_created_at_id",
+    "trips/failed": "ix_trips_status_created_at_id",
+    "trips/unassigned": "ix_trips_status_created_at_id",
+    "listings": "ix_providers_created_at_id",
+    "couriers": "ix_users_created_at_id",
+    "audit": "ix_audit_entries_created_at_id",
+}
 
 
 def fill_queues(charges):
@@ -14,7 +28,9 @@ def fill_queues(charges):
     moderation_factories.create_booking_in_review(charges, pet, service)
     moderation_factories.create_failed_refund(charges, pet, service)
     moderation_factories.create_dispute(charges, pet, service)
-    moderation_factories.create_withdrawal(factories.create_user(Role.PROVIDER))
+    moderation_factories.create_claimed_withdrawal(
+        factories.create_user(Role.PROVIDER), factories.create_user(Role.MODERATOR), timedelta()
+    )
     product = shop_factories.create_product(service.provider)
     for stage in ("failed", "unassigned"):
         shop_factories.create_order(product=product, stage=stage)
@@ -25,6 +41,30 @@ def count_queries(console, path, limit):
         items = console.get(f"/moderation/{path}", query={"limit": limit}).json["items"]
     assert len(items) == limit
     return len(statements)
+
+
+def explain_page_query(console, path):
+    """Return the plan of the paged query. Empty tables would otherwise be scanned and sorted."""
+    queries = []
+
+    def record_query(connection, cursor, statement, parameters, *_):
+        queries.append((statement, parameters))
+
+    event.listen(db.engine, "before_cursor_execute", record_query)
+    console.get(f"/moderation/{path}")
+    event.remove(db.engine, "before_cursor_execute", record_query)
+    statement, parameters = next(query for query in queries if "ORDER BY" in query[0])
+    with db.engine.begin() as connection:
+        connection.exec_driver_sql("SET LOCAL enable_seqscan = off; SET LOCAL enable_sort = off")
+        return "\n".join(connection.exec_driver_sql(f"EXPLAIN {statement}", parameters).scalars())
+
+
+@pytest.mark.parametrize(("path", "index_name"), INDEX_NAMES.items())
+def test_page_is_read_in_index_order(console, path, index_name):
+    plan = explain_page_query(console, path)
+
+    assert f"using {index_name} " in plan
+    assert "Sort" not in plan
 
 
 def test_counts_cover_every_queue(console, charges):
@@ -39,9 +79,8 @@ def test_query_counts_do_not_grow_with_the_page_size(console, charges):
     for _ in range(3):
         fill_queues(charges)
         decide(console, "accounts", factories.create_user().id, "suspend")
-    paths = "payments refunds disputes withdrawals trips/failed listings couriers audit"
 
-    for path in paths.split():
+    for path in INDEX_NAMES:
         assert count_queries(console, path, 1) == count_queries(console, path, 3), path
 
 

@@ -10,10 +10,12 @@ from tests.security.actors import (
     COURIERS,
     EVERYONE,
     LISTED_PROVIDERS,
+    MODERATOR,
     MODERATORS,
     NEW_PROVIDER,
     NEW_USER,
     OTHER_COURIER,
+    OTHER_MODERATOR,
     OTHER_OWNER,
     OTHER_PROVIDER,
     OWNER,
@@ -32,6 +34,7 @@ STRANGERS = refuse_with(404, *OWNERS_AND_PROVIDERS)
 ANY_STRANGER = refuse_with(404, *SIGNED_IN)
 NOT_THE_AUTHOR = refuse_with(403, *OWNERS_AND_PROVIDERS)
 WRONG_PARTY = STRANGERS | refuse_with(409, *PARTIES)
+WRONG_MODERATOR = refuse_with(409, *MODERATORS)
 FOREIGN_MEDIA = refuse_with(422, *SIGNED_IN)
 
 # fmt: off
@@ -50,7 +53,7 @@ ACCOUNT_RULES = [
     Rule("PATCH /me", [OWNER], {"avatarId": "{photo}"}, refusals=FOREIGN_MEDIA),
     Rule("PUT /me/contact", SIGNED_IN, bodies.CODE),
     Rule("GET /me/obligations", SIGNED_IN),
-    Rule("DELETE /me", [OTHER_OWNER, OTHER_PROVIDER, NEW_PROVIDER, OTHER_COURIER, *MODERATORS, NEW_USER], refusals=refuse_with(409, OWNER, PROVIDER, COURIER)),
+    Rule("DELETE /me", [OTHER_PROVIDER, NEW_PROVIDER, OTHER_COURIER, *MODERATORS, NEW_USER], refusals=refuse_with(409, *OWNERS, PROVIDER, COURIER)),
     Rule("GET /notifications", SIGNED_IN),
     Rule("POST /notifications/read", SIGNED_IN),
     Rule("POST /notifications/{notification}/read", [OWNER], refusals=ANY_STRANGER),
@@ -146,7 +149,7 @@ MONEY_RULES = [
     Rule("GET /wallet/overview", SIGNED_IN),
     Rule("GET /wallet/transactions", SIGNED_IN),
     Rule("POST /wallet/withdrawals", [PROVIDER, COURIER], bodies.WITHDRAWAL, refusals=refuse_with(422, *PROVIDERS, *COURIERS)),
-    Rule("POST /wallet/withdrawals", [OWNER], bodies.CLOSING_WITHDRAWAL, refusals=refuse_with(409, *SIGNED_IN)),
+    Rule("POST /me/closure", [OTHER_OWNER], bodies.CLOSURE, refusals=refuse_with(409, *SIGNED_IN)),
 ]
 
 BUSINESS_RULES = [
@@ -218,7 +221,11 @@ MODERATION_RULES = [
     Rule("GET /moderation/disputes", MODERATORS),
     Rule("POST /moderation/disputes/{dispute}/actions", MODERATORS, build_action("reject_dispute")),
     Rule("GET /moderation/withdrawals", MODERATORS),
-    Rule("POST /moderation/withdrawals/{withdrawal}/pay", MODERATORS, {"bankReference": "FT-1"}),
+    Rule("POST /moderation/withdrawals/{withdrawal}/claim", MODERATORS),
+    Rule("POST /moderation/withdrawals/{claimed_withdrawal}/claim", [MODERATOR], refusals=WRONG_MODERATOR),
+    Rule("POST /moderation/withdrawals/{claimed_withdrawal}/release", [MODERATOR], REASON, refusals=WRONG_MODERATOR),
+    Rule("POST /moderation/withdrawals/{claimed_withdrawal}/take-over", [OTHER_MODERATOR], REASON, refusals=WRONG_MODERATOR),
+    Rule("POST /moderation/withdrawals/{claimed_withdrawal}/pay", [MODERATOR], {"bankReference": "FT-1"}, refusals=WRONG_MODERATOR),
     Rule("POST /moderation/withdrawals/{withdrawal}/reject", MODERATORS, REASON),
     Rule("GET /moderation/trips/failed", MODERATORS),
     Rule("GET /moderation/trips/unassigned", MODERATORS),

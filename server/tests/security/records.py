@@ -19,6 +19,7 @@ from rifqa.core.state_machine import Actor
 from rifqa.media.files import Rendition, build_signed_url
 from rifqa.media.models import MediaKind
 from rifqa.media.uploads import start_upload
+from rifqa.moderation.withdrawals import TAKEOVER_DELAY
 from rifqa.notifications.models import Notification
 from rifqa.orders.transitions import OrderAction
 from rifqa.payments.models import Payment
@@ -197,9 +198,12 @@ def create_orders(rows):
 
 def create_wallets(rows):
     withdrawal = moderation_factories.create_withdrawal(rows["provider"])
-    for name in ("owner", "provider", "courier"):
+    claimed_withdrawal = moderation_factories.create_claimed_withdrawal(
+        rows["provider"], rows["moderator"], TAKEOVER_DELAY
+    )
+    for name in ("owner", "other_owner", "provider", "courier"):
         factories.credit_wallet(rows[name], 10_000)
-    return {"withdrawal": withdrawal}
+    return {"withdrawal": withdrawal, "claimed_withdrawal": claimed_withdrawal}
 
 
 def create_messages(rows):

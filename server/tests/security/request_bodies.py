@@ -3,7 +3,7 @@
 from dev.factories import RIYADH
 from tests.support.bookings import build_checkout
 from tests.support.business import SERVICE_REQUEST, build_hours_request
-from tests.support.money import build_withdrawal_request
+from tests.support.money import build_closure_request, build_withdrawal_request
 
 TEXT = "private-request-text"
 TRANSLATIONS = {"en": "Paws", "ar": "مخالب"}
@@ -32,7 +32,7 @@ CART = {"providerId": "{listing}", "items": [{"productId": "{product}", "quantit
 ORDER = CART | {"addressId": "{address}", "checkout": build_checkout(5500)}
 PREMIUM = {"checkout": build_checkout(2900)}
 WITHDRAWAL = build_withdrawal_request(5000, iban="GB82WEST12345698765432")
-CLOSING_WITHDRAWAL = WITHDRAWAL | {"amountMinor": 10_000, "isAccountClosure": True}
+CLOSURE = build_closure_request(10_000) | {"iban": WITHDRAWAL["iban"]}
 
 LISTING = {"name": TRANSLATIONS, "category": "clinic", "description": TRANSLATIONS}
 LISTING_UPDATE = LISTING | {"address": TRANSLATIONS, "point": RIYADH, "hours": HOURS}

@@ -1,4 +1,7 @@
+from tests.support.api import ApiClient
+
 REASON = "Checked with the customer"
+BANK_REFERENCE = "FT27010"
 
 
 def decide(console, resource, row_id, action):
@@ -23,3 +26,22 @@ def get_purchase(console, payment_id):
 
 def get_account(console, user_id):
     return console.get(f"/moderation/accounts/{user_id}").json
+
+
+def send_withdrawal_action(console, withdrawal_id, action):
+    """`action` is the last segment of the path: claim, release, take-over, pay or reject."""
+    bodies = {"claim": None, "pay": {"bankReference": BANK_REFERENCE}}
+    body = bodies.get(action, {"reason": REASON})
+    return console.post(f"/moderation/withdrawals/{withdrawal_id}/{action}", body)
+
+
+def claim_and_pay(console, withdrawal_id):
+    send_withdrawal_action(console, withdrawal_id, "claim")
+    return send_withdrawal_action(console, withdrawal_id, "pay")
+
+
+def sign_in(outbox, identifier):
+    client = ApiClient()
+    client.post("/auth/request-code", {"identifier": identifier})
+    code = outbox.list_entries(identifier)[0]["body"][:6]
+    return client.post("/auth/verify", {"identifier": identifier, "code": code})

@@ -54,6 +54,14 @@ def request_withdrawal(client, amount_minor, **overrides):
     return client.post("/wallet/withdrawals", build_withdrawal_request(amount_minor, **overrides))
 
 
+def build_closure_request(amount_minor):
+    return {"amountMinor": amount_minor, "iban": IBAN, "holderName": "Sara Al Dosari"}
+
+
+def request_closure(client, amount_minor):
+    return client.post("/me/closure", build_closure_request(amount_minor))
+
+
 def buy_premium(client, method="card"):
     return client.post("/premium/payments", {"checkout": build_checkout(2900, method)})
 

@@ -24,7 +24,7 @@ export const moderation: Arabic<typeof english> = {
     withdrawals: {
       label: 'السحب',
       emptyTitle: 'صُرفت كل المستحقات',
-      emptyMessage: 'تظهر هنا طلبات السحب الجديدة مع بياناتها البنكية.',
+      emptyMessage: 'تنتظر طلبات السحب الجديدة هنا حتى تُحوَّل.',
     },
     refunds: {
       label: 'الاسترداد',
@@ -55,7 +55,10 @@ export const moderation: Arabic<typeof english> = {
   buttons: {
     confirm: 'تأكيد',
     fail: 'رفض',
-    markPaid: 'تم التحويل',
+    startTransfer: 'بدء التحويل',
+    continueTransfer: 'متابعة',
+    release: 'ترك التحويل لزميل',
+    takeOver: 'تولّي التحويل',
     reject: 'رفض',
     refund: 'إعادة المبلغ',
     retryCard: 'إلى البطاقة مجددًا',
@@ -70,6 +73,9 @@ export const moderation: Arabic<typeof english> = {
     fail_payment: 'رُفضت الدفعة',
     retry_refund: 'أُعيدت محاولة الاسترداد',
     refund_to_wallet: 'تمت تسوية الاسترداد',
+    claim_withdrawal: 'بدأ التحويل',
+    release_withdrawal: 'أُعيد التحويل إلى القائمة',
+    take_over_withdrawal: 'تم تولّي التحويل',
     pay_withdrawal: 'صُرف طلب السحب',
     reject_withdrawal: 'رُفض طلب السحب',
     refund_dispute: 'قُبلت الشكوى وأُعيد المبلغ',
@@ -102,6 +108,7 @@ export const moderation: Arabic<typeof english> = {
   },
   states: {
     suspended: 'موقوف',
+    closing: 'قيد الإغلاق',
     deleted: 'محذوف',
     invited: 'مدعو',
     verified: 'موثّق',
@@ -122,12 +129,16 @@ export const moderation: Arabic<typeof english> = {
     delivered: 'تم التوصيل',
   },
   withdrawal: {
-    title: 'تسجيل تحويل %{amount}',
-    message: 'نفّذ التحويل في البنك أولًا. تسجيله هنا يخصم المبلغ من المحفظة نهائيًا.',
+    title: 'تحويل %{amount}',
+    message: 'التحويل محجوز لك. نفّذه في البنك مرة واحدة ثم سجّله هنا، فيُخصم من المحفظة نهائيًا.',
     bankReference: 'الرقم المرجعي للتحويل',
     submit: 'تسجيل التحويل',
     suspendedAccount: 'هذا الحساب موقوف. تحقق قبل التحويل.',
-    closure: 'كامل الرصيد، تمهيدًا لحذف الحساب',
+    closure: 'رصيد ختامي: صرفه يحذف الحساب، ورفضه يعيد فتحه.',
+    closureWithoutDeletion: 'طُلب لإغلاق الحساب، لكن صرفه لن يحذفه.',
+    claimedByUser: 'محجوز لك. راجع البنك قبل أن تعيد إرساله.',
+    claimedByColleague: 'التحويل قيد التنفيذ لدى %{name}',
+    takeoverTime: 'يتاح من الساعة %{time} إن لم يكتمل.',
   },
   trip: {
     from: 'من',
@@ -200,6 +211,10 @@ export const moderation: Arabic<typeof english> = {
     title: 'سجل القرارات',
     emptyTitle: 'لا قرارات بعد',
     emptyMessage: 'يُحفظ هنا كل قرار مع صاحبه ووقته وسببه.',
+  },
+  errors: {
+    withdrawal_claimed: 'هذا التحويل لدى مشرف آخر فلا ترسله. وإن كنت أرسلته فأبلغه الآن.',
+    payer_deleted: 'هذا الحساب محذوف، فلا يُعاد المبلغ إلا إلى البطاقة.',
   },
   fieldErrors: {
     already_has_role: 'هذا مرتبط بحساب قائم. استخدم هاتفًا أو بريدًا آخر.',

@@ -37,6 +37,21 @@ export const decisions: Arabic<typeof english> = {
     firstReason: 'الاسم لا يطابق الآيبان',
     secondReason: 'رفض البنك التحويل',
   },
+  release_withdrawal: {
+    title: 'ترك هذا التحويل؟',
+    message: 'اتركه فقط إن لم ترسل شيئًا، لأن مشرفًا آخر سيحوّل %{amount}.',
+    submit: 'ترك التحويل',
+    firstReason: 'لم يُرسل: انتهت مناوبتي',
+    secondReason: 'لم يُرسل: البنك غير متاح',
+  },
+  take_over_withdrawal: {
+    title: 'تولّي التحويل بدل %{name}؟',
+    message:
+      'ربما أُرسل مبلغ %{amount} بالفعل. راجع كشف الحساب أولًا، فإن وجدته فسجّل مرجعه ولا ترسل شيئًا.',
+    submit: 'تولّي التحويل',
+    firstReason: 'لا حوالة في كشف الحساب',
+    secondReason: 'أُرسل ولم يُسجَّل',
+  },
   refund_dispute: {
     title: 'إعادة %{amount}؟',
     message: 'يعود المبلغ كاملًا إلى %{name} ويُلغى ربح مقدّم الخدمة منه. يطّلع الطرفان على السبب.',

@@ -61,10 +61,15 @@ export const profile: Arabic<typeof english> = {
     blockedReason: 'أنهِ الأمور المذكورة أعلاه أولًا.',
     readyTitle: 'يعزّ علينا رحيلك',
     readyMessage: 'لا شيء معلّق في حسابك. لا يمكن التراجع عن الحذف.',
+    balanceMessage: 'لم يبقَ إلا رصيدك. أخبرنا إلى أين نحوّله.',
     consequencesTitle: 'ماذا سيحدث؟',
+    paidOut: {
+      title: 'نحوّل %{amount} إلى حسابك البنكي',
+      text: 'يُحذف حسابك بعد إتمام التحويل.',
+    },
     signedOut: {
       title: 'يُسجَّل خروجك فورًا',
-      text: 'من كل الهواتف، ويُحذف اسمك ورقمك وبريدك في الحال.',
+      text: 'من كل الهواتف، ويُحذف اسمك ورقمك وبريدك مع الحساب.',
     },
     erased: {
       title: 'يُمحى محتواك خلال 30 يومًا',
@@ -87,8 +92,9 @@ export const profile: Arabic<typeof english> = {
       refund: 'مبلغ قيد الاسترداد',
       withdrawal: 'طلب سحب بانتظار التحويل',
       pending_earnings: 'أرباح لم تُتح بعد',
-      balance: 'اسحب رصيدك',
+      balance: 'رصيد المحفظة',
     },
+    enterBankDetails: 'أدخل بياناتك البنكية',
     action: 'احذف حسابي',
     confirmTitle: 'حذف حسابك نهائيًا؟',
     confirmMessage: 'ستفقد سجلّك ومحادثاتك وصورك، ولا يمكن التراجع عن ذلك.',

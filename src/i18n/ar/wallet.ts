@@ -34,7 +34,6 @@ export const wallet: Arabic<typeof english> = {
   ibanHint: 'انسخه من تطبيق البنك، ولا بأس بالمسافات.',
   holderName: 'اسم صاحب الحساب',
   holderNameHint: 'كما هو مسجّل لدى البنك تمامًا.',
-  closureNote: 'سنحوّل رصيدك كاملًا إلى حسابك البنكي لتتمكن من حذف حسابك.',
   requestWithdrawal: 'اطلب السحب',
   belowMinimum: 'يمكنك السحب حين يبلغ المتاح %{minimum}.',
   nothingToWithdraw: 'لا يوجد رصيد للسحب.',
@@ -45,8 +44,21 @@ export const wallet: Arabic<typeof english> = {
     transfer: 'التحويل إلى حسابك البنكي',
     transferDetail: 'سنرسل إليك مرجع الحوالة.',
   },
+  closure: {
+    amountLabel: 'سنحوّل إلى حسابك البنكي',
+    signOut: { title: 'يُغلق حسابك الآن', detail: 'يُسجَّل خروجك من كل الهواتف.' },
+    transfer: {
+      title: 'نحوّل رصيدك',
+      detail: 'إن تعذّر التحويل أعدنا فتح حسابك برصيده وأخبرناك بالسبب.',
+    },
+    deletion: { title: 'يُحذف حسابك', detail: 'ونرسل إليك مرجع الحوالة.' },
+    submit: 'اسحب الرصيد واحذف حسابي',
+    confirmMessage:
+      'سنحوّل %{amount} إلى حسابك البنكي. ستفقد سجلّك ومحادثاتك وصورك، ولا يمكنك التراجع.',
+    done: 'أُغلق حسابك. سنراسلك بعد إتمام التحويل.',
+  },
   errors: {
-    earnings_pending: 'بعض أرباحك ما زال قيد الانتظار. حاول مجددًا بعد إتاحته.',
+    account_closing: 'هذا الحساب مغلق، ورصيده في طريقه إلى حسابك البنكي.',
     balance_changed: 'تغيّر رصيدك. راجع المبلغ الجديد وحاول مجددًا.',
   },
   fieldErrors: {

@@ -18,7 +18,7 @@ export const moderation = {
     withdrawals: {
       label: 'Withdrawals',
       emptyTitle: 'Everyone is paid',
-      emptyMessage: 'New withdrawal requests will appear here with their bank details.',
+      emptyMessage: 'New withdrawal requests will wait here for their bank transfer.',
     },
     refunds: {
       label: 'Refunds',
@@ -49,7 +49,10 @@ export const moderation = {
   buttons: {
     confirm: 'Confirm',
     fail: 'Fail',
-    markPaid: 'Mark paid',
+    startTransfer: 'Start transfer',
+    continueTransfer: 'Continue',
+    release: 'Release to the team',
+    takeOver: 'Take over',
     reject: 'Reject',
     refund: 'Refund in full',
     retryCard: 'Retry card',
@@ -64,6 +67,9 @@ export const moderation = {
     fail_payment: 'Payment failed',
     retry_refund: 'Refund retried',
     refund_to_wallet: 'Refund settled',
+    claim_withdrawal: 'Transfer started',
+    release_withdrawal: 'Transfer released',
+    take_over_withdrawal: 'Transfer taken over',
     pay_withdrawal: 'Withdrawal paid',
     reject_withdrawal: 'Withdrawal rejected',
     refund_dispute: 'Dispute refunded',
@@ -96,6 +102,7 @@ export const moderation = {
   },
   states: {
     suspended: 'Suspended',
+    closing: 'Closing',
     deleted: 'Deleted',
     invited: 'Invited',
     verified: 'Verified',
@@ -116,12 +123,17 @@ export const moderation = {
     delivered: 'Delivered',
   },
   withdrawal: {
-    title: 'Mark %{amount} as paid',
-    message: 'Make the transfer at the bank first. Recording it debits the wallet for good.',
+    title: 'Transfer %{amount}',
+    message:
+      'It’s reserved for you. Send it from the bank once, then record it here. That debits the wallet for good.',
     bankReference: 'Bank reference',
     submit: 'Record transfer',
     suspendedAccount: 'This account is suspended. Check before you pay.',
-    closure: 'The whole balance, before the account is deleted',
+    closure: 'Final balance. Paying deletes the account, and rejecting reopens it.',
+    closureWithoutDeletion: 'Requested to close the account, but paying won’t delete it.',
+    claimedByUser: 'Reserved for you. Check the bank before you send it again.',
+    claimedByColleague: '%{name} is making this transfer',
+    takeoverTime: 'Possible from %{time}, if it’s still unfinished.',
   },
   trip: {
     from: 'From',
@@ -187,6 +199,11 @@ export const moderation = {
     title: 'Audit log',
     emptyTitle: 'No decisions yet',
     emptyMessage: 'Every decision is kept here with who made it, when and why.',
+  },
+  errors: {
+    withdrawal_claimed:
+      'Another moderator has this transfer. Don’t send it. If you already have, tell them now.',
+    payer_deleted: 'This account is deleted, so the refund can only go to the card.',
   },
   fieldErrors: {
     already_has_role: 'This already belongs to an account. Use another phone or e-mail.',

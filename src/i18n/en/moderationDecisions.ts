@@ -35,6 +35,21 @@ export const decisions = {
     firstReason: 'Name doesn’t match the IBAN',
     secondReason: 'Bank refused the transfer',
   },
+  release_withdrawal: {
+    title: 'Release this transfer?',
+    message: 'Only if you sent nothing: another moderator will then send %{amount}.',
+    submit: 'Release transfer',
+    firstReason: 'Not sent: my shift ended',
+    secondReason: 'Not sent: the bank is unavailable',
+  },
+  take_over_withdrawal: {
+    title: 'Take over from %{name}?',
+    message:
+      'They may have sent %{amount} already. Check the bank statement first. If it’s there, record its reference and send nothing.',
+    submit: 'Take over transfer',
+    firstReason: 'Statement shows no transfer',
+    secondReason: 'Sent, but not recorded',
+  },
   refund_dispute: {
     title: 'Refund %{amount}?',
     message:

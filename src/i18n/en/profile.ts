@@ -59,10 +59,15 @@ export const profile = {
     blockedReason: 'Settle the items above first.',
     readyTitle: 'We’re sorry to see you go',
     readyMessage: 'Nothing is left to settle. Deleting your account can’t be undone.',
+    balanceMessage: 'Only your balance is left. Tell us where to send it.',
     consequencesTitle: 'What happens',
+    paidOut: {
+      title: 'We send %{amount} to your bank',
+      text: 'Your account is deleted once the transfer is made.',
+    },
     signedOut: {
       title: 'You’re signed out at once',
-      text: 'On every phone. Your name, number and e-mail are removed straight away.',
+      text: 'On every phone. Your name, number and e-mail go with the account.',
     },
     erased: {
       title: 'Your content is erased within 30 days',
@@ -85,8 +90,9 @@ export const profile = {
       refund: 'Refund on its way',
       withdrawal: 'Withdrawal awaiting payment',
       pending_earnings: 'Earnings not yet available',
-      balance: 'Withdraw your balance',
+      balance: 'Wallet balance',
     },
+    enterBankDetails: 'Enter bank details',
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'You’ll lose your history, chats and photos. This can’t be undone.',

@@ -32,7 +32,6 @@ export const wallet = {
   ibanHint: 'Copy it from your bank’s app. Spaces are fine.',
   holderName: 'Account holder',
   holderNameHint: 'The name exactly as your bank has it.',
-  closureNote: 'We’ll send your whole balance to your bank, so that you can delete your account.',
   requestWithdrawal: 'Request withdrawal',
   belowMinimum: 'You can withdraw once %{minimum} is available.',
   nothingToWithdraw: 'There’s nothing to withdraw.',
@@ -43,8 +42,21 @@ export const wallet = {
     transfer: 'Transfer to your bank',
     transferDetail: 'We’ll send you the bank’s reference.',
   },
+  closure: {
+    amountLabel: 'We’ll send to your bank',
+    signOut: { title: 'Your account closes now', detail: 'You’re signed out on every phone.' },
+    transfer: {
+      title: 'We transfer your balance',
+      detail: 'If we can’t, your account reopens with its balance, and we tell you why.',
+    },
+    deletion: { title: 'Your account is deleted', detail: 'We send you the bank’s reference.' },
+    submit: 'Withdraw and delete',
+    confirmMessage:
+      'We’ll send %{amount} to your bank. You’ll lose your history, chats and photos, and you can’t cancel this.',
+    done: 'Your account is closed. We’ll write to you after the transfer.',
+  },
   errors: {
-    earnings_pending: 'Some of your earnings are still pending. Try again once they’re available.',
+    account_closing: 'This account is closed, and its balance is on the way to your bank.',
     balance_changed: 'Your balance has changed. Check the new amount and try again.',
   },
   fieldErrors: {

@@ -11,13 +11,13 @@ import { FailedTripQueue, ListingQueue, UnassignedTripQueue } from './components
 import { QueueTabs } from './components/QueueTabs';
 import { useDecisionSheet } from './useDecisionSheet';
 
-const QUEUE_LISTS = {
+const QUEUE_COMPONENTS = {
   failedTrips: FailedTripQueue,
   unassignedTrips: UnassignedTripQueue,
   listings: ListingQueue,
 };
-type Queue = keyof typeof QUEUE_LISTS;
-const QUEUES = Object.keys(QUEUE_LISTS) as Queue[];
+type Queue = keyof typeof QUEUE_COMPONENTS;
+const QUEUES = Object.keys(QUEUE_COMPONENTS) as Queue[];
 
 export function OperationsScreen() {
   const [queue, setQueue] = useState<Queue>('failedTrips');
@@ -25,7 +25,7 @@ export function OperationsScreen() {
   const query = useDebouncedValue(searchText.trim());
   const counts = useQueueCounts();
   const { openDecision, decisionSheet } = useDecisionSheet();
-  const QueueList = QUEUE_LISTS[queue];
+  const SelectedQueue = QUEUE_COMPONENTS[queue];
   return (
     <Screen
       title={t('common.tabs.Operations')}
@@ -45,7 +45,7 @@ export function OperationsScreen() {
         </>
       }
     >
-      {query ? <LookupResults query={query} /> : <QueueList openDecision={openDecision} />}
+      {query ? <LookupResults query={query} /> : <SelectedQueue openDecision={openDecision} />}
       {decisionSheet}
     </Screen>
   );

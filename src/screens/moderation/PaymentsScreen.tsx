@@ -4,31 +4,32 @@ import { useQueueCounts } from '@/api/moderation';
 import { Screen } from '@/components/Screen';
 import { t } from '@/i18n';
 
-import { DisputeQueue, RefundQueue, ReviewQueue, WithdrawalQueue } from './components/MoneyQueues';
+import { DisputeQueue, RefundQueue, ReviewQueue } from './components/PurchaseQueues';
+import { WithdrawalQueue } from './components/WithdrawalQueue';
 import { QueueTabs } from './components/QueueTabs';
 import { useDecisionSheet } from './useDecisionSheet';
 
-const QUEUE_LISTS = {
+const QUEUE_COMPONENTS = {
   payments: ReviewQueue,
   withdrawals: WithdrawalQueue,
   refunds: RefundQueue,
   disputes: DisputeQueue,
 };
-type Queue = keyof typeof QUEUE_LISTS;
-const QUEUES = Object.keys(QUEUE_LISTS) as Queue[];
+type Queue = keyof typeof QUEUE_COMPONENTS;
+const QUEUES = Object.keys(QUEUE_COMPONENTS) as Queue[];
 
 export function PaymentsScreen() {
   const [queue, setQueue] = useState<Queue>('payments');
   const counts = useQueueCounts();
   const { openDecision, decisionSheet } = useDecisionSheet();
-  const QueueList = QUEUE_LISTS[queue];
+  const SelectedQueue = QUEUE_COMPONENTS[queue];
   return (
     <Screen
       title={t('common.tabs.Payments')}
       header={<QueueTabs queues={QUEUES} counts={counts} value={queue} onChange={setQueue} />}
       offlineMessage={t('moderation.offline')}
     >
-      <QueueList openDecision={openDecision} />
+      <SelectedQueue openDecision={openDecision} />
       {decisionSheet}
     </Screen>
   );

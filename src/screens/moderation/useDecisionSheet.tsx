@@ -4,6 +4,10 @@ import { type DecisionRequest, DecisionSheet } from './components/DecisionSheet'
 
 export type OpenDecision = (request: DecisionRequest) => void;
 
+export interface QueueProps {
+  openDecision: OpenDecision;
+}
+
 /** Keeps the sheet in the screen, so that it outlives a row that a refetch removes. */
 export function useDecisionSheet(onDecided?: () => void) {
   const [request, setRequest] = useState<DecisionRequest | null>(null);

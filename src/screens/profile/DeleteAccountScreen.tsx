@@ -24,11 +24,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const title = t('profile.deletion.title');
   const obligations = obligationsQuery.data?.items;
   if (!obligations) return <PendingScreen title={title} query={obligationsQuery} />;
-  const isBlocked = obligations.length > 0;
+  // A balance alone does not block: the deletion withdraws it.
+  const balance = obligations.find(({ kind }) => kind === 'balance');
+  const blockers = obligations.filter((obligation) => obligation !== balance);
+  const isBlocked = blockers.length > 0;
 
-  function openObligation({ kind, target, targetId }: Obligation) {
-    if (kind === 'balance') navigation.navigate('WithdrawBalance');
-    else if (target === 'wallet') navigation.navigate('Wallet');
+  function openObligation({ target, targetId }: Obligation) {
+    if (target === 'wallet') navigation.navigate('Wallet');
     else if (target === 'premium') navigation.navigate('Premium');
     else if (targetId && (target === 'booking' || target === 'order' || target === 'trip'))
       navigation.navigate(RECORD_SCREENS[target], { id: targetId });
@@ -51,10 +53,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       footer={
         <Button
           variant="danger"
-          label={t('profile.deletion.action')}
+          label={t(balance ? 'profile.deletion.enterBankDetails' : 'profile.deletion.action')}
           isLoading={deleteAccount.isPending}
           disabledReason={isBlocked && t('profile.deletion.blockedReason')}
-          onPress={confirmDeletion}
+          onPress={balance ? () => navigation.navigate('WithdrawBalance') : confirmDeletion}
         />
       }
     >
@@ -65,7 +67,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
               {t('profile.deletion.blockedMessage')}
             </Text>
             <RowCard>
-              {obligations.map((obligation, index) => (
+              {blockers.map((obligation, index) => (
                 <ObligationRow
                   key={index}
                   obligation={obligation}
@@ -78,10 +80,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <EmptyState
             illustration="dog"
             title={t('profile.deletion.readyTitle')}
-            message={t('profile.deletion.readyMessage')}
+            message={t(`profile.deletion.${balance ? 'balanceMessage' : 'readyMessage'}`)}
           />
         )}
-        <DeletionConsequences isPremium={isPremium} />
+        <DeletionConsequences isPremium={isPremium} balanceMinor={balance?.amountMinor} />
       </ScreenScroll>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { WithdrawalRequest } from '@/api/generated';
+import type { Payout } from '@/api/generated';
 import { useRequestWithdrawal, useWalletOverview } from '@/api/wallet';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -16,25 +16,17 @@ import { SuccessMark } from '@/screens/payments/SuccessMark';
 
 import { WithdrawForm } from './components/WithdrawForm';
 
-export function WithdrawScreen({ navigation, route }: ScreenProps<'Withdraw' | 'WithdrawBalance'>) {
+export function WithdrawScreen({ navigation }: ScreenProps<'Withdraw'>) {
   const overviewQuery = useWalletOverview();
   const { mutateAsync: requestWithdrawal, data: withdrawal } = useRequestWithdrawal();
   const { getKey } = useIdempotencyKey();
-  const submitRequest = (request: Omit<WithdrawalRequest, 'idempotencyKey'>) =>
-    requestWithdrawal({ body: { ...request, idempotencyKey: getKey(request) } });
+  const submitRequest = (payout: Payout) =>
+    requestWithdrawal({ body: { ...payout, idempotencyKey: getKey(payout) } });
 
   if (!overviewQuery.data) {
     return <PendingScreen title={t('wallet.withdraw')} query={overviewQuery} />;
   }
-  if (!withdrawal) {
-    return (
-      <WithdrawForm
-        overview={overviewQuery.data}
-        isAccountClosure={route.name === 'WithdrawBalance'}
-        onSubmit={submitRequest}
-      />
-    );
-  }
+  if (!withdrawal) return <WithdrawForm overview={overviewQuery.data} onSubmit={submitRequest} />;
   return (
     <Screen
       title={t('wallet.withdraw')}

@@ -1,16 +1,17 @@
+import { CloseAccountScreen } from './CloseAccountScreen';
 import { WalletScreen } from './WalletScreen';
 import { WithdrawScreen } from './WithdrawScreen';
 
 export type Params = {
   Wallet: undefined;
   Withdraw: undefined;
-  /** Withdraws the whole balance of an account that is about to be deleted. */
+  /** Deletes the account by withdrawing its whole balance. */
   WithdrawBalance: undefined;
 };
 
 export const stackScreens = {
   Wallet: WalletScreen,
   Withdraw: WithdrawScreen,
-  WithdrawBalance: WithdrawScreen,
+  WithdrawBalance: CloseAccountScreen,
 };
 export const tabScreens = { WalletTab: WalletScreen };

@@ -65,6 +65,7 @@ export function AccountCard({ account, balance }: { account: Account; balance: B
 
 /** Renders nothing for an account in good standing. */
 export function AccountStatePill({ account }: { account: Account }) {
+  if (account.isClosing) return <Pill label={t('moderation.states.closing')} tone="warning" />;
   if (account.deletedAt) return <Pill label={t('moderation.states.deleted')} tone="neutral" />;
   if (account.suspendedAt) return <Pill label={t('moderation.states.suspended')} tone="danger" />;
   const isInvited = account.role === 'courier' && !account.name;

@@ -12,6 +12,7 @@ type UncapturedStatus = 'initiated' | 'pending' | 'declined' | 'refunded';
 const DESTRUCTIVE_ACTIONS: Decision['action'][] = [
   'fail_payment',
   'reject_withdrawal',
+  'take_over_withdrawal',
   'reject_dispute',
   'cancel_trip',
   'unverify_listing',

@@ -3,24 +3,19 @@ import { View } from 'react-native';
 
 import { useFailedTrips, useUnassignedTrips, useUnverifiedListings } from '@/api/moderation';
 import { ActionTile } from '@/components/ActionTile';
-import { PagedList } from '@/components/PagedList';
 import { t } from '@/i18n';
 
-import type { OpenDecision } from '../useDecisionSheet';
-import { EmptyQueue } from './EmptyQueue';
+import type { QueueProps } from '../useDecisionSheet';
+import { QueueList } from './QueueList';
 import { QueuedTripCard } from './QueuedTripCard';
 import { UnverifiedListingCard } from './UnverifiedListingCard';
 
-interface QueueProps {
-  openDecision: OpenDecision;
-}
-
 export function FailedTripQueue({ openDecision }: QueueProps) {
   return (
-    <PagedList
+    <QueueList
+      queue="failedTrips"
       query={useFailedTrips()}
       header={<Shortcuts />}
-      empty={<EmptyQueue queue="failedTrips" />}
       renderItem={(trip) => <QueuedTripCard trip={trip} openDecision={openDecision} />}
     />
   );
@@ -28,10 +23,10 @@ export function FailedTripQueue({ openDecision }: QueueProps) {
 
 export function UnassignedTripQueue({ openDecision }: QueueProps) {
   return (
-    <PagedList
+    <QueueList
+      queue="unassignedTrips"
       query={useUnassignedTrips()}
       header={<Shortcuts />}
-      empty={<EmptyQueue queue="unassignedTrips" />}
       renderItem={(trip) => <QueuedTripCard trip={trip} openDecision={openDecision} />}
     />
   );
@@ -39,10 +34,10 @@ export function UnassignedTripQueue({ openDecision }: QueueProps) {
 
 export function ListingQueue({ openDecision }: QueueProps) {
   return (
-    <PagedList
+    <QueueList
+      queue="listings"
       query={useUnverifiedListings()}
       header={<Shortcuts />}
-      empty={<EmptyQueue queue="listings" />}
       renderItem={(listing) => (
         <UnverifiedListingCard listing={listing} openDecision={openDecision} />
       )}

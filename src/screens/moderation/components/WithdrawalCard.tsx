@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { RequestedWithdrawal } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { formatRelativeDateTime } from '@/format/dates';
+import { formatRelativeDateTime, formatTime } from '@/format/dates';
 import { formatMoney } from '@/format/money';
-import { joinFacts } from '@/format/text';
+import { getPersonName, joinFacts } from '@/format/text';
 import { t } from '@/i18n';
 
 import { getAccountName } from '../labels';
@@ -14,51 +15,92 @@ import { CASE_PICTURE_SIZE, CaseAlert, CaseButtons, CaseCard, CasePanel } from '
 
 interface WithdrawalCardProps {
   withdrawal: RequestedWithdrawal;
+  isClaiming: boolean;
+  onClaim: () => void;
   openDecision: OpenDecision;
-  onPay: () => void;
 }
 
-export function WithdrawalCard({ withdrawal, openDecision, onPay }: WithdrawalCardProps) {
+export function WithdrawalCard(props: WithdrawalCardProps) {
   const navigation = useNavigation();
-  const { id, user, amountMinor } = withdrawal;
-  const values = { name: getAccountName(user), amount: formatMoney(amountMinor) };
+  const { user, amountMinor, createdAt, holderName, ibanSuffix } = props.withdrawal;
   return (
     <CaseCard
       picture={<Avatar person={user} size={CASE_PICTURE_SIZE} />}
-      title={values.name}
+      title={getAccountName(user)}
       lines={[
         joinFacts([
           user.role && t(`moderation.roles.${user.role}`),
-          formatRelativeDateTime(withdrawal.createdAt),
+          formatRelativeDateTime(createdAt),
         ]),
       ]}
       amountMinor={amountMinor}
       onOpen={() => navigation.navigate('ModerationAccount', { id: user.id })}
     >
-      <BankDetails withdrawal={withdrawal} />
+      <CasePanel>
+        <Text isStrong>{joinFacts([holderName])}</Text>
+        <Text variant="caption" color="secondaryText">
+          {t('wallet.ibanEnding', { suffix: ibanSuffix })}
+        </Text>
+      </CasePanel>
       {user.suspendedAt && <CaseAlert message={t('moderation.withdrawal.suspendedAccount')} />}
-      {withdrawal.isAccountClosure && <CaseAlert message={t('moderation.withdrawal.closure')} />}
+      {user.isClosing && <CaseAlert message={t('moderation.withdrawal.closure')} />}
+      {props.withdrawal.isAccountClosure && !user.isClosing && (
+        <CaseAlert message={t('moderation.withdrawal.closureWithoutDeletion')} />
+      )}
+      <WithdrawalActions {...props} />
+    </CaseCard>
+  );
+}
+
+function WithdrawalActions({ withdrawal, isClaiming, onClaim, openDecision }: WithdrawalCardProps) {
+  const { id, claimant, takeoverAt, allowedActions } = withdrawal;
+  const amount = formatMoney(withdrawal.amountMinor);
+  const isClaimant = allowedActions.includes('pay_withdrawal');
+
+  if (claimant && takeoverAt && !isClaimant) {
+    const name = getPersonName(claimant);
+    return (
+      <>
+        <CaseAlert message={t('moderation.withdrawal.claimedByColleague', { name })} />
+        <Button
+          size="small"
+          variant="outline"
+          label={t('moderation.buttons.takeOver')}
+          disabledReason={
+            !allowedActions.includes('take_over_withdrawal') &&
+            t('moderation.withdrawal.takeoverTime', { time: formatTime(takeoverAt) })
+          }
+          onPress={() =>
+            openDecision({ action: 'take_over_withdrawal', id, values: { name, amount } })
+          }
+        />
+      </>
+    );
+  }
+
+  const values = { name: getAccountName(withdrawal.user), amount };
+  return (
+    <>
+      {isClaimant && <CaseAlert message={t('moderation.withdrawal.claimedByUser')} />}
       <CaseButtons
         secondary={{
           label: t('moderation.buttons.reject'),
           onPress: () => openDecision({ action: 'reject_withdrawal', id, values }),
         }}
-        primary={{ label: t('moderation.buttons.markPaid'), onPress: onPay }}
+        primary={{
+          label: t(`moderation.buttons.${isClaimant ? 'continueTransfer' : 'startTransfer'}`),
+          isLoading: isClaiming,
+          onPress: onClaim,
+        }}
       />
-    </CaseCard>
-  );
-}
-
-/** The texts are selectable and hold no direction marks, so that they paste into a bank's form. */
-export function BankDetails({ withdrawal }: { withdrawal: RequestedWithdrawal }) {
-  return (
-    <CasePanel>
-      <Text selectable variant="caption" color="secondaryText">
-        {withdrawal.holderName}
-      </Text>
-      <Text selectable isStrong>
-        {withdrawal.iban?.replace(/.{4}(?=.)/g, '$& ')}
-      </Text>
-    </CasePanel>
+      {isClaimant && (
+        <Button
+          size="small"
+          variant="text"
+          label={t('moderation.buttons.release')}
+          onPress={() => openDecision({ action: 'release_withdrawal', id, values })}
+        />
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { RowCard } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { formatMoney } from '@/format/money';
 import { t } from '@/i18n';
 
 const CONSEQUENCES = [
@@ -10,10 +11,22 @@ const CONSEQUENCES = [
   { name: 'premiumLost', icon: 'ribbon-outline' },
 ] as const;
 
-export function DeletionConsequences({ isPremium }: { isPremium: boolean }) {
+interface DeletionConsequencesProps {
+  isPremium: boolean;
+  balanceMinor: number | undefined;
+}
+
+export function DeletionConsequences({ isPremium, balanceMinor }: DeletionConsequencesProps) {
   return (
     <Section title={t('profile.deletion.consequencesTitle')}>
       <RowCard>
+        {balanceMinor !== undefined && (
+          <Row
+            icon="wallet-outline"
+            title={t('profile.deletion.paidOut.title', { amount: formatMoney(balanceMinor) })}
+            subtitle={t('profile.deletion.paidOut.text')}
+          />
+        )}
         {CONSEQUENCES.filter(({ name }) => isPremium || name !== 'premiumLost').map(
           ({ name, icon }) => (
             <Row
