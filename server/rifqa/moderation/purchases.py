@@ -4,16 +4,18 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Select, select
+from sqlalchemy.orm import load_only
 
 from rifqa.accounts.models import User
 from rifqa.bookings.models import Booking
-from rifqa.core.database import db, get_or_404
+from rifqa.core.database import RecordT, db, get_or_404
 from rifqa.core.state_machine import StatusChange, list_status_changes
 from rifqa.disputes.models import Dispute
+from rifqa.media.loaders import load_thumbnail
 from rifqa.orders.models import Order
-from rifqa.payments.models import Payment
+from rifqa.payments.models import Payment, PaymentPurpose
+from rifqa.providers.loaders import load_provider_summary
 from rifqa.providers.models import Provider
 
 
@@ -39,33 +41,51 @@ class PurchaseDetail:
     dispute: Dispute | None
 
 
+# Each statement loads only what PurchaseSchema reads.
+LISTING_COLUMNS = (
+    Provider.user_id,
+    Provider.address,
+    Provider.is_listed,
+    Provider.is_verified,
+    Provider.created_at,
+    Provider.suspended_at,
+)
+SELECT_PAYERS = select(User).options(load_thumbnail(User.avatar))
+SELECT_BOOKINGS = select(Booking).options(
+    load_only(Booking.number, Booking.status, Booking.start_at, Booking.time_zone, raiseload=True),
+    load_provider_summary(Booking.provider, *LISTING_COLUMNS),
+)
+SELECT_ORDERS = select(Order).options(
+    load_only(Order.number, Order.status, raiseload=True),
+    load_provider_summary(Order.provider, *LISTING_COLUMNS),
+)
+
+
 def load_purchases(payments: Sequence[Payment]) -> list[Purchase]:
-    """Return the purchase of each of `payments`, in the same order, with three queries."""
-    if not payments:
-        return []
-    payment_ids = [payment.id for payment in payments]
-    payer_rows = db.session.scalars(
-        select(User)
-        .where(User.id.in_({payment.user_id for payment in payments}))
-        .options(joinedload(User.avatar))
-    )
-    booking_rows = db.session.scalars(
-        select(Booking)
-        .where(Booking.payment_id.in_(payment_ids))
-        .options(joinedload(Booking.provider).joinedload(Provider.cover))
-    )
-    order_rows = db.session.scalars(
-        select(Order)
-        .where(Order.payment_id.in_(payment_ids))
-        .options(joinedload(Order.provider).joinedload(Provider.cover))
-    )
-    payers = {payer.id: payer for payer in payer_rows}
-    bookings = {booking.payment_id: booking for booking in booking_rows}
-    orders = {order.payment_id: order for order in order_rows}
+    """Return the purchase of each of `payments`, in the same order, with up to three queries."""
+    payers = load_by_id(SELECT_PAYERS, {payment.user_id for payment in payments})
+    bookings = load_by_id(SELECT_BOOKINGS, get_purchase_ids(payments, PaymentPurpose.BOOKING))
+    orders = load_by_id(SELECT_ORDERS, get_purchase_ids(payments, PaymentPurpose.ORDER))
     return [
-        Purchase(payment, payers[payment.user_id], bookings.get(payment.id), orders.get(payment.id))
+        Purchase(
+            payment,
+            payers[payment.user_id],
+            bookings.get(payment.purchase_id),
+            orders.get(payment.purchase_id),
+        )
         for payment in payments
     ]
+
+
+def get_purchase_ids(payments: Sequence[Payment], purpose: PaymentPurpose) -> set[UUID | None]:
+    return {payment.purchase_id for payment in payments if payment.purpose == purpose}
+
+
+def load_by_id(statement: Select[RecordT], ids: set[UUID | None]) -> dict[UUID | None, RecordT]:
+    if not ids:
+        return {}
+    model = statement.column_descriptions[0]["entity"]
+    return {row.id: row for row in db.session.scalars(statement.where(model.id.in_(ids)))}
 
 
 def get_purchase_detail(payment_id: UUID) -> PurchaseDetail:
