@@ -1,6 +1,6 @@
 import { useInviteCourier } from '@/api/moderation';
 import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, useSheetDiscardGuard } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -18,7 +18,7 @@ export function CourierInvitationSheet({ onClose }: { onClose: () => void }) {
 
 function InvitationForm({ onClose }: { onClose: () => void }) {
   const { mutateAsync } = useInviteCourier();
-  const { form, bindField, submit, isSubmitting } = useApiForm({
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     defaultValues: { identifier: '', reason: '' },
     onSubmit: async (body) => {
       const { isDelivered } = await mutateAsync({ body });
@@ -27,6 +27,7 @@ function InvitationForm({ onClose }: { onClose: () => void }) {
       onClose();
     },
   });
+  useSheetDiscardGuard(hasUnsavedChanges);
   return (
     <>
       <form.Field name="identifier">

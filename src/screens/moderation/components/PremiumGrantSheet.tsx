@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { InputError } from '@/api/errors';
 import { useGrantPremium } from '@/api/moderation';
 import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, useSheetDiscardGuard } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -35,7 +35,7 @@ function parseRequiredNumber(text: string, field: string): number {
 
 function PremiumGrantForm({ userId, onClose }: PremiumGrantSheetProps) {
   const { mutateAsync } = useGrantPremium();
-  const { form, bindField, submit, isSubmitting } = useApiForm({
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     defaultValues: { discountPercent: '10', dayCount: '30', reason: '' },
     onSubmit: async (values) => {
       const body = {
@@ -48,6 +48,7 @@ function PremiumGrantForm({ userId, onClose }: PremiumGrantSheetProps) {
       onClose();
     },
   });
+  useSheetDiscardGuard(hasUnsavedChanges);
   return (
     <>
       <View className="flex-row gap-3">

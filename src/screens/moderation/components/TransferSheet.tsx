@@ -2,7 +2,7 @@ import type { ClaimedWithdrawal } from '@/api/generated';
 import { usePayWithdrawal } from '@/api/moderation';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { Sheet, useSheetDiscardGuard } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -60,7 +60,7 @@ function BankDetails({ withdrawal }: { withdrawal: ClaimedWithdrawal }) {
 
 function BankReferenceForm({ withdrawal, onClose }: TransferSheetProps) {
   const { mutateAsync } = usePayWithdrawal();
-  const { form, bindField, submit, isSubmitting } = useApiForm({
+  const { form, bindField, submit, isSubmitting, hasUnsavedChanges } = useApiForm({
     defaultValues: { bankReference: '' },
     onSubmit: async (values) => {
       const bankReference = convertToLatinDigits(values.bankReference);
@@ -69,6 +69,7 @@ function BankReferenceForm({ withdrawal, onClose }: TransferSheetProps) {
       onClose();
     },
   });
+  useSheetDiscardGuard(hasUnsavedChanges);
   return (
     <>
       <form.Field name="bankReference">
