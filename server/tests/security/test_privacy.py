@@ -19,7 +19,8 @@ AUDIENCES = {
     "building": {OWNER, PROVIDER, COURIER},
     "delivered_building": {OWNER},
     "trip_failure_reason": {OWNER, PROVIDER},
-    "iban": {PROVIDER, *MODERATORS},
+    # A moderator receives it only by claiming the withdrawal.
+    "iban": {PROVIDER},
     "checkout_url": {OWNER},
     "dispute_text": {OWNER, PROVIDER, *MODERATORS},
     "time_off_reason": {PROVIDER},
