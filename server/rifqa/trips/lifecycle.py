@@ -41,9 +41,7 @@ def create_trip(
 ) -> Trip:
     """Add an unassigned trip for a locked subject. Without `pickup` it starts at `provider`."""
     origin = get_point(pickup) if pickup else get_provider_point(provider)
-    latitude, longitude = (
-        round(degrees, PRIVATE_POINT_DECIMALS) if pickup else degrees for degrees in origin
-    )
+    latitude, longitude = round_private_point(origin) if pickup else origin
     return insert_row(
         Trip(
             purpose=purpose,
@@ -62,6 +60,11 @@ def create_trip(
             updated_at=get_now(),
         )
     )
+
+
+def round_private_point(point: tuple[float, float]) -> tuple[float, float]:
+    latitude, longitude = point
+    return round(latitude, PRIVATE_POINT_DECIMALS), round(longitude, PRIVATE_POINT_DECIMALS)
 
 
 def get_provider_point(provider: Provider) -> tuple[float, float]:
@@ -111,7 +114,8 @@ def apply_trip_action(
     trip.updated_at = get_now()
     match trip.status:
         case TripStatus.ASSIGNED | TripStatus.UNASSIGNED:
-            trip.courier, trip.courier_id = courier, courier.id if courier else None
+            trip.courier = courier
+            trip.courier_id = courier.id if courier else None
             trip.failure_reason = None
         case TripStatus.PICKED_UP:
             trip.picked_up_at = trip.picked_up_at or get_now()

@@ -1,9 +1,5 @@
-from typing import Any
-
 from marshmallow import fields
 
-from rifqa.accounts.authorization import get_current_user
-from rifqa.accounts.models import Role
 from rifqa.addresses.schemas import AddressSnapshotSchema
 from rifqa.core.pagination import build_page_schema
 from rifqa.core.schemas import (
@@ -19,7 +15,6 @@ from rifqa.media.schemas import PersonSchema
 from rifqa.payments.schemas import PaymentSchema
 from rifqa.providers.schemas import ProviderContactSchema
 from rifqa.trips.models import TripPurpose, TripStatus
-from rifqa.trips.service import TripDetail
 from rifqa.trips.transitions import TripAction
 
 
@@ -86,21 +81,8 @@ class TripEventSchema(ResponseSchema):
     created_at = Instant()
 
 
-class TripTimeline(fields.Nested):
-    """A reason can describe the owner's home, so a courier without the trip receives none."""
-
-    def get_value(self, obj: TripDetail, *_args: Any, **_options: Any) -> Any:
-        user = get_current_user()
-        if user.role != Role.COURIER or obj.trip.courier_id == user.id:
-            return obj.timeline
-        return [
-            {"action": event.action, "reason": None, "created_at": event.created_at}
-            for event in obj.timeline
-        ]
-
-
 class TripDetailSchema(TripViewSchema):
-    timeline = TripTimeline(TripEventSchema, many=True)
+    timeline = fields.Nested(TripEventSchema, many=True)
     payment = fields.Nested(PaymentSchema, allow_none=True)
 
 

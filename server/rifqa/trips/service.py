@@ -1,6 +1,5 @@
 """Opening a trip, and acting on it as a courier."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -10,7 +9,7 @@ from rifqa.addresses.models import AddressSnapshot
 from rifqa.core.database import commit, db, get_or_404
 from rifqa.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from rifqa.core.pagination import Page
-from rifqa.core.state_machine import Actor, StatusChange, list_status_changes
+from rifqa.core.state_machine import Actor, list_status_changes
 from rifqa.payments.models import Payment
 from rifqa.profiles.service import lock_active_user
 from rifqa.trips import queries
@@ -44,8 +43,15 @@ class TripView:
 
 
 @dataclass(frozen=True)
+class TripEvent:
+    action: str
+    reason: str | None
+    created_at: datetime
+
+
+@dataclass(frozen=True)
 class TripDetail(TripView):
-    timeline: Sequence[StatusChange]
+    timeline: list[TripEvent]
     # Set for the owner only.
     payment: Payment | None
 
@@ -62,15 +68,22 @@ def build_contacts(trip: Trip) -> TripContacts:
 
 
 def build_view(user: User, trip: Trip) -> TripView:
-    is_courier = user.role == Role.COURIER
+    courier_actions = TRIP_MACHINE.list_allowed_actions(trip, Actor.COURIER)
     return TripView(
         trip=trip,
         contacts=build_contacts(trip) if can_see_contacts(user, trip) else None,
-        allowed_actions=TRIP_MACHINE.list_allowed_actions(trip, Actor.COURIER)
-        if is_courier
-        else [],
+        allowed_actions=courier_actions if user.role == Role.COURIER else [],
         earliest_pickup_at=compute_earliest_pickup(trip),
     )
+
+
+def build_timeline(user: User, trip: Trip) -> list[TripEvent]:
+    # A reason can describe the owner's home, so a courier without the trip receives none.
+    can_see_reasons = user.role != Role.COURIER or trip.courier_id == user.id
+    return [
+        TripEvent(change.action, change.reason if can_see_reasons else None, change.created_at)
+        for change in list_status_changes(trip.id)
+    ]
 
 
 def get_trip_detail(user: User, trip_id: UUID) -> TripDetail:
@@ -79,7 +92,7 @@ def get_trip_detail(user: User, trip_id: UUID) -> TripDetail:
     )
     return TripDetail(
         **vars(build_view(user, trip)),
-        timeline=list_status_changes(trip.id),
+        timeline=build_timeline(user, trip),
         payment=db.session.get(Payment, trip.payment_id) if user.id == trip.owner_id else None,
     )
 

@@ -7,6 +7,9 @@ import pytest
 from dev import factories, shop_factories
 from rifqa.core.clock import get_now
 from rifqa.core.database import commit
+from rifqa.core.errors import UnauthorizedError
+from rifqa.trips.service import perform_action
+from rifqa.trips.transitions import TripAction
 from rifqa.wallet.ledger import get_balance
 from tests.support.api import ApiClient, get_error, run_concurrently
 from tests.support.orders import (
@@ -128,6 +131,15 @@ def test_another_courier_cannot_deliver(create_order):
     response = perform_trip_action(other_client, create_order("picked_up").trip_id, "deliver")
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("column_name", ["suspended_at", "deleted_at"])
+def test_account_closed_after_authentication_cannot_take_a_trip(create_order, column_name):
+    trip_id = create_order("unassigned").trip_id
+    courier = shop_factories.create_courier(**{column_name: get_now()})
+
+    with pytest.raises(UnauthorizedError):
+        perform_action(courier, trip_id, TripAction.TAKE, reason=None)
 
 
 def test_released_trip_can_be_taken_by_another_courier(create_order, courier_client):

@@ -26,6 +26,17 @@ def test_reassigned_trip_pays_only_the_courier_who_delivers(owner, owner_client)
     ]
 
 
+def test_failure_reason_is_hidden_from_a_courier_without_the_trip():
+    trip_id = shop_factories.create_order(stage="failed").trip_id
+    courier = shop_factories.create_courier()
+    assign_trip(trip_id, courier.id)
+    commit()
+
+    response = perform_trip_action(ApiClient(courier), trip_id, "release")
+
+    assert {event["reason"] for event in response.json["timeline"]} == {None}
+
+
 def test_trip_cannot_be_assigned_to_an_owner():
     order = shop_factories.create_order(stage="unassigned")
 
