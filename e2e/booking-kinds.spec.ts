@@ -65,7 +65,13 @@ test('a ride is booked, accepted and delivered, and both earn', async ({ openApp
   await expect(findText(page, 'Finding a courier')).toBeVisible();
   const { tripId } = await callApi(owner, 'GET', `/bookings/${id}`);
   const courierPage = await openApp(courier, `/trip?id=${tripId}`);
-  for (const label of ['Take trip', 'Picked up', 'Delivered', 'Confirm delivery']) {
+  for (const label of [
+    'Take trip',
+    'Picked up',
+    'Confirm pickup',
+    'Delivered',
+    'Confirm delivery',
+  ]) {
     await tapButton(courierPage, label);
   }
 

@@ -11,6 +11,7 @@ import type { Point } from '@/format/geography';
 import {
   getCourierSummaryOptions,
   getTripOptions,
+  getTripQueryKey,
   listAssignedTripsOptions,
   listAvailableTripsOptions,
   listPastTripsInfiniteOptions,
@@ -22,8 +23,12 @@ const ASSIGNED_LIMIT = 50;
 // No socket event announces a new unassigned trip, or the time at which a pickup becomes due.
 const POLL_INTERVAL_MS = 15_000;
 
-export function useTrip(id: string) {
-  return useQuery({ ...getTripOptions({ path: { id } }), refetchOnMount: 'always' });
+export function useTrip(id: string, { isPolling = false } = {}) {
+  return useQuery({
+    ...getTripOptions({ path: { id } }),
+    refetchOnMount: 'always',
+    refetchInterval: isPolling && POLL_INTERVAL_MS,
+  });
 }
 
 export function useAvailableTrips({ latitude, longitude }: Point, isPolling: boolean) {
@@ -58,11 +63,16 @@ export function useRefreshTrips(): () => Promise<void> {
 
 /** Stays pending until the trips are refetched, so that a button never offers a stale action. */
 export function useTripAction() {
+  const queryClient = useQueryClient();
   const refreshTrips = useRefreshTrips();
   return useMutation({
     ...performTripActionMutation(),
     meta: { invalidates: ['wallet'], handlesError: true },
-    onSuccess: refreshTrips,
+    onSuccess: (detail, { path }) => {
+      // An unmounted query is not refetched, and would keep the addresses of an ended trip.
+      queryClient.setQueryData(getTripQueryKey({ path }), detail);
+      return refreshTrips();
+    },
     onError: () => void refreshTrips(),
   });
 }

@@ -29,7 +29,7 @@ export const trips: Arabic<typeof english> = {
     other: 'تقييمك %{average} من 5، من %{count} تقييم',
   },
   notRated: 'لا تقييمات بعد',
-  pickupNow: 'الاستلام في أقرب وقت',
+  pickupNow: 'استلام فوري',
   pickupAt: 'الاستلام: %{time}',
   pickupOpens: 'يبدأ الاستلام %{time}',
   pickupDistance: 'الاستلام · على بُعد %{distance} منك',
@@ -81,9 +81,13 @@ export const trips: Arabic<typeof english> = {
     pick_up: 'تم الاستلام',
     deliver: 'تم التسليم',
     release: 'تنازل عنها',
-    fail: 'تعذّر التوصيل',
   },
   confirmations: {
+    pick_up: {
+      title: 'هل تم الاستلام؟',
+      message: 'سنخبر العميل أنك في الطريق، ولن تستطيع التنازل عن الرحلة بعدها.',
+      confirm: 'تأكيد الاستلام',
+    },
     deliver: {
       title: 'هل تم التسليم؟',
       message: 'أكّد بعد التسليم فقط، فلا يمكن التراجع.',
@@ -95,7 +99,17 @@ export const trips: Arabic<typeof english> = {
       confirm: 'تنازل عن الرحلة',
     },
   },
-  failMessage: 'تُحال الرحلة إلى فريقنا ليعيد إسنادها أو يلغيها، وسيرى العميل السبب.',
+  failures: {
+    pickup: {
+      title: 'تعذّر الاستلام',
+      message: 'تُحال الرحلة إلى فريقنا ليعيد إسنادها أو يلغيها، وسيرى العميل السبب.',
+    },
+    dropoff: {
+      title: 'تعذّر التوصيل',
+      message:
+        'أعِد ما استلمته إلى نقطة الاستلام. سيعيد فريقنا إسناد الرحلة أو يلغيها، وسيرى العميل السبب.',
+    },
+  },
   failReason: 'ماذا حدث؟',
   failReasons: {
     noAnswer: 'لم يردّ أحد',

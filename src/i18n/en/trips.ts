@@ -15,7 +15,7 @@ export const trips = {
     other: '%{average} out of 5, from %{count} ratings',
   },
   notRated: 'No ratings yet',
-  pickupNow: 'Pick up as soon as possible',
+  pickupNow: 'Pick up now',
   pickupAt: 'Pickup: %{time}',
   pickupOpens: 'Pickup opens %{time}',
   pickupDistance: 'Pickup · %{distance} from you',
@@ -67,9 +67,13 @@ export const trips = {
     pick_up: 'Picked up',
     deliver: 'Delivered',
     release: 'Release',
-    fail: 'Could not deliver',
   },
   confirmations: {
+    pick_up: {
+      title: 'Mark as picked up?',
+      message: 'We’ll tell the customer that you’re on the way. You can’t release it after this.',
+      confirm: 'Confirm pickup',
+    },
     deliver: {
       title: 'Mark as delivered?',
       message: 'Confirm only after the handover. This can’t be undone.',
@@ -81,8 +85,18 @@ export const trips = {
       confirm: 'Release trip',
     },
   },
-  failMessage:
-    'The trip goes to our team, who reassign or cancel it. The customer sees your reason.',
+  failures: {
+    pickup: {
+      title: 'Could not pick up',
+      message:
+        'The trip goes to our team, who reassign or cancel it. The customer sees your reason.',
+    },
+    dropoff: {
+      title: 'Could not deliver',
+      message:
+        'Take what you collected back to the pickup. Our team reassigns or cancels the trip, and the customer sees your reason.',
+    },
+  },
   failReason: 'What happened?',
   failReasons: {
     noAnswer: 'Nobody answered',

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { AvailableTrip } from '@/api/generated';
 import { useAvailableTrips } from '@/api/trips';
@@ -7,7 +8,6 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/QueryView';
 import { Section } from '@/components/Section';
-import { ListSkeleton } from '@/components/Skeleton';
 import { formatDistance } from '@/format/numbers';
 import { t } from '@/i18n';
 import { getPlaceName, type Place, useLocation } from '@/stores/location';
@@ -15,6 +15,7 @@ import { getPlaceName, type Place, useLocation } from '@/stores/location';
 import { PositionNotice } from '../discover/components/PositionNotice';
 import { useCurrentPlace } from '../discover/useCurrentPosition';
 import { TripHeading } from './components/TripHeading';
+import { TripListSkeleton } from './components/TripListSkeleton';
 import { TripRoute } from './components/TripRoute';
 import { TakeButton } from './CourierActions';
 import { listStops } from './tripStops';
@@ -27,21 +28,23 @@ export function AvailableTrips() {
   const changeLocation = () => navigation.navigate('Location');
   if (place) return <NearbyTrips place={place} onChangeLocation={changeLocation} />;
   return (
-    <EmptyState
-      illustration="worldMap"
-      accent="scooter"
-      title={t('trips.locationTitle')}
-      message={t('trips.locationMessage')}
-      action={{
-        label: t('location.useMyLocation'),
-        icon: 'locate',
-        isLoading: isLocating,
-        onPress: selectCurrentPlace,
-      }}
-    >
+    <View className="gap-3">
       <PositionNotice failure={failure} />
-      <Button variant="text" label={t('location.chooseCity')} onPress={changeLocation} />
-    </EmptyState>
+      <EmptyState
+        illustration="worldMap"
+        accent="scooter"
+        title={t('trips.locationTitle')}
+        message={t('trips.locationMessage')}
+        action={{
+          label: t('location.useMyLocation'),
+          icon: 'locate',
+          isLoading: isLocating,
+          onPress: selectCurrentPlace,
+        }}
+      >
+        <Button variant="text" label={t('location.chooseCity')} onPress={changeLocation} />
+      </EmptyState>
+    </View>
   );
 }
 
@@ -61,7 +64,7 @@ function NearbyTrips({ place, onChangeLocation }: { place: Place; onChangeLocati
         />
       }
     >
-      {!items && <QueryFallback query={tripsQuery} skeleton={<ListSkeleton count={2} />} />}
+      {!items && <QueryFallback query={tripsQuery} skeleton={<TripListSkeleton />} isInline />}
       {items?.length === 0 && (
         <EmptyState
           illustration="scooter"
@@ -88,7 +91,7 @@ function AvailableTripCard({ trip, pickupDistanceKm }: AvailableTrip) {
           dropoff: t('trips.dropoffDistance', { distance: formatDistance(trip.distanceKm) }),
         }}
       />
-      <TakeButton trip={trip} />
+      <TakeButton trip={trip} size="small" />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { mockApi } from '@/testing/api';
 import { renderScreen } from '@/testing/render';
 
-import { ActiveTripActions } from './CourierActions';
+import { NextStopActions } from './CourierActions';
 
 const SHOP = { name: 'Shop', phone: '+966110000000', latitude: 24.1, longitude: 46.1 };
 const DROPOFF = { building: '12', phone: '+966500000099', latitude: 24.2, longitude: 46.2 };
@@ -16,7 +16,7 @@ function renderActions(status, overrides = {}) {
     allowedActions: status === 'assigned' ? ['pick_up', 'release', 'fail'] : ['deliver', 'fail'],
     ...overrides,
   };
-  renderScreen(() => <ActiveTripActions {...view} />);
+  renderScreen(() => <NextStopActions {...view} />);
 }
 
 describe.each([
@@ -42,13 +42,16 @@ describe.each([
   });
 });
 
-test('Delivered sends nothing before its confirmation', async () => {
+test.each([
+  ['assigned', 'Picked up', 'Mark as picked up?'],
+  ['picked_up', 'Delivered', 'Mark as delivered?'],
+])('while %s, %s sends nothing before its confirmation', async (status, label, question) => {
   const requests = mockApi({});
-  renderActions('picked_up');
+  renderActions(status);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Delivered' }));
+  fireEvent.press(await screen.findByRole('button', { name: label }));
 
-  expect(await screen.findByText('Mark as delivered?')).toBeOnTheScreen();
+  expect(await screen.findByText(question)).toBeOnTheScreen();
   expect(requests).toEqual([]);
 });
 

@@ -1,84 +1,44 @@
-import { impactAsync } from 'expo-haptics';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { TripCard, TripActionRequest, TripView } from '@/api/generated';
+import type { TripCard, TripView } from '@/api/generated';
 import { useTripAction } from '@/api/trips';
 import { useIsOnline } from '@/api/useIsOnline';
-import { Button } from '@/components/Button';
-import { askConfirmation } from '@/components/Dialog';
+import { Button, type ButtonProps } from '@/components/Button';
 import { ReasonSheet } from '@/components/ReasonSheet';
-import { showErrorToast, showToast } from '@/components/Toast';
+import { showToast } from '@/components/Toast';
 import { formatDateTime } from '@/format/dates';
-import { formatMoney } from '@/format/money';
 import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 
-import { listStops } from './tripStops';
+import { TripActionButton } from './TripActionButton';
+import { getNextStop } from './tripStops';
 
 const COMMON_FAILURES = ['noAnswer', 'wrongAddress', 'breakdown'] as const;
 
-type ImmediateAction = Extract<
-  TripActionRequest['action'],
-  'take' | 'pick_up' | 'deliver' | 'release'
->;
-
-/** Returns a builder of each action's button props. Deliver and Release ask for confirmation. */
-function useActionButtonProps(trip: TripCard) {
-  const { mutateAsync: performAction, isPending, variables } = useTripAction();
-  const amount = formatMoney(trip.feeMinor);
-
-  async function runAction(action: ImmediateAction): Promise<void> {
-    if (action === 'deliver' || action === 'release') {
-      const isConfirmed = await askConfirmation({
-        title: t(`trips.confirmations.${action}.title`),
-        message: t(`trips.confirmations.${action}.message`),
-        confirmLabel: t(`trips.confirmations.${action}.confirm`),
-        isDestructive: action === 'release',
-      });
-      if (!isConfirmed) return;
-    }
-    try {
-      await performAction({ path: { id: trip.id }, body: { action } });
-      showToast(t(`trips.results.${action}`, { amount }));
-      void impactAsync();
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
-
-  return (action: ImmediateAction) => ({
-    label: t(`trips.actions.${action}`),
-    isLoading: isPending && variables.body.action === action,
-    onPress: () => void runAction(action),
-  });
-}
-
-export function TakeButton({ trip }: { trip: TripCard }) {
-  const getButtonProps = useActionButtonProps(trip);
+export function TakeButton({ trip, size }: { trip: TripCard; size?: ButtonProps['size'] }) {
   const isOnline = useIsOnline();
   return (
-    <Button
-      size="small"
+    <TripActionButton
+      trip={trip}
+      action="take"
+      size={size}
       disabledReason={!isOnline && t('common.offlineAction')}
-      {...getButtonProps('take')}
     />
   );
 }
 
-/** What the courier can do on their active trip. Navigate and Call lead to the next stop. */
-export function ActiveTripActions({ trip, contacts, allowedActions, earliestPickupAt }: TripView) {
-  const getButtonProps = useActionButtonProps(trip);
-  const { mutateAsync: performAction } = useTripAction();
-  const [isReporting, setIsReporting] = useState(false);
+/** Navigate and Call for the next stop of an active trip, and the button that completes the stop. */
+export function NextStopActions(view: TripView) {
+  const { trip, allowedActions, earliestPickupAt } = view;
   const isOnline = useIsOnline();
-  const isPickedUp = trip.status === 'picked_up';
-  const { point, phone } = listStops(trip, contacts)[isPickedUp ? 1 : 0];
-  const nextAction = isPickedUp ? 'deliver' : 'pick_up';
+  const { kind, point, phone } = getNextStop(view);
+  const action = kind === 'pickup' ? 'pick_up' : 'deliver';
 
   function getDisabledReason(): string | null {
     if (!isOnline) return t('common.offlineAction');
-    if (allowedActions.includes(nextAction) || !earliestPickupAt) return null;
+    if (allowedActions.includes(action) || !earliestPickupAt) return null;
     return t('trips.pickupOpens', { time: formatDateTime(earliestPickupAt) });
   }
 
@@ -90,7 +50,7 @@ export function ActiveTripActions({ trip, contacts, allowedActions, earliestPick
             variant="outline"
             size="small"
             icon="navigate-outline"
-            className="flex-1"
+            className="grow"
             label={t('trips.navigate')}
             onPress={() => openDirections(point)}
           />
@@ -100,42 +60,64 @@ export function ActiveTripActions({ trip, contacts, allowedActions, earliestPick
             variant="outline"
             size="small"
             icon="call-outline"
-            className="flex-1"
+            className="grow"
             label={t('common.call')}
             onPress={() => callPhone(phone)}
           />
         ) : null}
       </View>
-      <Button
+      <TripActionButton
+        trip={trip}
+        action={action}
         icon="checkmark"
         disabledReason={getDisabledReason()}
-        {...getButtonProps(nextAction)}
       />
-      <View className="-mb-2 flex-row gap-2">
-        {allowedActions.includes('release') && (
-          <Button variant="text" size="small" className="flex-1" {...getButtonProps('release')} />
-        )}
-        <Button
-          variant="dangerText"
+    </View>
+  );
+}
+
+/** Release, and the failure report: the two actions that end an active trip without a delivery. */
+export function AbortTripActions(view: TripView) {
+  const { trip, allowedActions } = view;
+  const navigation = useNavigation();
+  const { mutateAsync: performAction } = useTripAction();
+  const [isReporting, setIsReporting] = useState(false);
+  const stopKind = getNextStop(view).kind;
+  const failureTitle = t(`trips.failures.${stopKind}.title`);
+
+  async function reportFailure(reason: string): Promise<void> {
+    await performAction({ path: { id: trip.id }, body: { action: 'fail', reason } });
+    showToast(t('trips.results.fail'));
+    navigation.navigate('Tabs', { screen: 'Trips' }, { pop: true });
+  }
+
+  return (
+    <View className="-my-2 flex-row flex-wrap gap-x-2">
+      {allowedActions.includes('release') && (
+        <TripActionButton
+          trip={trip}
+          action="release"
+          variant="text"
           size="small"
-          className="flex-1"
-          label={t('trips.actions.fail')}
-          onPress={() => setIsReporting(true)}
+          className="grow"
         />
-      </View>
+      )}
+      <Button
+        variant="dangerText"
+        size="small"
+        className="grow"
+        label={failureTitle}
+        onPress={() => setIsReporting(true)}
+      />
       {isReporting && (
         <ReasonSheet
-          title={t('trips.actions.fail')}
-          message={t('trips.failMessage')}
+          title={failureTitle}
+          message={t(`trips.failures.${stopKind}.message`)}
           label={t('trips.failReason')}
           confirmLabel={t('trips.failConfirm')}
           suggestions={COMMON_FAILURES.map((name) => t(`trips.failReasons.${name}`))}
           isDestructive
-          onSubmit={(reason) =>
-            performAction({ path: { id: trip.id }, body: { action: 'fail', reason } }).then(() =>
-              showToast(t('trips.results.fail')),
-            )
-          }
+          onSubmit={reportFailure}
           onClose={() => setIsReporting(false)}
         />
       )}

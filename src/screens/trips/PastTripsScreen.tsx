@@ -29,7 +29,7 @@ export function PastTripsScreen({ navigation }: ScreenProps<'PastTrips'>) {
           <Card className="gap-3 p-3" onPress={() => navigation.navigate('Trip', { id: trip.id })}>
             <TripHeading trip={trip} showsFee />
             <View className="flex-row items-center gap-2">
-              <Text variant="caption" color="secondaryText" numberOfLines={1} className="flex-1">
+              <Text variant="caption" color="secondaryText" className="flex-1">
                 {joinFacts([trip.dropoffDistrict, formatDistance(trip.distanceKm)])}
               </Text>
               <TripStatusPill status={trip.status} />

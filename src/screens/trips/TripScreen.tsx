@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { useProfile } from '@/api/profile';
 import { useTrip } from '@/api/trips';
 import { Card, Divider, RowCard } from '@/components/Card';
@@ -15,25 +17,32 @@ import { TripRatingCard } from '../ratings/TripRatingCard';
 import { CourierRow } from './components/CourierRow';
 import { TripHeading } from './components/TripHeading';
 import { TripRoute } from './components/TripRoute';
-import { ActiveTripActions, TakeButton } from './CourierActions';
+import { AbortTripActions, NextStopActions, TakeButton } from './CourierActions';
 import { listStops } from './tripStops';
 import { buildTripTimeline } from './tripTimeline';
 
 const SUBJECT_ROUTES = { order: 'Order', booking: 'Booking' } as const;
 
 export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
-  const tripQuery = useTrip(route.params.id);
   const { role } = useProfile();
+  const isCourier = role === 'courier';
+  const isFocused = useIsFocused();
+  const tripQuery = useTrip(route.params.id, { isPolling: isCourier && isFocused });
   const detail = tripQuery.data;
   if (!detail) return <PendingScreen title={t('trips.trip')} query={tripQuery} />;
 
   const { trip, contacts, allowedActions, payment } = detail;
-  const isCourier = role === 'courier';
+  const isCourierOnTrip = allowedActions.includes('fail');
+  const footer = isCourierOnTrip ? (
+    <NextStopActions {...detail} />
+  ) : (
+    allowedActions.includes('take') && <TakeButton trip={trip} />
+  );
   const openSubject = () =>
     navigation.navigate(SUBJECT_ROUTES[trip.purpose], { id: trip.subjectId }, { pop: true });
 
   return (
-    <Screen title={t('trips.trip')}>
+    <Screen title={t('trips.trip')} footer={footer}>
       <ScreenScroll className="gap-3 p-4" onRefresh={tripQuery.refetch}>
         {!isCourier && (
           <Card className="px-4">
@@ -45,8 +54,12 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
           <TripHeading trip={trip} showsFee={isCourier} />
           <Divider />
           <TripRoute stops={listStops(trip, contacts)} />
-          {allowedActions.includes('take') && <TakeButton trip={trip} />}
-          {allowedActions.includes('fail') && <ActiveTripActions {...detail} />}
+          {isCourierOnTrip && (
+            <>
+              <Divider />
+              <AbortTripActions {...detail} />
+            </>
+          )}
         </Card>
         <Timeline steps={buildTripTimeline(detail)} />
         {payment && <PaymentStatusCard payment={payment} />}

@@ -1,9 +1,10 @@
-import type { AddressSnapshot, Trip, TripCard, TripContacts } from '@/api/generated';
+import type { AddressSnapshot, Trip, TripCard, TripContacts, TripView } from '@/api/generated';
 import type { Point } from '@/format/geography';
 import { joinLines } from '@/format/text';
 
 export interface Stop {
   kind: 'pickup' | 'dropoff';
+  isDone: boolean;
   title: string;
   detail: string | null;
   note: string | null;
@@ -43,8 +44,15 @@ export function listStops(trip: Trip | TripCard, contacts: TripContacts | null):
       ? describeProviderStop(trip)
       : describeOwnerStop(trip.pickupDistrict, contacts?.pickup, contacts?.ownerName);
   const dropoff = describeOwnerStop(trip.dropoffDistrict, contacts?.dropoff, contacts?.ownerName);
+  const isDelivered = trip.status === 'delivered';
   return [
-    { kind: 'pickup', ...pickup },
-    { kind: 'dropoff', ...dropoff },
+    { kind: 'pickup', isDone: isDelivered || trip.status === 'picked_up', ...pickup },
+    { kind: 'dropoff', isDone: isDelivered, ...dropoff },
   ];
+}
+
+/** Returns the stop that the courier of an active trip is heading to. */
+export function getNextStop({ trip, contacts }: TripView): Stop {
+  const [pickup, dropoff] = listStops(trip, contacts);
+  return pickup.isDone ? dropoff : pickup;
 }

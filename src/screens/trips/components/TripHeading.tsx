@@ -27,15 +27,17 @@ export function TripHeading({ trip, showsFee }: { trip: TripCard; showsFee: bool
       </View>
       <View className="flex-1">
         <Text variant="cardTitle">{trip.title}</Text>
-        <Text variant="caption" color="secondaryText">
-          {describeTime(trip)}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" color="secondaryText" className="shrink">
+            {describeTime(trip)}
+          </Text>
+          {showsFee && isPayable && (
+            <Text variant="cardTitle" color="link">
+              {formatPrice(trip.feeMinor)}
+            </Text>
+          )}
+        </View>
       </View>
-      {showsFee && isPayable && (
-        <Text variant="cardTitle" color="link">
-          {formatPrice(trip.feeMinor)}
-        </Text>
-      )}
     </View>
   );
 }
