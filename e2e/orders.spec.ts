@@ -1,6 +1,7 @@
 import { callApi, createUser } from './support/api';
 import { payByCard } from './support/bookings';
 import {
+  abandonCardPayment,
   createAddress,
   createCourier,
   createOrder,
@@ -85,6 +86,7 @@ test('an order goes from the cart to the shop’s and the courier’s wallets', 
     await expect(findText(courierPage, '7 Palm Street')).toBeVisible();
     await expect(findButton(ownerPage, 'Call Yousef')).toBeVisible();
     await tapButton(courierPage, 'Picked up');
+    await tapButton(courierPage, 'Confirm pickup');
     await expect(findText(ownerPage, 'Out for delivery')).toBeVisible();
     await tapButton(courierPage, 'Delivered');
     await tapButton(courierPage, 'Confirm delivery');
@@ -139,6 +141,28 @@ test.describe('before payment', () => {
     await expect(findText(page, PRODUCT_TITLE)).toBeVisible();
     await expect(findButton(page, 'Pay SAR 55.00')).toBeDisabled();
   });
+});
+
+test('an abandoned card payment is continued from the order', async ({ openApp }) => {
+  const [owner, shop] = await Promise.all([createUser(), createShop()]);
+  await createAddress(owner, shop);
+  const page = await openCart(openApp, owner, shop);
+  await abandonCardPayment(page);
+
+  await payByCard(page, 'captured', findButton(page, 'Continue payment'));
+
+  await expect(findText(page, 'Sent to the shop')).toBeVisible();
+});
+
+test('Order again fills the cart at the current price', async ({ openApp }) => {
+  const [owner, shop] = await Promise.all([createUser(), createShop()]);
+  const { orderId } = await createOrder(owner, shop, 'delivered');
+  await editProduct(shop, shop.productIds[0], { priceMinor: 4500 });
+  const page = await openApp(owner, `/order?id=${orderId}`);
+
+  await tapButton(page, 'Order again');
+
+  await expect(findButton(page, 'Pay SAR 105.00')).toBeEnabled();
 });
 
 test('the owner cancels a placed order and sees the refund', async ({ openApp }) => {

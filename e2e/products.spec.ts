@@ -1,6 +1,6 @@
 import { callApi, createUser } from './support/api';
 import { chooseFile } from './support/media';
-import { createOrder, createShop } from './support/orders';
+import { createOrder, createShop, PRODUCT_TITLE } from './support/orders';
 import { expect, fillField, findText, tapButton, test } from './support/test';
 
 test('a shop adds a product with a photo', async ({ openApp }) => {
@@ -35,4 +35,15 @@ test('a stock edit is questioned when a sale happened meanwhile', async ({ openA
   await expect
     .poll(async () => (await callApi(shop, 'GET', '/business/products')).items[0].stock)
     .toBe(13);
+});
+
+test('deleting an edited product returns to the list without it', async ({ openApp }) => {
+  const page = await openApp(await createShop(), '/manage-products');
+  await findText(page, PRODUCT_TITLE).click();
+  await fillField(page, 'Stock', '15');
+
+  await tapButton(page, 'Delete product');
+  await tapButton(page, 'Delete');
+
+  await expect(findText(page, 'No products yet')).toBeVisible();
 });

@@ -1,13 +1,22 @@
 import { t } from '@/i18n';
 
 import { callApi, createUser, getSeededUser } from '../support/api';
-import { createCourier, createOrder, createShop } from '../support/orders';
+import { payByCard } from '../support/bookings';
+import {
+  abandonCardPayment,
+  createAddress,
+  createCourier,
+  createOrder,
+  createShop,
+  createShopWithLongTexts,
+} from '../support/orders';
 import { test } from '../support/screenshots';
 import { expect, findText, tapButton } from '../support/test';
 
+/** Returns the oldest match: the seed's unpaid order joins the cancelled ones when it expires. */
 async function findSeededOrder(user, status, tab = 'upcoming') {
   const { items } = await callApi(user, 'GET', `/orders?tab=${tab}`);
-  return items.find(({ order }) => order.status === status).order;
+  return items.findLast(({ order }) => order.status === status).order;
 }
 
 test('an order as its owner sees it', async ({ captureStates, capture }) => {
@@ -16,6 +25,7 @@ test('an order as its owner sees it', async ({ captureStates, capture }) => {
   const page = await captureStates(owner, `/order?id=${id}`, 'on-the-way', `/orders/${id}`);
 
   await page.goto(`/trip?id=${trip.id}`);
+  await expect(findText(page, t('trips.stops.dropoff'))).toBeVisible();
   await capture(page, 'trip');
 
   await page.goto(`/order?id=${(await findSeededOrder(owner, 'delivered', 'past')).id}`);
@@ -23,11 +33,13 @@ test('an order as its owner sees it', async ({ captureStates, capture }) => {
   await capture(page, 'delivered');
 
   await page.goto(`/order?id=${(await findSeededOrder(owner, 'cancelled', 'cancelled')).id}`);
+  await expect(findText(page, t('orders.orderAgain'))).toBeVisible();
   await capture(page, 'declined');
-  await findText(page, t('orders.orderAgain')).scrollIntoViewIfNeeded();
+  await findText(page, t('payments.refundSent')).scrollIntoViewIfNeeded();
   await capture(page, 'declined-end');
 
   await page.goto(`/order?id=${(await findSeededOrder(owner, 'placed')).id}&isNew=true`);
+  await expect(findText(page, t('orders.summaries.placed.title'))).toBeVisible();
   await capture(page, 'placed');
   await tapButton(page, t('orders.cancel'));
   await capture(page, 'cancel');
@@ -42,9 +54,18 @@ test('orders as the shop sees them', async ({ captureStates, openApp, capture })
   await capture(page, 'queue');
 
   await page.goto(`/order?id=${(await findSeededOrder(shop, 'placed')).id}`);
+  await expect(findText(page, t('orders.shopSummaries.placed.title'))).toBeVisible();
   await capture(page, 'new');
+  await tapButton(page, t('orders.decline'));
+  await capture(page, 'decline');
 
-  await capture(await openApp(await createShop(), '/orders'), 'list-empty');
+  await page.goto(`/order?id=${(await findSeededOrder(shop, 'preparing')).id}`);
+  await findText(page, t('orders.cancel')).scrollIntoViewIfNeeded();
+  await capture(page, 'preparing-end');
+
+  const emptyPage = await openApp(await createShop(), '/orders');
+  await expect(findText(emptyPage, t('orders.emptyTitles.upcoming'))).toBeVisible();
+  await capture(emptyPage, 'list-empty');
 });
 
 test('a failed delivery', async ({ openApp, capture }) => {
@@ -54,4 +75,28 @@ test('a failed delivery', async ({ openApp, capture }) => {
   const page = await openApp(owner, `/order?id=${orderId}`);
   await expect(findText(page, t('trips.progress.failed'))).toBeVisible();
   await capture(page, 'delivery-failed');
+});
+
+test('an unpaid order with long texts', async ({ openApp, capture }) => {
+  const [owner, shop] = await Promise.all([createUser(), createShopWithLongTexts()]);
+  await createAddress(owner, shop);
+  const page = await openApp(owner, `/product?id=${shop.productIds[0]}`);
+  await tapButton(page, t('shop.addToCart'));
+  await tapButton(page, t('shop.cart.view', { count: 1 }));
+  await abandonCardPayment(page);
+  const continueButton = page.getByRole('button', { name: t('payments.continuePayment') });
+  await expect(continueButton).toBeVisible();
+  await capture(page, 'unpaid');
+  await findText(page, t('orders.total')).scrollIntoViewIfNeeded();
+  await capture(page, 'unpaid-items');
+
+  await payByCard(page, 'pending', continueButton);
+  await findText(page, t('orders.summaries.under_review.title')).scrollIntoViewIfNeeded();
+  await capture(page, 'under-review');
+  await tapButton(page, t('orders.cancel'));
+  await capture(page, 'unpaid-cancel');
+  await tapButton(page, t('orders.keep'));
+
+  await tapButton(page, t('common.back'));
+  await capture(page, 'owner-list');
 });

@@ -2,11 +2,12 @@ import type { shop as english } from '../en/shop';
 import type { Arabic } from '../types';
 
 export const shop: Arabic<typeof english> = {
+  product: 'المنتج',
   products: 'المنتجات',
   all: 'الكل',
   seeAllProducts: 'عرض كل المنتجات',
   emptyCatalogTitle: 'لا منتجات هنا الآن',
-  emptyCatalogMessage: 'جرّب قسمًا آخر، أو عُد لاحقًا.',
+  emptyCatalogMessage: 'قد يضيف المتجر منتجات جديدة قريبًا.',
   add: 'أضف',
   addNamed: 'أضف %{title}',
   addToCart: 'أضف إلى السلة',
@@ -54,6 +55,8 @@ export const shop: Arabic<typeof english> = {
     fixItems: 'عدّل المنتجات المشار إليها للمتابعة.',
     needsAddress: 'أضف عنوان التوصيل للمتابعة.',
     needsNearerAddress: 'اختر عنوانًا أقرب إلى المتجر للمتابعة.',
+    noMoreStock: 'لا يتوفر لدى المتجر المزيد من هذا المنتج.',
+    maxQuantity: 'الحد الأقصى لكمية المنتج الواحد %{limit}.',
     full: 'الحد الأقصى لعدد الأصناف في السلة %{limit}.',
     emptyTitle: 'سلّتك فارغة',
     emptyMessage: 'طعام ومكافآت وألعاب من متاجر قريبة، تصلك حتى الباب.',

@@ -49,7 +49,7 @@ export function CancelOrderButton({
       />
       {isSheetOpen && isShop && (
         <ShopCancellationSheet
-          verb="cancel"
+          action="cancel"
           onSubmit={(reason) => sendAction({ action: 'cancel_by_provider', reason })}
           onClose={closeSheet}
         />

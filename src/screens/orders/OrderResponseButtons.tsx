@@ -44,7 +44,7 @@ export function OrderResponseButtons({ orderId, size }: OrderResponseButtonsProp
       />
       {isDeclining && (
         <ShopCancellationSheet
-          verb="decline"
+          action="decline"
           onSubmit={(reason) => performAction({ path, body: { action: 'decline', reason } })}
           onClose={() => setIsDeclining(false)}
         />

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { Timeline } from '@/components/Timeline';
 import { ValueRow } from '@/components/ValueRow';
 import { formatMoney } from '@/format/money';
+import { joinLines } from '@/format/text';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -17,7 +18,6 @@ import { ProblemReportCard } from '../disputes/ProblemReportCard';
 import { ContinuePaymentButton } from '../payments/ContinuePaymentButton';
 import { PaymentStatusCard } from '../payments/PaymentStatusCard';
 import { TripRatingCard } from '../ratings/TripRatingCard';
-import { formatAddress } from '../shop/addressFormat';
 import { fillCartFromOrder } from '../shop/cartActions';
 import { TripCard } from '../trips/TripCard';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -38,13 +38,22 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
   const { payment, trip } = order;
   const hasEnded = order.status === 'delivered' || order.status === 'cancelled';
 
-  async function orderAgain() {
+  async function repeatOrder() {
     if (await fillCartFromOrder(order)) navigation.navigate('Cart');
   }
 
   function renderFooter() {
     if (allowedActions.includes('accept')) return <OrderResponseButtons orderId={order.id} />;
-    return payment.status === 'initiated' && <ContinuePaymentButton payment={payment} />;
+    if (payment.status === 'initiated') return <ContinuePaymentButton payment={payment} />;
+    if (!hasEnded || isShop) return null;
+    return (
+      <Button
+        variant="outline"
+        icon="repeat"
+        label={t('orders.orderAgain')}
+        onPress={repeatOrder}
+      />
+    );
   }
 
   return (
@@ -60,7 +69,11 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
         {!isShop && <OrderItems items={order.items} />}
         {address && (
           <RowCard>
-            <Row icon="location-outline" title={formatAddress(address)} subtitle={address.note} />
+            <Row
+              icon="location-outline"
+              title={address.building}
+              subtitle={joinLines([address.district, address.note])}
+            />
           </RowCard>
         )}
         {isShop ? (
@@ -74,14 +87,6 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
           </PaymentStatusCard>
         )}
         <ProblemReportCard paymentId={payment.id} />
-        {hasEnded && !isShop && (
-          <Button
-            variant="outline"
-            icon="repeat"
-            label={t('orders.orderAgain')}
-            onPress={orderAgain}
-          />
-        )}
         <CancelOrderButton order={order} allowedActions={allowedActions} />
       </ScreenScroll>
     </Screen>

@@ -11,7 +11,9 @@ const SUCCESSFUL_ACTIONS = ['pay', 'accept', 'pick_up', 'deliver'] as const;
 
 export function getOrderStage({ status, payment, trip }: OrderCard): OrderStage {
   if (status === 'awaiting_payment' && payment.status === 'under_review') return 'under_review';
-  return trip?.status === 'failed' ? 'delivery_failed' : status;
+  // A failed trip that is reassigned starts at the shop again, while the order keeps its status.
+  const isAwaitingSecondPickup = status === 'out_for_delivery' && trip?.status !== 'picked_up';
+  return trip?.status === 'failed' || isAwaitingSecondPickup ? 'delivery_failed' : status;
 }
 
 function describeEvent({ action, reason, createdAt }: OrderEvent): TimelineStep {

@@ -68,6 +68,7 @@ export function AddressPicker({ label, value, onChange, error }: AddressPickerPr
       ) : (
         <QueryFallback
           query={addressesQuery}
+          isInline
           skeleton={<ListSkeleton count={1} pictureClassName="h-10 w-10" />}
         />
       )}

@@ -1,7 +1,7 @@
 import { useAddresses } from '@/api/addresses';
+import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -14,6 +14,7 @@ import { ADDRESS_ICONS, formatAddress } from './addressFormat';
 
 export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
   const addressesQuery = useAddresses();
+  const hasAddresses = Boolean(addressesQuery.data?.items.length);
   const addAction = {
     label: t('shop.addresses.add'),
     onPress: () => navigation.navigate('AddAddress'),
@@ -21,7 +22,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
   return (
     <Screen
       title={t('shop.addresses.title')}
-      headerAction={<IconButton icon="add" variant="header" {...addAction} />}
+      footer={hasAddresses && <Button icon="add" {...addAction} />}
     >
       <QueryView
         query={addressesQuery}
@@ -29,7 +30,7 @@ export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {
       >
         {({ items }) => (
           <ScreenScroll onRefresh={addressesQuery.refetch}>
-            {items.length > 0 ? (
+            {hasAddresses ? (
               <RowCard>
                 {items.map((address) => (
                   <Row

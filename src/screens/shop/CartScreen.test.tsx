@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { replaceCart, useCart } from '@/stores/cart';
 import { mockApi } from '@/testing/api';
@@ -45,4 +46,14 @@ test('a shop that stopped taking orders is explained', async () => {
   renderCart({ isShopAvailable: false });
 
   expect(await screen.findByText('This shop isn’t taking orders right now.')).toBeOnTheScreen();
+});
+
+test('one more than the stock is refused with the reason', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  renderCart({ quantity: PRODUCT.stock });
+
+  fireEvent.press(await screen.findByRole('button', { name: /^One more/ }));
+
+  expect(announce).toHaveBeenLastCalledWith('The shop has no more of this product.');
+  expect(useCart.getState().lines[0]?.quantity).toBe(PRODUCT.stock);
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { Order } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { Card, RowCard } from '@/components/Card';
 import { askConfirmation } from '@/components/Dialog';
@@ -66,7 +65,7 @@ function FilledCart({ providerId }: { providerId: string }) {
     showOrder,
   );
 
-  function showOrder({ id }: Order) {
+  function showOrder(id: string) {
     navigation.reset({
       routes: [
         { name: 'Tabs', params: { screen: 'Bookings' } },
@@ -100,6 +99,20 @@ function FilledCart({ providerId }: { providerId: string }) {
       <QueryView query={quoteQuery} skeleton={<ListSkeleton count={3} />}>
         {(quote) => (
           <ScreenScroll onRefresh={quoteQuery.refetch}>
+            <AddressPicker
+              label={t('shop.cart.deliverTo')}
+              value={addressId}
+              onChange={setCartAddress}
+            />
+            {quote.isOutsideRadius && quote.distanceKm !== null && (
+              <Notice
+                tone="danger"
+                message={t('shop.cart.outsideRadius', {
+                  distance: formatNumber(quote.distanceKm, 1),
+                  radius: quote.deliveryRadiusKm,
+                })}
+              />
+            )}
             <RowCard>
               <Row
                 leading={<ProviderCover provider={quote.provider} size={40} />}
@@ -116,20 +129,6 @@ function FilledCart({ providerId }: { providerId: string }) {
                 );
               })}
             </RowCard>
-            <AddressPicker
-              label={t('shop.cart.deliverTo')}
-              value={addressId}
-              onChange={setCartAddress}
-            />
-            {quote.isOutsideRadius && quote.distanceKm !== null && (
-              <Notice
-                tone="danger"
-                message={t('shop.cart.outsideRadius', {
-                  distance: formatNumber(quote.distanceKm, 1),
-                  radius: quote.deliveryRadiusKm,
-                })}
-              />
-            )}
             <Card className="gap-2 p-4">
               <OrderTotals totals={quote} />
               <View className="flex-row items-center gap-1.5">

@@ -1,8 +1,9 @@
 import { type ProductCategory, useCatalogCategories } from '@/api/products';
 import { Chip, ChipRow } from '@/components/Chip';
+import { Illustration } from '@/components/Illustration';
 import { t } from '@/i18n';
 
-import { CategoryChip } from './components/CategoryChip';
+import { PRODUCT_CATEGORY_STYLES } from './productCategories';
 
 interface CatalogFilterProps {
   providerId: string;
@@ -18,9 +19,10 @@ export function CatalogFilter({ providerId, value, onChange }: CatalogFilterProp
     <ChipRow>
       <Chip label={t('shop.all')} isSelected={value === null} onPress={() => onChange(null)} />
       {categories.map((category) => (
-        <CategoryChip
+        <Chip
           key={category}
-          category={category}
+          label={t(`shop.categories.${category}`)}
+          leading={<Illustration name={PRODUCT_CATEGORY_STYLES[category].illustration} size={20} />}
           isSelected={category === value}
           onPress={() => onChange(category)}
         />

@@ -16,7 +16,7 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ProductPicture } from './components/ProductPicture';
-import { LOW_STOCK, StockPill } from './components/StockPill';
+import { LOW_STOCK_THRESHOLD, StockPill } from './components/StockPill';
 
 export function ManageProductsScreen({ navigation }: ScreenProps<'ManageProducts'>) {
   const productsQuery = useOwnProducts();
@@ -71,7 +71,7 @@ function OwnProductCard({ product, onPress }: { product: Product; onPress: () =>
           <Text isStrong color="link">
             {formatPrice(product.priceMinor)}
           </Text>
-          {stock <= LOW_STOCK ? (
+          {stock <= LOW_STOCK_THRESHOLD ? (
             <StockPill stock={stock} />
           ) : (
             <Pill tone="neutral" label={t('shop.editor.stockCount', { count: stock })} />

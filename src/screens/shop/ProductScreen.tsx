@@ -9,6 +9,7 @@ import { RowCard } from '@/components/Card';
 import { PendingScreen } from '@/components/PendingScreen';
 import { ProviderCover } from '@/components/ProviderCover';
 import { Row } from '@/components/Row';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatPrice } from '@/format/money';
 import { joinFacts } from '@/format/text';
@@ -31,7 +32,14 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
   const canOrder = useProfile().role === 'owner';
   const [photoIndex, setPhotoIndex] = useState<number | null>(null);
   const detail = productQuery.data;
-  if (!detail) return <PendingScreen title="" query={productQuery} />;
+  if (!detail)
+    return (
+      <PendingScreen
+        title={t('shop.product')}
+        query={productQuery}
+        skeleton={<ProductSkeleton />}
+      />
+    );
 
   const { product, provider, gallery } = detail;
   return (
@@ -91,6 +99,19 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
         />
       )}
     </PhotoFrame>
+  );
+}
+
+function ProductSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-48" />
+      <SkeletonBlock className="h-7 w-3/4" />
+      <SkeletonBlock className="h-7 w-1/3" />
+      <SkeletonBlock className="h-3 w-full" />
+      <SkeletonBlock className="h-3 w-4/5" />
+      <SkeletonBlock className="h-40" />
+    </Skeleton>
   );
 }
 

@@ -25,7 +25,7 @@ export function ProviderCatalog({ providerId }: { providerId: string }) {
     <Section title={t('shop.products')}>
       <CatalogFilter providerId={providerId} value={category} onChange={setCategory} />
       {!catalogQuery.data && (
-        <QueryFallback query={catalogQuery} skeleton={<ProductGridSkeleton />} />
+        <QueryFallback query={catalogQuery} skeleton={<ProductGridSkeleton />} isInline />
       )}
       {rows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
         <ProductGridRow key={row.id} products={row.products} />

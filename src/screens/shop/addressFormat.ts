@@ -1,6 +1,6 @@
 import type { Address, AddressSnapshot } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
-import { joinFacts } from '@/format/text';
+import { joinLines } from '@/format/text';
 
 export const ADDRESS_ICONS: Record<Address['label'], IconName> = {
   home: 'home-outline',
@@ -9,5 +9,5 @@ export const ADDRESS_ICONS: Record<Address['label'], IconName> = {
 };
 
 export function formatAddress({ building, district }: AddressSnapshot): string {
-  return joinFacts([building, district]);
+  return joinLines([building, district]);
 }

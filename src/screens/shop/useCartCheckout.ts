@@ -1,5 +1,6 @@
 import { useAddresses } from '@/api/addresses';
-import type { Order, OrderQuote } from '@/api/generated';
+import { getErrorBody } from '@/api/errors';
+import type { OrderQuote } from '@/api/generated';
 import { useCreateOrder, useOrderQuote } from '@/api/orders';
 import { showErrorToast } from '@/components/Toast';
 import { t } from '@/i18n';
@@ -15,7 +16,7 @@ function describeCheckoutError(quote: OrderQuote, hasAddress: boolean): string |
 }
 
 /** The quote of the cart for the chosen address, and its Pay button. */
-export function useCartCheckout(providerId: string, onOrdered: (order: Order) => void) {
+export function useCartCheckout(providerId: string, onOrdered: (orderId: string) => void) {
   const cart = useCart();
   const addressesQuery = useAddresses();
   const addresses = addressesQuery.data?.items ?? [];
@@ -31,11 +32,18 @@ export function useCartCheckout(providerId: string, onOrdered: (order: Order) =>
 
   async function placeOrder(): Promise<void> {
     if (!addressId) return;
-    const order = await checkout.pay(
-      { providerId, items, addressId },
-      async (body) => (await createOrder({ body })).order,
-    );
-    if (order) onOrdered(order);
+    try {
+      const order = await checkout.pay(
+        { providerId, items, addressId },
+        async (body) => (await createOrder({ body })).order,
+      );
+      if (order) onOrdered(order.id);
+    } catch (error) {
+      showErrorToast(error);
+      // After a processor failure the unpaid order holds the stock, so it is paid from its screen.
+      const unpaidOrderId = getErrorBody(error).details?.purchaseId;
+      if (typeof unpaidOrderId === 'string') onOrdered(unpaidOrderId);
+    }
   }
 
   const { label, isLoading, disabledReason } = checkout.buttonProps;
@@ -51,7 +59,7 @@ export function useCartCheckout(providerId: string, onOrdered: (order: Order) =>
       disabledReason:
         !checkout.isPaying &&
         (disabledReason ?? (quote && describeCheckoutError(quote, addressId !== null))),
-      onPress: () => void placeOrder().catch(showErrorToast),
+      onPress: () => void placeOrder(),
     },
   };
 }

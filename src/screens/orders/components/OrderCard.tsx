@@ -29,17 +29,17 @@ export function OrderCard({ order, children }: PropsWithChildren<{ order: OrderC
       >
         {firstItem && <ProductPicture product={firstItem.product} size={72} />}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text variant="cardTitle" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="cardTitle" numberOfLines={2} className="shrink">
               {isShop ? t('orders.named', { number: order.number }) : order.provider.name}
             </Text>
             <Text isStrong color="link">
               {formatPrice(isShop ? order.subtotalMinor : order.totalMinor)}
             </Text>
           </View>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {isShop
-              ? joinFacts([itemCount, getPersonName(order.owner), order.district])
+              ? joinFacts([getPersonName(order.owner), order.district])
               : joinFacts([itemCount, ...order.items.map(({ title }) => title)])}
           </Text>
           <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -17,23 +17,24 @@ interface CartLineRowProps {
 }
 
 export function CartLineRow({ line, quoteLine }: CartLineRowProps) {
-  const { product } = quoteLine;
+  const { product, availability } = quoteLine;
+  const isForSale = availability === 'available' || availability === 'insufficient_stock';
   return (
     <View className="gap-2 py-3">
       <View className="flex-row gap-3">
         <ProductPicture product={product} size={72} />
-        <View className="flex-1 justify-between gap-1">
+        <View className="flex-1 justify-center gap-1">
           <Text isStrong>{product.title}</Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text isStrong color="link">
               {formatMoney(quoteLine.totalMinor)}
             </Text>
-            <QuantityStepper product={product} quantity={line.quantity} />
+            {isForSale && <QuantityStepper product={product} quantity={line.quantity} />}
           </View>
         </View>
       </View>
       <AvailabilityNotice {...quoteLine} />
-      {line.priceMinor !== product.priceMinor && (
+      {isForSale && line.priceMinor !== product.priceMinor && (
         <Notice
           tone="info"
           icon="pricetag-outline"

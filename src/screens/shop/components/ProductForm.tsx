@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import type { OwnProduct, ProductRequest } from '@/api/generated';
 import { BilingualField } from '@/components/BilingualField';
 import { RowCard } from '@/components/Card';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { Field } from '@/components/Field';
+import { ChipField } from '@/components/ChipField';
 import { Illustration } from '@/components/Illustration';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
@@ -16,9 +15,8 @@ import { t } from '@/i18n';
 import { ALL_SPECIES, SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
 import { MediaGalleryField } from '../../media/MediaGalleryField';
-import { PRODUCT_CATEGORIES } from '../productCategories';
+import { PRODUCT_CATEGORIES, PRODUCT_CATEGORY_STYLES } from '../productCategories';
 import { buildFormValues, buildProductRequest } from '../productFormValues';
-import { CategoryChip } from './CategoryChip';
 
 const MAX_PHOTO_COUNT = 6;
 
@@ -28,6 +26,25 @@ interface ProductFormProps extends PropsWithChildren {
   /** Lets the screen close without asking about unsaved changes. */
   isDeleted?: boolean;
   onSave: (request: ProductRequest) => Promise<unknown>;
+}
+
+function listCategoryOptions() {
+  return PRODUCT_CATEGORIES.map((category) => ({
+    value: category,
+    label: t(`shop.categories.${category}`),
+    leading: <Illustration name={PRODUCT_CATEGORY_STYLES[category].illustration} size={20} />,
+  }));
+}
+
+function listSpeciesOptions() {
+  return [
+    { value: null, label: t('shop.editor.anySpecies') },
+    ...ALL_SPECIES.map((species) => ({
+      value: species,
+      label: t(`common.species.${species}`),
+      leading: <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={20} />,
+    })),
+  ];
 }
 
 export function ProductForm({ title, ownProduct, isDeleted, onSave, children }: ProductFormProps) {
@@ -91,37 +108,20 @@ export function ProductForm({ title, ownProduct, isDeleted, onSave, children }: 
       </View>
       <form.Field name="category">
         {(field) => (
-          <Field label={t('shop.editor.category')}>
-            <ChipGroup>
-              {PRODUCT_CATEGORIES.map((category) => (
-                <CategoryChip
-                  key={category}
-                  category={category}
-                  isSelected={field.state.value === category}
-                  onPress={() => field.handleChange(category)}
-                />
-              ))}
-            </ChipGroup>
-          </Field>
+          <ChipField
+            label={t('shop.editor.category')}
+            options={listCategoryOptions()}
+            {...bindField(field)}
+          />
         )}
       </form.Field>
       <form.Field name="species">
         {(field) => (
-          <Field label={t('shop.editor.species')}>
-            <ChipGroup>
-              {[null, ...ALL_SPECIES].map((species) => (
-                <Chip
-                  key={species ?? 'any'}
-                  label={species ? t(`common.species.${species}`) : t('shop.editor.anySpecies')}
-                  leading={
-                    species && <Illustration name={SPECIES_ILLUSTRATIONS[species]} size={20} />
-                  }
-                  isSelected={field.state.value === species}
-                  onPress={() => field.handleChange(species)}
-                />
-              ))}
-            </ChipGroup>
-          </Field>
+          <ChipField
+            label={t('shop.editor.species')}
+            options={listSpeciesOptions()}
+            {...bindField(field)}
+          />
         )}
       </form.Field>
       <form.Field name="description">

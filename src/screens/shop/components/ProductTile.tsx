@@ -12,7 +12,7 @@ import { useCartQuantity } from '@/stores/cart';
 import { addToCart } from '../cartActions';
 import { ProductPicture } from './ProductPicture';
 import { QuantityStepper } from './QuantityStepper';
-import { LOW_STOCK, StockPill } from './StockPill';
+import { LOW_STOCK_THRESHOLD, StockPill } from './StockPill';
 
 interface ProductTileProps {
   product: Product;
@@ -26,14 +26,14 @@ export function ProductTile({ product, canOrder, onPress }: ProductTileProps) {
       <Touchable className="grow" onPress={onPress}>
         <ProductPicture product={product} size={124} shape="tile" />
         <View className="grow justify-between gap-1 p-3">
-          <Text isStrong numberOfLines={2}>
+          <Text isStrong numberOfLines={3}>
             {product.title}
           </Text>
           <Text variant="cardTitle" color="link">
             {formatPrice(product.priceMinor)}
           </Text>
         </View>
-        {product.stock <= LOW_STOCK && (
+        {product.stock <= LOW_STOCK_THRESHOLD && (
           <View className="absolute start-2 top-2 rounded-full bg-surface">
             <StockPill stock={product.stock} />
           </View>
