@@ -29,7 +29,7 @@ export function OrderResponseButtons({ orderId, size }: OrderResponseButtonsProp
   return (
     <View className="flex-row gap-2">
       <Button
-        variant="outline"
+        variant="danger"
         size={size}
         className="flex-1"
         label={t('orders.decline')}
