@@ -58,6 +58,10 @@ module.exports = defineConfig([
           '/(^|\\s)-?(m[lr]|p[lr]|left|right|border-[lr]|rounded-[tb]?[lr])-[\\d[a-z]/',
           'Use the start or end form of this class, which mirrors in Arabic.',
         ),
+        ...forbidText(
+          '/(^|\\s)rounded-(es|se)-/',
+          'Android swaps these corners. Use borderBottomStartRadius or borderTopEndRadius.',
+        ),
         ...forbidText('/^#[0-9a-fA-F]{3,8}$/', 'Use a token of src/theme/colors.json.'),
         {
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
