@@ -42,7 +42,7 @@ export function Chip({
       aria-checked={isSelected}
       label={accessibilityLabel ?? label}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-full justify-center py-1"
     >
       <View
         className={`min-h-9 flex-row items-center gap-1 rounded-full px-2.5 py-1 ${getSelectionClasses(Boolean(isSelected))}`}

@@ -52,8 +52,12 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} className="mt-2" />}
-      {children}
+      {(action || children) && (
+        <View className="mt-2 gap-2">
+          {action && <Button {...action} />}
+          {children}
+        </View>
+      )}
     </Card>
   );
 }

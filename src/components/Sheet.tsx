@@ -126,7 +126,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="-mb-2 flex-row items-center">
-            <Text role="heading" variant="header" className="flex-1">
+            <Text role="heading" variant="header" className="flex-1 py-2">
               {title}
             </Text>
             <IconButton

@@ -7,7 +7,8 @@ export function StatTile({ label, value = '–' }: { label: string; value?: stri
   return (
     <View accessible className="min-w-[28%] shrink grow rounded-xl bg-header-tile px-3 py-2.5">
       <Text variant="cardTitle" color="onHeader" maxFontSizeMultiplier={1.2}>
-        {value}
+        {/* A narrow tile must wrap an amount after its currency, not inside the number. */}
+        {value.replace('\u00a0', ' ')}
       </Text>
       <Text variant="caption" color="onHeader" maxFontSizeMultiplier={1.2}>
         {label}

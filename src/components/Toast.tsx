@@ -1,5 +1,5 @@
 import { isCancel } from 'axios';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -7,6 +7,7 @@ import { getErrorMessage } from '@/api/errors';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
   Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 5000 : 2500 });
@@ -19,13 +20,14 @@ export function showErrorToast(error: unknown): void {
   if (!isCancel(error)) showToast(getErrorMessage(error), 'error');
 }
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function renderToast({ type, text1, isVisible, hide }: ToastConfigParams<unknown>) {
   if (!isVisible) return null;
   const isError = type === 'error';
   return (
-    <View
+    <Touchable
       role="alert"
-      className="mx-16 flex-row items-center gap-2 rounded-2xl border border-border bg-surface px-4 py-3"
+      onPress={() => hide()}
+      className={`mx-4 flex-row items-center gap-2 rounded-2xl border bg-surface px-4 py-3 ${isError ? 'border-danger' : 'border-link'}`}
     >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
@@ -33,7 +35,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
         color={isError ? 'danger' : 'link'}
       />
       <Text className="shrink">{text1}</Text>
-    </View>
+    </Touchable>
   );
 }
 

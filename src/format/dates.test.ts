@@ -6,13 +6,13 @@ beforeEach(() => setLanguage('en'));
 afterEach(() => jest.useRealTimers());
 
 test('a time is shown in its own offset, not in the phone’s zone', () => {
-  expect(formatDateTime('2027-01-13T23:30:00-08:00')).toBe('Wed 13 Jan, 11:30 PM');
+  expect(formatDateTime('2027-01-13T23:30:00-08:00')).toBe('Wed 13 Jan, 11:30\u00a0PM');
 });
 
 test('Arabic dates are Gregorian with Latin digits', () => {
   setLanguage('ar');
 
-  expect(formatDateTime('2027-01-13T17:30:00+03:00')).toBe('الأربعاء 13 يناير، 5:30 م');
+  expect(formatDateTime('2027-01-13T17:30:00+03:00')).toBe('الأربعاء 13 يناير، 5:30\u00a0م');
 });
 
 test('today is the day in the time’s own offset', () => {
@@ -32,7 +32,7 @@ test.each([
 test('a time in the phone’s offset is formatted without Intl', () => {
   const createFormat = jest.spyOn(global.Intl, 'DateTimeFormat');
 
-  expect(formatTime('2027-01-13T17:30:00+03:00')).toBe('5:30 PM');
+  expect(formatTime('2027-01-13T17:30:00+03:00')).toBe('5:30\u00a0PM');
   expect(createFormat).not.toHaveBeenCalled();
   createFormat.mockRestore();
 });
@@ -42,6 +42,6 @@ test('a time in another offset keeps it when Intl rejects the offset, as on Herm
     throw new RangeError('Invalid timezone name!');
   });
 
-  expect(formatTime('2027-01-13T17:30:00-03:30')).toBe('5:30 PM');
+  expect(formatTime('2027-01-13T17:30:00-03:30')).toBe('5:30\u00a0PM');
   createFormat.mockRestore();
 });

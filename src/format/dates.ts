@@ -11,6 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getLanguage, t } from '@/i18n';
 
 const LOCALES = { ar, en: enUS };
+const TIME_PATTERN = 'h:mm\u00a0a';
 const MONDAY = new Date(2024, 0, 1);
 
 /**
@@ -36,7 +37,7 @@ export function formatIsoDate(date: Date): string {
 
 /** "5:30 PM" */
 export function formatTime(isoTime: string): string {
-  return formatPattern(isoTime, 'h:mm a');
+  return formatPattern(isoTime, TIME_PATTERN);
 }
 
 /** "Wed 13 Jan" */
@@ -90,7 +91,7 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** Formats minutes past midnight: 1050 is "5:30 PM". */
-export function formatMinuteOfDay(minute: number, pattern = 'h:mm a'): string {
+export function formatMinuteOfDay(minute: number, pattern = TIME_PATTERN): string {
   return formatPattern(addMinutes(MONDAY, minute), pattern);
 }
 

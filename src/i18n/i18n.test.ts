@@ -22,13 +22,13 @@ test('a value that looks like a placeholder stays text', () => {
 });
 
 test('an English value is isolated, and does not set the direction of an Arabic sentence', () => {
-  const text = t('reports.blocked', { name: 'Sam Jr.' });
+  const text = t('pets.deleteTitle', { name: 'Sam Jr.' });
 
   expect(text).toMatch(/^\u200f.*\u2068Sam Jr\.\u2069/);
 });
 
 test('an Arabic value in an Arabic sentence gets no direction controls', () => {
-  expect(t('reports.blocked', { name: 'نورة' })).not.toMatch(/[\u200f\u2068]/);
+  expect(t('pets.deleteTitle', { name: 'نورة' })).not.toMatch(/[\u200f\u2068]/);
 });
 
 test('each line of an English reason keeps its own direction inside an Arabic line', () => {
