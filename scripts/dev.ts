@@ -33,7 +33,7 @@ function prepareDatabase(): void {
 
 const celery = '.venv/bin/celery --quiet --app dev.wsgi:celery';
 const serverCommands = Object.entries({
-  api: `.venv/bin/gunicorn dev.wsgi:app --worker-class gevent --bind ${bindHost}:${apiPort} --reload --graceful-timeout 1`,
+  api: `.venv/bin/gunicorn dev.wsgi:app --worker-class gevent --bind ${bindHost}:${apiPort} --reload --keep-alive 75 --graceful-timeout 1`,
   worker: `${celery} worker --pool threads --concurrency 4 --queues celery,media --without-mingle --without-gossip`,
   beat: `${celery} beat --schedule .data/beat-${apiPort}`,
   'stand-ins': '.venv/bin/python -m dev.stand_ins',
