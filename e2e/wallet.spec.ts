@@ -40,6 +40,7 @@ test('an owner with a small balance withdraws it and is signed out', async ({ op
 
   await tapButton(page, 'Enter bank details');
   await submitClosure(page);
+  await tapButton(page, 'Delete');
 
   await expect(findText(page, 'Your account is closed.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();

@@ -151,8 +151,18 @@ test('accounts', async ({ captureStates, openApp, capture }) => {
 test('couriers', async ({ captureStates, capture }) => {
   const moderator = await getSeededUser('moderator');
   const page = await captureStates(moderator, '/couriers', 'couriers', '/moderation/couriers');
+  await fillField(page, t('moderation.couriers.search'), 'Zzz');
+  await expect(findText(page, t('moderation.couriers.noMatch'))).toBeVisible();
+  await capture(page, 'couriers-empty');
   await tapButton(page, t('moderation.couriers.invite'));
   await capture(page, 'couriers-invite');
+});
+
+test('empty history', async ({ openApp, capture }) => {
+  const { userId } = await createUser();
+  const page = await openApp(await getSeededUser('moderator'), `/audit-log?userId=${userId}`);
+  await expect(findText(page, t('moderation.audit.emptyTitle'))).toBeVisible();
+  await capture(page, 'audit-empty');
 });
 
 test('audit log', async ({ captureStates }) => {

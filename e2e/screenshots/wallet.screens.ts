@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 
 import { createUser, getSeededUser } from '../support/api';
-import { submitWithdrawal } from '../support/money';
+import { submitClosure, submitWithdrawal } from '../support/money';
 import { test } from '../support/screenshots';
 import { expect, findText, setOffline, tapButton } from '../support/test';
 
@@ -51,6 +51,6 @@ test('account closure', async ({ openApp, capture }) => {
 
   await tapButton(page, t('profile.deletion.enterBankDetails'));
   await capture(page, 'closure');
-  await tapButton(page, t('wallet.closure.submit'));
+  await submitClosure(page);
   await capture(page, 'closure-confirmation');
 });

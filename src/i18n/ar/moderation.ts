@@ -5,7 +5,7 @@ import { decisions } from './moderationDecisions';
 export const moderation: Arabic<typeof english> = {
   decisions,
   reason: 'السبب',
-  offline: 'لا يوجد اتصال، وقد تكون البيانات قديمة. اتصل بالإنترنت لاتخاذ القرار.',
+  offline: 'لا يوجد اتصال. اتصل لاتخاذ القرار.',
   failsAt: 'تُلغى الساعة %{time} ما لم يؤكدها البنك',
   refundFailed: {
     zero: 'تعذّرت إعادة المبلغ إلى البطاقة',
@@ -61,7 +61,7 @@ export const moderation: Arabic<typeof english> = {
     takeOver: 'تولّي التحويل',
     reject: 'رفض',
     refund: 'إعادة المبلغ',
-    retryCard: 'إلى البطاقة مجددًا',
+    retryCard: 'إلى البطاقة',
     toWallet: 'إلى المحفظة',
     assign: 'إسناد لمندوب',
     cancelTrip: 'إلغاء الرحلة',
@@ -151,7 +151,7 @@ export const moderation: Arabic<typeof english> = {
   },
   lookup: {
     label: 'بحث',
-    placeholder: 'رقم حجز، هاتف، بريد، اسم نشاط',
+    placeholder: 'رقم أو بريد أو اسم نشاط',
     emptyTitle: 'لا نتائج مطابقة',
     emptyMessage: 'أدخل رقم الحجز أو الطلب أو الهاتف أو البريد كاملًا، أو اسم النشاط.',
   },

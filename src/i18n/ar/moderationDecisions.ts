@@ -32,7 +32,7 @@ export const decisions: Arabic<typeof english> = {
   },
   reject_withdrawal: {
     title: 'رفض طلب السحب؟',
-    message: 'يبقى %{amount} في المحفظة، ويصل السبب إلى %{name}.',
+    message: 'ارفضه فقط إن لم يُحوَّل شيء. يبقى %{amount} في المحفظة، ويصل السبب إلى %{name}.',
     submit: 'رفض السحب',
     firstReason: 'الاسم لا يطابق الآيبان',
     secondReason: 'رفض البنك التحويل',

@@ -3,7 +3,7 @@ import { decisions } from './moderationDecisions';
 export const moderation = {
   decisions,
   reason: 'Reason',
-  offline: 'You’re offline, so this may be out of date. Connect to decide.',
+  offline: 'You’re offline. Connect to decide.',
   failsAt: 'Fails at %{time} unless the bank confirms',
   refundFailed: {
     one: 'The card refund failed once',
@@ -146,7 +146,7 @@ export const moderation = {
   },
   lookup: {
     label: 'Look up',
-    placeholder: 'Booking no., phone, e-mail, business',
+    placeholder: 'Number, contact or business',
     emptyTitle: 'Nothing matches',
     emptyMessage: 'Enter a whole booking or order number, phone or e-mail, or a business name.',
   },

@@ -30,7 +30,8 @@ export const decisions = {
   },
   reject_withdrawal: {
     title: 'Reject this withdrawal?',
-    message: '%{amount} stays in the wallet. %{name} will read your reason.',
+    message:
+      'Only if nothing was sent. %{amount} stays in the wallet, and %{name} will read your reason.',
     submit: 'Reject withdrawal',
     firstReason: 'Name doesn’t match the IBAN',
     secondReason: 'Bank refused the transfer',

@@ -50,6 +50,7 @@ export const wallet = {
       detail: 'If we can’t, your account reopens with its balance, and we tell you why.',
     },
     deletion: { title: 'Your account is deleted', detail: 'We send you the bank’s reference.' },
+    incomplete: 'Enter your bank details first.',
     submit: 'Withdraw and delete',
     confirmMessage:
       'We’ll send %{amount} to your bank. You’ll lose your history, chats and photos, and you can’t cancel this.',

@@ -1,3 +1,5 @@
+import { useStore } from '@tanstack/react-form';
+
 import type { WalletOverview } from '@/api/generated';
 import { useIsOnline } from '@/api/useIsOnline';
 import { useRequestClosure, useWalletOverview } from '@/api/wallet';
@@ -37,6 +39,7 @@ function ClosureForm({ overview }: { overview: WalletOverview }) {
     defaultValues: getBankAccountDefaults(overview),
     onSubmit: (values) => requestClosure({ body: { ...values, amountMinor } }),
   });
+  const isComplete = useStore(form.store, ({ values }) => Object.values(values).every(Boolean));
   useDiscardGuard(hasUnsavedChanges);
 
   async function confirmClosure() {
@@ -51,7 +54,8 @@ function ClosureForm({ overview }: { overview: WalletOverview }) {
 
   function getDisabledReason(): string | false {
     if (!isOnline) return t('common.offlineAction');
-    return amountMinor === 0 && t('wallet.nothingToWithdraw');
+    if (amountMinor === 0) return t('wallet.nothingToWithdraw');
+    return !isComplete && t('wallet.closure.incomplete');
   }
 
   return (

@@ -25,8 +25,8 @@ export function CaseCard({ picture, title, lines, amountMinor, onOpen, children 
       <Touchable className="flex-row items-center gap-3" onPress={onOpen}>
         {picture}
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-baseline gap-2">
-            <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text variant="cardTitle" className="shrink">
               {title}
             </Text>
             {amountMinor !== undefined && (
@@ -64,11 +64,12 @@ export function CaseAlert({ message }: { message: string }) {
   );
 }
 
+/** Two buttons side by side, which stack when a label needs more than half the width. */
 export function CaseButtons({ secondary, primary }: Record<'secondary' | 'primary', ButtonProps>) {
   return (
-    <View className="flex-row gap-2">
-      <Button size="small" variant="outline" className="flex-1" {...secondary} />
-      <Button size="small" className="flex-1" {...primary} />
+    <View className="flex-row flex-wrap gap-2">
+      <Button size="small" variant="outline" className="min-w-[48%] grow" {...secondary} />
+      <Button size="small" className="min-w-[48%] grow" {...primary} />
     </View>
   );
 }

@@ -46,12 +46,12 @@ export function ListingPanel({ listing, openDecision }: ListingPanelProps) {
         <ValueRow label={t('moderation.listing.orders')} value={String(upcomingOrderCount)} />
       </CasePanel>
       {listing.allowedActions.length > 0 && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {listing.allowedActions.map((action) => (
             <Button
               key={action}
               size="small"
-              className="flex-1"
+              className="min-w-[48%] grow"
               variant={isDestructive(action) ? 'danger' : 'primary'}
               label={t(`moderation.decisions.${action}.submit`)}
               onPress={() => openDecision({ action, id, values })}

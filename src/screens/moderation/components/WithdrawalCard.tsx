@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { RequestedWithdrawal } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { formatRelativeDateTime, formatTime } from '@/format/dates';
 import { formatMoney } from '@/format/money';
@@ -61,7 +62,7 @@ function WithdrawalActions({ withdrawal, isClaiming, onClaim, openDecision }: Wi
     const name = getPersonName(claimant);
     return (
       <>
-        <CaseAlert message={t('moderation.withdrawal.claimedByColleague', { name })} />
+        <ClaimNotice message={t('moderation.withdrawal.claimedByColleague', { name })} />
         <Button
           size="small"
           variant="outline"
@@ -81,7 +82,7 @@ function WithdrawalActions({ withdrawal, isClaiming, onClaim, openDecision }: Wi
   const values = { name: getAccountName(withdrawal.user), amount };
   return (
     <>
-      {isClaimant && <CaseAlert message={t('moderation.withdrawal.claimedByUser')} />}
+      {isClaimant && <ClaimNotice message={t('moderation.withdrawal.claimedByUser')} />}
       <CaseButtons
         secondary={{
           label: t('moderation.buttons.reject'),
@@ -103,4 +104,8 @@ function WithdrawalActions({ withdrawal, isClaiming, onClaim, openDecision }: Wi
       )}
     </>
   );
+}
+
+function ClaimNotice({ message }: { message: string }) {
+  return <Notice tone="info" icon="lock-closed-outline" message={message} />;
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidateTags } from '@/api/queryClient';
 import { mockApi } from '@/testing/api';
-import { renderScreen } from '@/testing/render';
+import { PROFILE, renderScreen } from '@/testing/render';
 
 import { WithdrawalQueue } from './WithdrawalQueue';
 
@@ -15,7 +15,7 @@ async function startTransfer() {
     holderName: 'Sara',
     ibanSuffix: '7519',
     createdAt: '2027-01-10T09:00:00Z',
-    user: { id: 'payee', name: 'Sara', role: 'provider', avatar: null },
+    user: { ...PROFILE, role: 'provider' },
     allowedActions: ['claim_withdrawal', 'reject_withdrawal'],
   };
   mockApi({

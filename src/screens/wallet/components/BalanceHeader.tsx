@@ -26,6 +26,7 @@ export function BalanceHeader({ overview, onWithdraw }: BalanceHeaderProps) {
           variant="display"
           color="onHeader"
           align="center"
+          maxFontSizeMultiplier={1.1}
           numberOfLines={1}
           adjustsFontSizeToFit
         >

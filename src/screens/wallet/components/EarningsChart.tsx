@@ -54,6 +54,7 @@ export function EarningsChart({ days }: { days: DailyEarning[] }) {
                 variant="caption"
                 align="center"
                 color={isSelected ? 'primaryText' : 'secondaryText'}
+                maxFontSizeMultiplier={1.1}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

@@ -20,7 +20,7 @@ export function WalletSummary({ overview }: { overview: WalletOverview }) {
   return (
     <>
       {canWithdraw && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <AmountTile label={t('wallet.pending')} amountMinor={balance.pendingMinor} />
           <AmountTile label={t('wallet.total')} amountMinor={balance.totalMinor} />
         </View>
@@ -43,7 +43,7 @@ export function WalletSummary({ overview }: { overview: WalletOverview }) {
 
 function AmountTile({ label, amountMinor }: { label: string; amountMinor: number }) {
   return (
-    <Card className="flex-1 p-3">
+    <Card className="min-w-[48%] grow p-3">
       <View accessible className="gap-0.5">
         <Text variant="caption" color="secondaryText">
           {label}
