@@ -62,7 +62,7 @@ export const bookings = {
   stay: {
     checkIn: 'Check-in',
     checkOut: 'Check-out',
-    chooseDate: 'Choose a date',
+    chooseDate: 'Choose date',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     fullLegend: 'Crossed-out nights are full.',

@@ -64,7 +64,7 @@ function DisputeCard({ dispute }: { dispute: Dispute }) {
   return (
     <Card>
       <View className="gap-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text role="heading" variant="cardTitle" className="shrink">
             {t('disputes.reported')}
           </Text>

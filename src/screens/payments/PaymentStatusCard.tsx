@@ -95,13 +95,15 @@ function StatusLine({ icon, amountMinor, caption, status, tone, note }: StatusLi
     <View accessible className="gap-2">
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
-        <View className="shrink grow">
-          <Text isStrong>{formatMoney(amountMinor)}</Text>
-          <Text variant="caption" color="secondaryText">
-            {caption}
-          </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View className="shrink">
+            <Text isStrong>{formatMoney(amountMinor)}</Text>
+            <Text variant="caption" color="secondaryText">
+              {caption}
+            </Text>
+          </View>
+          <Pill label={status} tone={tone} />
         </View>
-        <Pill label={status} tone={tone} />
       </View>
       {note ? (
         <Text variant="caption" color="secondaryText">
