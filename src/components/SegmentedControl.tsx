@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-10 flex-1 justify-center rounded-xl px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+            className={`min-h-10 flex-auto justify-center rounded-xl px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
           >
             <Text
               numberOfLines={1}
