@@ -1,7 +1,8 @@
 """Bookings around the time of seeding, so that each test login's screens are full."""
 
+from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from random import Random
 from typing import Any
@@ -49,6 +50,7 @@ class BookingSeeder:
     random: Random
     services: Sequence[Service]
     customer_pets: Sequence[Pet]
+    booking_counts: Counter[Pet] = field(default_factory=Counter)
 
     def add_booking(
         self,
@@ -60,14 +62,17 @@ class BookingSeeder:
         **attributes: Any,
     ) -> None:
         """Book the first start from `earliest_start`. The default status follows from its time."""
-        service, pet = self.random.choice(
+        pets = [pet] if pet else self.customer_pets
+        service = self.random.choice(
             [
-                (service, candidate)
+                service
                 for service in self.services
-                for candidate in ([pet] if pet else self.customer_pets)
-                if service.provider_id == provider.id and candidate.species in service.species
+                if service.provider_id == provider.id and list_accepted_pets(service, pets)
             ]
         )
+        # Taking the least booked pet keeps one name from filling a provider's day.
+        pet = min(list_accepted_pets(service, pets), key=lambda item: self.booking_counts[item])
+        self.booking_counts[pet] += 1
         is_stay = service.kind == ServiceKind.STAY
         period = find_period(service, earliest_start, night_count)
         status = status or (Status.COMPLETED if period.end < get_now() - HOUR else Status.CONFIRMED)
@@ -154,6 +159,10 @@ def list_pets(owners: Sequence[User]) -> Sequence[Pet]:
     return db.session.scalars(
         select(Pet).where(Pet.owner_id.in_(owner_ids)).order_by(Pet.created_at)
     ).all()
+
+
+def list_accepted_pets(service: Service, pets: Sequence[Pet]) -> list[Pet]:
+    return [pet for pet in pets if pet.species in service.species]
 
 
 def find_period(service: Service, earliest_start: datetime, night_count: int) -> Period:

@@ -12,7 +12,14 @@ from dev import settings, shop_factories
 from dev.booking_factory import insert_paid_booking
 from dev.seed import logins
 from dev.seed.accounts import get_seeded_user, list_customers
-from dev.seed.bookings import DAY, HOUR, find_period, get_local_midnight, list_pets
+from dev.seed.bookings import (
+    DAY,
+    HOUR,
+    find_period,
+    get_local_midnight,
+    list_accepted_pets,
+    list_pets,
+)
 from dev.seed.deliveries import choose_past_time
 from dev.seed.orders import SECOND_COURIER_PHONE
 from dev.stand_ins.charges import ChargeStore
@@ -55,8 +62,7 @@ def seed_customer_rides(services: Sequence[Service]) -> None:
     random, courier = Random(9), get_seeded_user(SECOND_COURIER_PHONE)
     pets = list_pets(list_customers())
     for service in services:
-        accepted_pets = [pet for pet in pets if pet.species in service.species]
-        for pet in random.sample(accepted_pets, RIDES_PER_SERVICE):
+        for pet in random.sample(list_accepted_pets(service, pets), RIDES_PER_SERVICE):
             route = create_route(db.session.get_one(User, pet.owner_id))
             if booking := add_ride(pet, service, choose_past_time(random), route):
                 deliver_ride(booking, courier)
