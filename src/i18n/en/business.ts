@@ -50,7 +50,7 @@ export const business = {
       other: 'Saved. %{count} bookings clash with this change.',
     },
     message:
-      'Your change doesn’t cancel them. Keep each one, or open it to message the customer or cancel.',
+      'Your change cancels nothing. Keep each booking, or open it to message the customer or cancel.',
     more: 'The rest are in your calendar.',
   },
   fieldErrors: {

@@ -17,7 +17,7 @@ import { t } from '@/i18n';
 import { applyOpacity, useColors, useScheme } from '@/theme/useColors';
 
 import { formatMinuteRange } from '../format';
-import { getFrame, type Grid, listFreeCells } from './grid';
+import { getFrame, getOffset, type Grid, isWithinRows, listFreeCells } from './grid';
 import { getStatusStyle } from './statusStyles';
 
 // Time outside the shifts is darker than the screen in both schemes.
@@ -35,7 +35,7 @@ interface StaffColumnProps extends ColumnHandlers {
   elapsedMinutes: number;
 }
 
-/** Layers, from the back: working time, row lines, free cells, time off and bookings. */
+/** Layers, from the back: working time, row lines, current time, free cells, time off, bookings. */
 export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: StaffColumnProps) {
   return (
     <View
@@ -56,6 +56,12 @@ export function StaffColumn({ grid, column, elapsedMinutes, ...handlers }: Staff
           style={{ height: grid.rowHeight }}
         />
       ))}
+      {isWithinRows(grid.rows, elapsedMinutes) && (
+        <View
+          className="absolute h-px w-full bg-danger"
+          style={{ top: getOffset(grid, elapsedMinutes) }}
+        />
+      )}
       {listFreeCells(grid.rows, column, elapsedMinutes).map((cell) => (
         <Touchable
           key={cell.startMinute}

@@ -75,12 +75,9 @@ export function Timeline({ rows, columns, elapsedMinutes, onRefresh, ...handlers
         {isWithinRows(rows, elapsedMinutes) && (
           <View
             pointerEvents="none"
-            className="absolute end-0 start-14 -mt-1 h-2 flex-row items-center"
+            className="absolute start-14 -mt-1 h-2 w-2 rounded-full bg-danger"
             style={{ top: getOffset(grid, elapsedMinutes) }}
-          >
-            <View className="h-2 w-2 rounded-full bg-danger" />
-            <View className="h-px flex-1 bg-danger" />
-          </View>
+          />
         )}
       </View>
     </ScrollView>
