@@ -26,7 +26,8 @@ def create_report(body: dict[str, Any]) -> None:
     service.create_report(get_current_user(), **body)
 
 
-@blueprint.get("/reports")
+# A case can quote a private message, and the app never saves a `moderation` response to disk.
+@blueprint.get("/reports", tags=["reports", "moderation"])
 @authorize(Role.MODERATOR)
 @blueprint.arguments(ReportQuerySchema, location="query")
 @blueprint.response(200, ReportCasePageSchema)
