@@ -13,6 +13,9 @@ import {
 import { test } from '../support/screenshots';
 import { expect, fillField, findText, setOffline, tapButton } from '../support/test';
 
+// In parallel, a reel that one test posts would appear in the feed that another captures.
+test.describe.configure({ mode: 'default' });
+
 async function findSeededReel(user, captionStart) {
   const { items } = await callApi(user, 'GET', '/reels?limit=50');
   return items.find(({ caption }) => caption?.startsWith(captionStart));

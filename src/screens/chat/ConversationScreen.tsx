@@ -30,7 +30,6 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   }
   return (
     <Screen
-      key={id}
       header={<ThreadHeader detail={detail} />}
       offlineMessage={t('chat.offline')}
       footer={

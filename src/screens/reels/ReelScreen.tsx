@@ -1,4 +1,3 @@
-import { getErrorCode } from '@/api/errors';
 import { useReel } from '@/api/reels';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -8,11 +7,9 @@ import { ReelFeed } from './components/ReelFeed';
 /** The target of a comment notification: one reel, with its comments open. */
 export function ReelScreen({ route }: ScreenProps<'Reel'>) {
   const query = useReel(route.params.id);
-  const isRemoved = query.error && getErrorCode(query.error) === 'not_found';
-  if (!query.data || isRemoved) return <PendingFeed query={query} />;
+  if (!query.data) return <PendingFeed query={query} />;
   return (
     <ReelFeed
-      key={query.data.id}
       reels={[query.data]}
       onRefresh={query.refetch}
       initialCommentsReelId={query.data.id}

@@ -41,7 +41,7 @@ export function OutgoingRow({ message }: { message: OutgoingMessage }) {
         {file && (
           <FilePreview
             file={file}
-            percent={percent}
+            percent={failure ? 0 : percent}
             onCancel={failure || message.mediaId ? undefined : discardMessage}
           />
         )}

@@ -59,16 +59,18 @@ export const CommentRow = memo(function CommentRow({
           <Text isStrong numberOfLines={1} className="max-w-full">
             {name}
           </Text>
-          {isByReelAuthor && (
-            <View className="rounded-full bg-selected px-1.5">
-              <Text variant="caption" color="link">
-                {t('reels.creator')}
-              </Text>
-            </View>
-          )}
-          <Text variant="caption" color="secondaryText">
-            {formatElapsedTime(comment.createdAt)}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+            {isByReelAuthor && (
+              <View className="rounded-full bg-selected px-1.5">
+                <Text variant="caption" color="link">
+                  {t('reels.creator')}
+                </Text>
+              </View>
+            )}
+            <Text variant="caption" color="secondaryText">
+              {formatElapsedTime(comment.createdAt)}
+            </Text>
+          </View>
         </View>
         <Text>{comment.body}</Text>
         <View className="-mt-1.5 flex-row gap-1">
