@@ -3,6 +3,7 @@ import type { Arabic } from '../types';
 
 export const media: Arabic<typeof english> = {
   add: { photo: 'إضافة صورة', video: 'إضافة فيديو', any: 'إضافة صورة أو فيديو' },
+  addShort: 'إضافة',
   capture: { photo: 'التقط صورة', video: 'صوّر فيديو' },
   videoLimit: 'حتى 60 ثانية',
   library: 'اختر من المعرض',

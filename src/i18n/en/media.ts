@@ -1,5 +1,6 @@
 export const media = {
   add: { photo: 'Add a photo', video: 'Add a video', any: 'Add a photo or video' },
+  addShort: 'Add',
   capture: { photo: 'Take a photo', video: 'Record a video' },
   videoLimit: 'Up to 60 seconds',
   library: 'Choose from library',

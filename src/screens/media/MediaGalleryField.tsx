@@ -122,8 +122,8 @@ function AddTile({ label, onPress }: TileButtonProps) {
       className="aspect-square items-center justify-center gap-1 rounded-xl border-[1.5px] border-dashed border-link bg-selected p-2"
     >
       <Icon name="camera-outline" size={26} color="link" />
-      <Text variant="caption" color="link" align="center" isStrong maxFontSizeMultiplier={1.3}>
-        {label}
+      <Text variant="caption" color="link" align="center" isStrong>
+        {t('media.addShort')}
       </Text>
     </Touchable>
   );

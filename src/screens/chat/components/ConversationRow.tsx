@@ -36,8 +36,8 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
     <Card className="flex-row items-center gap-3 p-3" onPress={onPress}>
       <PeerPicture conversation={conversation} size={52} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="cardTitle" numberOfLines={1} className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="cardTitle" numberOfLines={2} className="flex-1">
             {name}
           </Text>
           {lastMessage && (

@@ -20,7 +20,7 @@ export function PinnedBooking({ booking }: { booking: Booking }) {
         <Text isStrong numberOfLines={1}>
           {booking.pet.name}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText">
           {formatBookingTime(booking)}
         </Text>
       </View>

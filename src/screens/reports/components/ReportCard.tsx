@@ -36,7 +36,7 @@ export function ReportCard({
         <View className="flex-row items-center gap-3">
           <Avatar person={author} />
           <View className="flex-1">
-            <Text isStrong numberOfLines={1}>
+            <Text isStrong numberOfLines={2}>
               {name}
             </Text>
             <Text variant="caption" color="secondaryText">
