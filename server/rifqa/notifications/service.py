@@ -1,5 +1,6 @@
 """Creates notifications, and sends them over the socket and to PushService."""
 
+import re
 from dataclasses import dataclass
 from functools import partial
 from uuid import UUID
@@ -17,6 +18,11 @@ from rifqa.notifications.inbox import publish_unread_notifications
 from rifqa.notifications.models import Notification, Target
 from rifqa.notifications.schemas import NotificationEventSchema
 from rifqa.notifications.tasks import send_alert
+
+SINGLE_FIELD = re.compile(r"\{\w+\}")
+OTHER_SCRIPT_LETTER = {"ar": re.compile("[A-Za-z]"), "en": re.compile("[\u0621-\u064a]")}
+FIRST_STRONG_ISOLATE = "\u2068"
+POP_ISOLATE = "\u2069"
 
 
 @dataclass(frozen=True)
@@ -58,15 +64,19 @@ def delete_notifications(user_id: UUID, target_id: UUID) -> None:
 
 
 def render_text(text: LocalizedText, values: dict[str, str | LocalizedText]) -> LocalizedText:
-    return {
-        language: pattern.format_map(
-            {
-                name: value if isinstance(value, str) else select_text(value, language)
-                for name, value in values.items()
-            }
-        )
-        for language, pattern in text.items()
-    }
+    return {language: fill_pattern(pattern, language, values) for language, pattern in text.items()}
+
+
+def fill_pattern(pattern: str, language: str, values: dict[str, str | LocalizedText]) -> str:
+    """Isolate each value in the other script, which would otherwise reorder the sentence."""
+    # A pattern that is a single field, such as a chat message, takes the direction of its value.
+    is_sentence = not SINGLE_FIELD.fullmatch(pattern)
+    texts = {}
+    for name, value in values.items():
+        text = value if isinstance(value, str) else select_text(value, language)
+        needs_isolation = is_sentence and OTHER_SCRIPT_LETTER[language].search(text)
+        texts[name] = f"{FIRST_STRONG_ISOLATE}{text}{POP_ISOLATE}" if needs_isolation else text
+    return pattern.format_map(texts)
 
 
 def publish_notification(notification: Notification) -> None:

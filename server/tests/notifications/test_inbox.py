@@ -1,11 +1,13 @@
 import json
 
+import pytest
+
 from dev import factories
 from rifqa.core.database import commit, rollback
 from rifqa.core.localization import Language
 from rifqa.notifications.inbox import count_unread_notifications
 from rifqa.notifications.models import Target
-from rifqa.notifications.service import Template, notify
+from rifqa.notifications.service import Template, notify, render_text
 from tests.support.api import ApiClient, get_error
 
 PAID = Template(
@@ -27,6 +29,21 @@ def test_an_entry_is_in_the_language_of_the_request(owner):
     (entry,) = ApiClient(owner, language="ar").get("/notifications").json["items"]
 
     assert (entry["title"], entry["body"], entry["target"]) == ("تم الدفع", "وصل 50.", "wallet")
+
+
+@pytest.mark.parametrize(
+    ("language", "pattern", "name", "expected_text"),
+    [
+        ("ar", "{name} بانتظارك", "Loza", "\u2068Loza\u2069 بانتظارك"),
+        ("en", "{name} is waiting", "لوزة", "\u2068لوزة\u2069 is waiting"),
+        ("en", "{name} is waiting", "Loza", "Loza is waiting"),
+        ("ar", "{name}", "Loza", "Loza"),
+    ],
+)
+def test_a_value_in_the_other_script_is_isolated_in_a_sentence(
+    language, pattern, name, expected_text
+):
+    assert render_text({language: pattern}, {"name": name}) == {language: expected_text}
 
 
 def test_forty_entries_with_one_time_are_paged_exactly(owner, owner_client):

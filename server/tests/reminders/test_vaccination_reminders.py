@@ -39,7 +39,9 @@ def test_reminder_names_the_pet_the_vaccine_and_the_date(owner, pet):
 
     assert reminder.user_id == owner.id
     assert reminder.title["en"] == "Mishmish’s vaccination is due soon"
-    assert reminder.body["ar"] == "موعد لقاح Rabies يوم 15 يناير. ابحث عن عيادة قريبة منك."
+    assert (
+        reminder.body["ar"] == "موعد لقاح \u2068Rabies\u2069 يوم 15 يناير. ابحث عن عيادة قريبة منك."
+    )
 
 
 @pytest.mark.parametrize(("day_count", "expected_count"), [(-1, 0), (0, 1), (7, 1), (8, 0)])
