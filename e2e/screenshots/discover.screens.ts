@@ -59,6 +59,8 @@ test('clinic', async ({ captureStates, capture }) => {
   const user = await getSeededUser('premiumOwner');
   const id = await findProviderId(user, 'nakheel vet');
   const page = await captureStates(user, `/provider?id=${id}`, 'provider', `/providers/${id}`);
+  await findText(page, t('discover.about')).scrollIntoViewIfNeeded();
+  await capture(page, 'provider-services');
   await findText(page, t('discover.address')).scrollIntoViewIfNeeded();
   await capture(page, 'provider-scrolled');
 });

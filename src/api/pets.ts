@@ -15,8 +15,8 @@ export function usePets() {
   return useQuery(listPetsOptions());
 }
 
-export function usePet(id: string) {
-  return useQuery(getPetOptions({ path: { id } }));
+export function usePet(id: string, { enabled = true } = {}) {
+  return useQuery({ ...getPetOptions({ path: { id } }), enabled });
 }
 
 export function useCreatePet() {

@@ -13,7 +13,7 @@ export const profile: Arabic<typeof english> = {
   addPhone: 'أضف رقمك',
   addEmail: 'أضف بريدك',
   premium: 'بريميوم',
-  premiumActive: 'خصم %{percent}% حتى %{date}',
+  premiumActive: 'خصم %{percent} حتى %{date}',
   premiumInactive: 'غير مفعّل. اكتشف كم ستوفّر.',
   favorites: 'المفضلة',
   addresses: 'العناوين المحفوظة',

@@ -10,7 +10,7 @@ export const profile = {
   addPhone: 'Add a number',
   addEmail: 'Add an address',
   premium: 'Premium',
-  premiumActive: '%{percent}% off until %{date}',
+  premiumActive: '%{percent} off until %{date}',
   premiumInactive: 'Not active. See what you’d save.',
   favorites: 'Favourites',
   addresses: 'Saved addresses',

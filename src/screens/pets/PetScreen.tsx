@@ -23,9 +23,10 @@ import { VisitSection } from './components/VisitSection';
 
 export function PetScreen({ route, navigation }: ScreenProps<'Pet'>) {
   const { id } = route.params;
-  const petQuery = usePet(id);
-  const visitsQuery = usePetVisits(id);
   const deletePet = useDeletePet();
+  // A refetch after the deletion would show the not-found state while the screen closes.
+  const petQuery = usePet(id, { enabled: deletePet.isIdle || deletePet.isError });
+  const visitsQuery = usePetVisits(id);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const pet = petQuery.data;
   if (!pet) return <PendingPhotoFrame query={petQuery} />;

@@ -11,7 +11,10 @@ import { GALLERY_HEIGHT } from './ProviderGallery';
 export function PendingPhotoFrame({ query }: { query: QueryState }) {
   if (query.error || query.isPaused) return <PendingScreen title="" query={query} />;
   return (
-    <PhotoFrame title="" gallery={<View className="bg-track" style={{ height: GALLERY_HEIGHT }} />}>
+    <PhotoFrame
+      title=""
+      gallery={<View className="bg-header" style={{ height: GALLERY_HEIGHT }} />}
+    >
       <Skeleton>
         <SkeletonBlock className="h-7 w-2/3" />
         <SkeletonBlock className="h-4 w-1/2" />

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -11,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, Footer, OfflineBanner } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useColors } from '@/theme/useColors';
 
 import { GALLERY_HEIGHT } from './ProviderGallery';
 
@@ -28,7 +26,6 @@ interface PhotoFrameProps extends PropsWithChildren {
 /** A screen frame with photos in place of the band, which fades in as they scroll away. */
 export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoFrameProps) {
   const insets = useSafeAreaInsets();
-  const colors = useColors();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const barHeight = insets.top + BAR_HEIGHT;
@@ -45,31 +42,21 @@ export function PhotoFrame({ title, gallery, actions, footer, children }: PhotoF
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         {gallery}
-        <View className="-mt-6 rounded-t-3xl bg-screen">
+        <View className="-mt-6 overflow-hidden rounded-t-3xl bg-screen">
           <OfflineBanner />
           <View className="gap-5 p-4">{children}</View>
         </View>
       </Animated.ScrollView>
       {footer ? <Footer bottomInset={insets.bottom}>{footer}</Footer> : null}
-      {/* Keeps the light status bar legible on a light photo. */}
-      <LinearGradient
-        colors={[colors.scrim, 'transparent']}
-        style={{
-          position: 'absolute',
-          width: '100%',
-          height: insets.top * 1.5,
-          pointerEvents: 'none',
-        }}
-      />
       <Animated.View
         aria-hidden
         style={[{ position: 'absolute', width: '100%', pointerEvents: 'none' }, bandStyle]}
       >
         <View
-          className="justify-center bg-header px-28"
+          className="justify-center bg-header pe-28 ps-[72px]"
           style={{ height: barHeight, paddingTop: insets.top }}
         >
-          <Text variant="cardTitle" color="onHeader" align="center" numberOfLines={1}>
+          <Text variant="cardTitle" color="onHeader" numberOfLines={1}>
             {title}
           </Text>
         </View>

@@ -7,6 +7,8 @@ import { Touchable } from '@/components/Touchable';
 import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 
+import { StatusBarScrim } from './StatusBarScrim';
+
 interface PhotoPagerProps {
   photos: Media[];
   height: number;
@@ -26,6 +28,7 @@ export function PhotoPager({ photos, height, onOpenPhoto }: PhotoPagerProps) {
           style={{ width, height }}
         >
           <MediaImage media={photo} size="display" />
+          <StatusBarScrim />
           <View className="absolute bottom-9 end-4 rounded-full bg-scrim px-2.5 py-1">
             <Text variant="caption" color="white" isStrong>
               {isolateLeftToRight(`${index + 1} / ${photos.length}`)}

@@ -64,7 +64,7 @@ export function PointField({
           variant="outline"
           size="small"
           icon="locate"
-          className="flex-1"
+          className="grow"
           label={t('location.myPosition')}
           isLoading={isLocating}
           onPress={() => void requestPosition().then((point) => point && moveTo(point))}
@@ -73,7 +73,7 @@ export function PointField({
           variant="outline"
           size="small"
           icon="search"
-          className="flex-1"
+          className="grow"
           label={t('location.city')}
           onPress={() => setIsCitySearchOpen(true)}
         />

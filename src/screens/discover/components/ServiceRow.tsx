@@ -18,19 +18,19 @@ interface ServiceRowProps {
 }
 
 export function ServiceRow({ service, discountPercent, onBook }: ServiceRowProps) {
+  const isStay = service.kind === 'stay';
   const discount = discountPercent > 0 ? isolateLeftToRight(`−${discountPercent}%`) : '';
   return (
     <View className="flex-row items-center gap-3 py-3">
       <View className="flex-1 gap-0.5">
         <Text isStrong>{service.title}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text isStrong color="link">
-            {formatPrice(service.priceMinor)}
-          </Text>
           <Text color="secondaryText">
-            {service.kind === 'stay'
-              ? t('discover.perNight')
-              : formatDuration(service.durationMinutes)}
+            {!isStay && `${formatDuration(service.durationMinutes)} · `}
+            <Text isStrong color="link">
+              {formatPrice(service.priceMinor)}
+            </Text>
+            {isStay && ` ${t('discover.perNight')}`}
           </Text>
           {service.isPremiumEligible && (
             <Pill

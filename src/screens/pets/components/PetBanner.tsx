@@ -11,6 +11,7 @@ import { t } from '@/i18n';
 import { SPECIES_ILLUSTRATIONS } from '@/theme/illustrations';
 
 import { GALLERY_HEIGHT } from '../../discover/components/ProviderGallery';
+import { StatusBarScrim } from '../../discover/components/StatusBarScrim';
 
 // A wide crop of a portrait photo keeps its upper part, where the face usually is.
 const COVER_POSITION = { top: '15%', left: '50%' };
@@ -50,6 +51,7 @@ export function PetBanner({ pet, onView, onAddPhoto }: PetBannerProps) {
       style={{ height: GALLERY_HEIGHT }}
     >
       <MediaImage media={pet.cover} size="display" contentPosition={COVER_POSITION} />
+      <StatusBarScrim />
       <View className="absolute bottom-9 end-4 flex-row items-center gap-1.5 rounded-full bg-scrim px-2.5 py-1">
         <Icon name={pet.cover.kind === 'video' ? 'play' : 'images'} size={14} color="white" />
         <Text variant="caption" color="white" isStrong>

@@ -16,8 +16,8 @@ export function PetList({ pets, onOpen, onAdd }: PetListProps) {
   if (pets.length === 0) {
     return (
       <EmptyState
-        illustration="cat"
-        accent="yarn"
+        illustration="dogFace"
+        accent="heart"
         title={t('pets.emptyTitle')}
         message={t('pets.emptyMessage')}
         action={{ label: t('pets.add'), onPress: onAdd }}

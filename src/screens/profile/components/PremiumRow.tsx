@@ -1,10 +1,12 @@
 import type { Profile } from '@/api/generated';
 import { Row } from '@/components/Row';
 import { formatFullDate } from '@/format/dates';
+import { isolateLeftToRight } from '@/format/text';
 import { t } from '@/i18n';
 
 export function PremiumRow({ profile, onPress }: { profile: Profile; onPress: () => void }) {
-  const { isPremium, premiumUntil, premiumDiscountPercent: percent } = profile;
+  const { isPremium, premiumUntil, premiumDiscountPercent } = profile;
+  const percent = isolateLeftToRight(`${premiumDiscountPercent}%`);
   return (
     <Row
       icon={isPremium ? 'ribbon' : 'ribbon-outline'}
