@@ -42,7 +42,7 @@ test('location', async ({ openApp, capture }) => {
   await expect(findText(page, t('location.refused'))).toBeVisible();
   await capture(page, 'location-refused');
   await page
-    .getByRole('button', { name: /Riyadh/ })
+    .getByRole('button', { name: /Riyadh|الرياض/ })
     .first()
     .click();
   await page.getByRole('button', { name: t('discover.changePlace', { place: '' }) }).click();
@@ -50,7 +50,7 @@ test('location', async ({ openApp, capture }) => {
   await fillField(page, t('location.searchLabel'), 'zzzz');
   await expect(findText(page, t('location.noCityTitle'))).toBeVisible();
   await capture(page, 'location-city-empty');
-  await page.getByRole('radio', { name: t('location.pinLabel') }).click();
+  await page.getByRole('radio', { name: t('location.pinMode') }).click();
   await page.getByTestId('map').click();
   await capture(page, 'location-pin');
 });

@@ -15,6 +15,7 @@ export const location: Arabic<typeof english> = {
   noCityMessage: 'تحقق من الاسم، أو جرّب أقرب مدينة كبيرة.',
   city: 'المدينة',
   myPosition: 'موقعي',
+  pinMode: 'على الخريطة',
   pinLabel: 'الموقع على الخريطة',
   pinHint: 'اضغط على الخريطة لتحديد الموقع.',
   pinIsSet: 'تم تحديد الموقع.',

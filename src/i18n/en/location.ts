@@ -13,6 +13,7 @@ export const location = {
   noCityMessage: 'Check the spelling, or try the nearest large city.',
   city: 'City',
   myPosition: 'My position',
+  pinMode: 'Map pin',
   pinLabel: 'Map pin',
   pinHint: 'Tap the map to place the pin.',
   pinIsSet: 'The location is set.',

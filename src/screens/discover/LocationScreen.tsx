@@ -52,7 +52,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
             onChange={setMode}
             options={[
               { value: 'city', label: t('location.city') },
-              { value: 'pin', label: t('location.pinLabel') },
+              { value: 'pin', label: t('location.pinMode') },
             ]}
           />
         </View>

@@ -28,7 +28,7 @@ export function CategoryRow({ value, onChange }: CategoryRowProps) {
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? undefined : category)}
-            className={`grow items-center gap-1 ${isNarrow ? 'px-1' : 'px-0'}`}
+            className="grow items-center gap-1"
           >
             <View
               className={`h-[50px] w-[50px] items-center justify-center rounded-2xl border-2 ${isSelected ? 'border-link' : 'border-transparent'}`}
@@ -36,7 +36,11 @@ export function CategoryRow({ value, onChange }: CategoryRowProps) {
             >
               <Illustration name={CATEGORY_ILLUSTRATIONS[category]} size={32} />
             </View>
-            <Text variant="caption" color={isSelected ? 'link' : 'primaryText'}>
+            <Text
+              variant="caption"
+              color={isSelected ? 'link' : 'primaryText'}
+              className={isNarrow ? 'px-1' : 'px-0'}
+            >
               {t(`common.categories.${category}`)}
             </Text>
           </Touchable>

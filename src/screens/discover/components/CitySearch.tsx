@@ -8,9 +8,8 @@ import { QueryFallback } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { ListSkeleton } from '@/components/Skeleton';
-import { joinFacts } from '@/format/text';
 import { useDebouncedValue } from '@/forms/useDebouncedValue';
-import { isRightToLeft, t } from '@/i18n';
+import { t } from '@/i18n';
 import { getPlaceName } from '@/stores/location';
 
 const MAX_CITY_COUNT = 8;
@@ -48,7 +47,7 @@ export function CitySearch({ onSelect }: { onSelect: (city: City) => void }) {
               key={city.id}
               icon="business-outline"
               title={getPlaceName(city)}
-              subtitle={joinFacts([isRightToLeft() ? city.nameEn : city.nameAr, city.countryName])}
+              subtitle={city.countryName}
               onPress={() => onSelect(city)}
             />
           ))}

@@ -53,7 +53,7 @@ function VerifiedBadge() {
       accessible
       role="img"
       aria-label={t('discover.verified')}
-      className="absolute -bottom-1 -end-1 h-6 w-6 items-center justify-center rounded-full bg-surface"
+      className="absolute -end-1 -top-1 h-6 w-6 items-center justify-center rounded-full bg-surface"
     >
       <Icon name="checkmark-circle" color="link" size={20} />
     </View>

@@ -37,7 +37,7 @@ export function PetFacts({ pet }: { pet: Pet }) {
 
 function FactTile({ label, value }: { label: string; value: string | null }) {
   return (
-    <Card className="flex-1 gap-0.5 p-3">
+    <Card className="min-w-[28%] shrink grow gap-0.5 p-3">
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
