@@ -13,10 +13,11 @@ import {
 import { test } from '../support/screenshots';
 import { expect, findText, tapButton } from '../support/test';
 
-/** Returns the oldest match: the seed's unpaid order joins the cancelled ones when it expires. */
+/** Skips the seed's unpaid order, which is the newest cancelled one once it expires. */
 async function findSeededOrder(user, status, tab = 'upcoming') {
   const { items } = await callApi(user, 'GET', `/orders?tab=${tab}`);
-  return items.findLast(({ order }) => order.status === status).order;
+  return items.find(({ order }) => order.status === status && order.payment.status !== 'failed')
+    .order;
 }
 
 test('an order as its owner sees it', async ({ captureStates, capture }) => {
