@@ -210,6 +210,12 @@ test('owner detail', async ({ captureStates, capture }) => {
   await capture(page, 'detail-refund');
 });
 
+test('rescheduling', async ({ captureStates }) => {
+  const { owner, booking } = await arrangeBooking({ startInHours: 72 });
+  const path = `/reschedule?id=${booking.id}`;
+  await captureStates(owner, path, 'reschedule-form', `/bookings/${booking.id}`);
+});
+
 test('completed visit', async ({ openApp, capture }) => {
   const { owner, path } = await arrangeBooking({ status: 'completed', startInHours: -5 });
   const page = await openApp(owner, path);

@@ -39,6 +39,9 @@ test('a trip with long texts, from the offer to the delivery', async ({ openApp,
   await tapButton(page, t('trips.actions.take'));
   await expect(findText(page, t('trips.events.take'))).toBeVisible();
   await capture(page, 'step-2-taken');
+  await tapButton(page, t('trips.actions.release'));
+  await capture(page, 'release');
+  await tapButton(page, t('common.cancel'));
   await tapButton(page, t('trips.actions.pick_up'));
   await capture(page, 'step-3-pickup');
   await tapButton(page, t('trips.confirmations.pick_up.confirm'));

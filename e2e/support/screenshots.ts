@@ -54,12 +54,13 @@ export const test = base.extend({
     });
   },
 
-  /** `captureStates(user, path, name, apiPath)` captures loading, error, full and offline. */
+  /** `captureStates(user, path, name, apiPath, options)` captures loading, error, full and offline. */
   captureStates: async ({ openApp, capture }, use) => {
-    await use(async (user, path, name, apiPath) => {
+    await use(async (user, path, name, apiPath, options = {}) => {
       const isTarget = (url) => url.origin === API_URL && url.pathname === apiPath;
       const { promise: released, resolve: release } = createDeferred();
       const page = await openApp(user, path, {
+        ...options,
         beforeLoad: (newPage) =>
           newPage.route(isTarget, async (route) => {
             await released;

@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import type { PropsWithChildren } from 'react';
 
 import { useApiForm } from '@/forms/useApiForm';
 
@@ -8,7 +9,7 @@ import { Sheet, useSheetDiscardGuard } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
-interface ReasonSheetProps {
+interface ReasonSheetProps extends PropsWithChildren {
   title: string;
   /** Names the consequence of the action. */
   message?: string;
@@ -41,6 +42,7 @@ function ReasonForm({
   isDestructive,
   onSubmit,
   onClose,
+  children,
 }: ReasonSheetProps) {
   const { form, bindField, submit, isSubmitting } = useApiForm({
     defaultValues: { reason: '' },
@@ -52,6 +54,7 @@ function ReasonForm({
   return (
     <>
       {message ? <Text color="secondaryText">{message}</Text> : null}
+      {children}
       <form.Field name="reason">
         {(field) => (
           <>

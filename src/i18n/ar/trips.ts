@@ -6,6 +6,7 @@ export const trips: Arabic<typeof english> = {
   track: 'تتبّع الرحلة',
   callNamed: 'اتصل بـ%{name}',
   navigate: 'الاتجاهات',
+  navigateToPickup: 'الاتجاهات إلى نقطة الاستلام',
   assigned: 'رحلاتك الحالية',
   available: 'متاحة بالقرب منك',
   past: 'الرحلات السابقة',
@@ -107,7 +108,7 @@ export const trips: Arabic<typeof english> = {
     dropoff: {
       title: 'تعذّر التوصيل',
       message:
-        'أعِد ما استلمته إلى نقطة الاستلام. سيعيد فريقنا إسناد الرحلة أو يلغيها، وسيرى العميل السبب.',
+        'أعِد أولًا ما استلمته إلى نقطة الاستلام إن استطعت، فالإبلاغ يُنهي رحلتك ويُخفي عناوينها. سيرى العميل السبب.',
     },
   },
   failReason: 'ماذا حدث؟',

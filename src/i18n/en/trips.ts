@@ -3,6 +3,7 @@ export const trips = {
   track: 'Follow the trip',
   callNamed: 'Call %{name}',
   navigate: 'Navigate',
+  navigateToPickup: 'Navigate to the pickup',
   assigned: 'Your trips',
   available: 'Available nearby',
   past: 'Past trips',
@@ -94,7 +95,7 @@ export const trips = {
     dropoff: {
       title: 'Could not deliver',
       message:
-        'Take what you collected back to the pickup. Our team reassigns or cancels the trip, and the customer sees your reason.',
+        'If you can, first take what you collected back to the pickup. Reporting ends your trip and hides its addresses. The customer sees your reason.',
     },
   },
   failReason: 'What happened?',

@@ -4,19 +4,19 @@ import { Linking } from 'react-native';
 import { mockApi } from '@/testing/api';
 import { renderScreen } from '@/testing/render';
 
-import { NextStopActions } from './CourierActions';
+import { AbortTripActions, NextStopActions } from './CourierActions';
 
 const SHOP = { name: 'Shop', phone: '+966110000000', latitude: 24.1, longitude: 46.1 };
 const DROPOFF = { building: '12', phone: '+966500000099', latitude: 24.2, longitude: 46.2 };
 
-function renderActions(status, overrides = {}) {
+function renderActions(status, overrides = {}, Actions = NextStopActions) {
   const view = {
     trip: { id: 'trip', status, feeMinor: 1500, pickupDistrict: null, provider: SHOP },
     contacts: { dropoff: DROPOFF },
     allowedActions: status === 'assigned' ? ['pick_up', 'release', 'fail'] : ['deliver', 'fail'],
     ...overrides,
   };
-  renderScreen(() => <NextStopActions {...view} />);
+  renderScreen(() => <Actions {...view} />);
 }
 
 describe.each([
@@ -63,4 +63,14 @@ test('a scheduled pickup is disabled until it opens, and says when', async () =>
 
   expect(await screen.findByRole('button', { name: 'Picked up' })).toBeDisabled();
   expect(screen.getByText('Pickup opens Sun 13 Jan, 3:30 PM')).toBeOnTheScreen();
+});
+
+test('the report of a failed delivery leads back to the pickup', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderActions('picked_up', {}, AbortTripActions);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Could not deliver' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Navigate to the pickup' }));
+
+  expect(openURL.mock.lastCall[0]).toContain(`${SHOP.latitude},${SHOP.longitude}`);
 });

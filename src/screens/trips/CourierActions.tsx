@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import { callPhone, openDirections } from '@/navigation/externalLinks';
 
 import { TripActionButton } from './TripActionButton';
-import { getNextStop } from './tripStops';
+import { getNextStop, listStops } from './tripStops';
 
 const COMMON_FAILURES = ['noAnswer', 'wrongAddress', 'breakdown'] as const;
 
@@ -78,11 +78,13 @@ export function NextStopActions(view: TripView) {
 
 /** Release, and the failure report: the two actions that end an active trip without a delivery. */
 export function AbortTripActions(view: TripView) {
-  const { trip, allowedActions } = view;
+  const { trip, contacts, allowedActions } = view;
   const navigation = useNavigation();
   const { mutateAsync: performAction } = useTripAction();
   const [isReporting, setIsReporting] = useState(false);
   const stopKind = getNextStop(view).kind;
+  const [pickup] = listStops(trip, contacts);
+  const returnPoint = pickup.isDone && pickup.point;
   const failureTitle = t(`trips.failures.${stopKind}.title`);
 
   async function reportFailure(reason: string): Promise<void> {
@@ -119,7 +121,17 @@ export function AbortTripActions(view: TripView) {
           isDestructive
           onSubmit={reportFailure}
           onClose={() => setIsReporting(false)}
-        />
+        >
+          {returnPoint && (
+            <Button
+              variant="outline"
+              size="small"
+              icon="navigate-outline"
+              label={t('trips.navigateToPickup')}
+              onPress={() => openDirections(returnPoint)}
+            />
+          )}
+        </ReasonSheet>
       )}
     </View>
   );
