@@ -63,6 +63,7 @@ test('the time zone is taken from a chosen city', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Time zone' }).click();
   await page.getByRole('dialog').getByLabel('City or address').fill('Cairo');
   await page.getByRole('dialog').getByRole('button', { name: /Cairo/ }).first().click();
+  await expect(findText(page, 'Egypt Time')).toBeVisible();
   await tapButton(page, 'Save');
 
   await expect(findText(page, 'Saved')).toBeVisible();

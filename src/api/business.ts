@@ -49,13 +49,13 @@ export function useUpdateListing() {
   return useMutation({ ...updateListingMutation(), meta: FORM_META });
 }
 
-export function useNearestTimeZone(point: Point | null): string | undefined {
+export function useNearestCity(point: Point | null) {
   const { data: city } = useQuery({
     ...getNearestCityOptions({ query: point ?? { latitude: 0, longitude: 0 } }),
     enabled: point !== null,
     gcTime: SEARCH_GC_TIME_MS,
   });
-  return city?.timeZone;
+  return city;
 }
 
 export function useOwnServices() {

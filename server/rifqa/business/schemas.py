@@ -2,6 +2,7 @@ from marshmallow import fields
 
 from rifqa.bookings.models import BookingStatus
 from rifqa.bookings.schemas import BookingSchema
+from rifqa.cities.schemas import TimeZoneName
 from rifqa.core.pagination import build_page_schema
 from rifqa.core.schemas import Choice, Instant, ResponseSchema, TranslationsSchema, ZonedInstant
 from rifqa.core.species import Species
@@ -23,6 +24,7 @@ class ListingSchema(ResponseSchema):
     latitude = fields.Float(allow_none=True)
     longitude = fields.Float(allow_none=True)
     time_zone = fields.String()
+    time_zone_name = TimeZoneName()
     cover = fields.Nested(MediaSchema, allow_none=True)
     hours = fields.Nested(OpeningIntervalSchema, many=True)
     slot_minutes = fields.Integer()

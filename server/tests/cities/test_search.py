@@ -34,3 +34,9 @@ def test_nearest_city_gives_the_time_zone(anonymous_client):
     ).json
 
     assert city["timeZone"] == "Africa/Cairo"
+
+
+def test_time_zone_is_named_in_the_request_language(anonymous_client):
+    response = anonymous_client.get("/cities?query=Cairo", headers={"Accept-Language": "ar"})
+
+    assert response.json["items"][0]["timeZoneName"] == "توقيت مصر"

@@ -1,18 +1,24 @@
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 
-import { useNearestTimeZone } from '@/api/business';
+import { useNearestCity } from '@/api/business';
 import { InputError } from '@/api/errors';
+import type { City } from '@/api/generated';
 import { BilingualField, convertToBilingualText } from '@/components/BilingualField';
 import { SelectField } from '@/components/SelectField';
 import { Sheet } from '@/components/Sheet';
-import { isolateLeftToRight } from '@/format/text';
 import { useApiForm } from '@/forms/useApiForm';
 import { t } from '@/i18n';
 import { CitySearch } from '@/screens/discover/components/CitySearch';
 import { PointField } from '@/screens/discover/components/PointField';
 
 import { EditorScreen, type ListingFormProps } from './EditorScreen';
+
+type TimeZone = { id: string; name: string };
+
+function getTimeZone(place: Pick<City, 'timeZone' | 'timeZoneName'>): TimeZone {
+  return { id: place.timeZone, name: place.timeZoneName };
+}
 
 export function LocationForm({ business: { listing }, frame, onSave }: ListingFormProps) {
   const { latitude, longitude } = listing;
@@ -22,14 +28,14 @@ export function LocationForm({ business: { listing }, frame, onSave }: ListingFo
       point: storedPoint,
       address: convertToBilingualText(listing.address),
       // Null leaves the choice to the server, which takes the nearest city's zone.
-      timeZone: storedPoint && listing.timeZone,
+      timeZone: storedPoint && getTimeZone(listing),
     },
     onSubmit: async ({ point, address, timeZone }) => {
       if (!point) throw new InputError('point', 'no_point');
-      await onSave({ point, address, timeZone: timeZone ?? undefined });
+      await onSave({ point, address, timeZone: timeZone?.id });
     },
   });
-  const nearestTimeZone = useNearestTimeZone(useStore(form.store, (state) => state.values.point));
+  const nearestCity = useNearestCity(useStore(form.store, (state) => state.values.point));
 
   return (
     <EditorScreen frame={frame} formState={formState}>
@@ -48,7 +54,10 @@ export function LocationForm({ business: { listing }, frame, onSave }: ListingFo
       </form.Field>
       <form.Field name="timeZone">
         {(field) => (
-          <TimeZoneField {...bindField(field)} value={field.state.value ?? nearestTimeZone} />
+          <TimeZoneField
+            {...bindField(field)}
+            value={field.state.value ?? (nearestCity && getTimeZone(nearestCity))}
+          />
         )}
       </form.Field>
     </EditorScreen>
@@ -56,9 +65,9 @@ export function LocationForm({ business: { listing }, frame, onSave }: ListingFo
 }
 
 interface TimeZoneFieldProps {
-  value?: string;
+  value?: TimeZone;
   error?: string;
-  onChange: (timeZone: string) => void;
+  onChange: (timeZone: TimeZone) => void;
 }
 
 function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
@@ -69,7 +78,7 @@ function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
         label={t('listing.location.timeZone')}
         hint={t('listing.location.timeZoneHint')}
         placeholder={t('listing.location.nearestCity')}
-        valueText={value ? isolateLeftToRight(value.replaceAll('_', ' ')) : null}
+        valueText={value?.name ?? null}
         error={error}
         onPress={() => setIsOpen(true)}
       />
@@ -78,7 +87,7 @@ function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
           <CitySearch
             onSelect={(city) => {
               setIsOpen(false);
-              onChange(city.timeZone);
+              onChange(getTimeZone(city));
             }}
           />
         </Sheet>
