@@ -30,7 +30,7 @@ def load_json_body(request: Request, schema: Schema) -> Any:
 
 
 def configure_api(app: Flask) -> None:
-    app.config.update(API_TITLE="Rifqa", API_VERSION="1.0.0", OPENAPI_VERSION="3.1.0")
+    app.config.update(API_TITLE="Rifqa", API_VERSION="1.1.0", OPENAPI_VERSION="3.1.0")
     cast(DefaultJSONProvider, app.json).sort_keys = False
     api = Api(app)
     api.spec.components.security_scheme("bearer", {"type": "http", "scheme": "bearer"})
