@@ -117,6 +117,18 @@ test('a long thread opens at its end, and loads older messages on scroll', async
   await expect(findText(page, 'Line 70.')).toBeInViewport();
 });
 
+test('a long press copies a message', async ({ openApp }) => {
+  const { owner, provider, id, path } = await createConversation();
+  await createMessages(provider, id, [{ body: 'Gate 3, Olaya Street' }]);
+  const page = await openApp(owner, path, { permissions: ['clipboard-read', 'clipboard-write'] });
+
+  await findText(page, 'Gate 3, Olaya Street').click({ delay: 900 });
+  await findText(page, 'Copy text').click();
+
+  await expect(findText(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Gate 3, Olaya Street');
+});
+
 test('a long press reports a message', async ({ openApp }) => {
   const { owner, provider, id, path } = await createConversation();
   await createMessages(provider, id, [{ body: 'Pay me outside the app' }]);

@@ -42,6 +42,8 @@ export const chat: Arabic<typeof english> = {
   more: 'خيارات أخرى',
   options: 'خيارات الرسالة',
   menuHint: 'اضغط مطوّلًا لعرض الخيارات',
+  copy: 'نسخ النص',
+  copied: 'تم النسخ',
   report: 'الإبلاغ عن الرسالة',
   reportHint: 'يرى المشرف هذه الرسالة وحدها دون بقية المحادثة.',
   viewProvider: 'عرض الخدمات والأسعار',

@@ -32,6 +32,8 @@ export const chat = {
   more: 'More options',
   options: 'Message options',
   menuHint: 'Press and hold for options',
+  copy: 'Copy text',
+  copied: 'Copied',
   report: 'Report message',
   reportHint: 'A moderator sees this message only, not the rest of your chat.',
   viewProvider: 'View services and prices',

@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -10,6 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { MenuSheet } from '@/components/MenuSheet';
 import { QueryFallback } from '@/components/QueryView';
 import { ScreenScroll } from '@/components/ScreenScroll';
+import { showToast } from '@/components/Toast';
 import { t } from '@/i18n';
 import { MediaViewer } from '@/screens/media/MediaViewer';
 import { ReportSheet } from '@/screens/reports/ReportSheet';
@@ -22,6 +24,10 @@ import { MessageList } from './MessageList';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
 const NO_MESSAGES: Message[] = [];
+
+async function copyText(text: string): Promise<void> {
+  if (await setStringAsync(text)) showToast(t('chat.copied'));
+}
 
 export function Thread({ conversationId, peerId }: { conversationId: string; peerId: string }) {
   const profile = useProfile();
@@ -97,6 +103,11 @@ export function Thread({ conversationId, peerId }: { conversationId: string; pee
         <MenuSheet
           title={t('chat.options')}
           options={[
+            Boolean(menuMessage.body) && {
+              label: t('chat.copy'),
+              icon: 'copy-outline',
+              onPress: () => copyText(menuMessage.body ?? ''),
+            },
             {
               label: t('chat.report'),
               description: t('chat.reportHint'),
