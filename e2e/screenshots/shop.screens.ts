@@ -3,7 +3,7 @@ import { t } from '@/i18n';
 import { callApi, createUser, getSeededUser, RIYADH } from '../support/api';
 import { createAddress, createShop, createShopWithLongTexts, editProduct } from '../support/orders';
 import { test } from '../support/screenshots';
-import { expect, fillField, findText, setOffline, tapButton } from '../support/test';
+import { expect, fillField, findText, tapButton } from '../support/test';
 
 async function listSeededProducts() {
   const { items } = await callApi(await getSeededUser('shop'), 'GET', '/business/products');
