@@ -38,16 +38,6 @@ class Choice(fields.Enum[Any]):
         return value and str(value)
 
 
-SCALAR_CONVERTERS: dict[type, Callable[[Any], Any]] = {
-    fields.Boolean: bool,
-    fields.Float: float,
-    fields.Integer: int,
-    fields.String: str,
-    fields.UUID: str,
-    Choice: str,
-}
-
-
 class RequestSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = convert_to_camel_case(field_name)
@@ -82,17 +72,34 @@ class ResponseSchema(Schema):
 
 
 def build_field_reader(name: str, field: fields.Field[Any]) -> FieldReader:
-    """Return a function that serialises `field` of an object. A scalar skips `field.serialize`."""
+    """Return a function that serialises `field` of an object. Most skip `field.serialize`."""
     read_attribute = attrgetter(field.attribute or name)
-    convert = SCALAR_CONVERTERS.get(type(field))
+    convert = get_converter(field)
     if convert is None:
         return partial(field.serialize, name, accessor=lambda obj, *_: read_attribute(obj))
 
-    def read_scalar(obj: Any) -> Any:
+    def read_converted(obj: Any) -> Any:
         value = read_attribute(obj)
         return None if value is None else convert(value)
 
-    return read_scalar
+    return read_converted
+
+
+def get_converter(field: fields.Field[Any]) -> Callable[[Any], Any] | None:
+    """Return the serialiser of a non-null value, or None if `field` needs the whole object."""
+    if type(field) is fields.Nested:
+        return partial(field.schema.dump, many=field.many)
+    converters: dict[type, Callable[[Any], Any]] = {
+        fields.Boolean: bool,
+        fields.Float: float,
+        fields.Integer: int,
+        fields.String: str,
+        fields.UUID: str,
+        Choice: str,
+        Instant: format_instant,
+        Localized: localize_text,
+    }
+    return converters.get(type(field))
 
 
 def validate_range(minimum: float, maximum: float) -> list[validate.Range]:
@@ -167,7 +174,11 @@ class Instant(fields.AwareDateTime):
         super().__init__(validate=validate_year, **options)
 
     def _serialize(self, value: datetime | None, *_args: Any, **_options: Any) -> str | None:
-        return value.astimezone(UTC).isoformat().replace("+00:00", "Z") if value else None
+        return format_instant(value) if value else None
+
+
+def format_instant(value: datetime) -> str:
+    return value.astimezone(UTC).isoformat().replace("+00:00", "Z")
 
 
 class ZonedInstant(fields.AwareDateTime):
@@ -181,7 +192,11 @@ class Localized(fields.String):
     """A LocalizedText, serialised in the language of the Accept-Language header."""
 
     def _serialize(self, value: Any, *_args: Any, **_options: Any) -> str | None:
-        return select_text(value, get_request_language()) if value else None
+        return localize_text(value)
+
+
+def localize_text(text: LocalizedText | None) -> str | None:
+    return select_text(text, get_request_language()) if text else None
 
 
 class TranslationsSchema(Schema):
