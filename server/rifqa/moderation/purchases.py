@@ -62,7 +62,7 @@ SELECT_ORDERS = select(Order).options(
 
 
 def load_purchases(payments: Sequence[Payment]) -> list[Purchase]:
-    """Return the purchase of each of `payments`, in the same order, with up to three queries."""
+    """Return the purchase of each of `payments`, in the same order, with three queries."""
     payers = load_by_id(SELECT_PAYERS, {payment.user_id for payment in payments})
     bookings = load_by_id(SELECT_BOOKINGS, get_purchase_ids(payments, PaymentPurpose.BOOKING))
     orders = load_by_id(SELECT_ORDERS, get_purchase_ids(payments, PaymentPurpose.ORDER))
@@ -82,8 +82,6 @@ def get_purchase_ids(payments: Sequence[Payment], purpose: PaymentPurpose) -> se
 
 
 def load_by_id(statement: Select[RecordT], ids: set[UUID | None]) -> dict[UUID | None, RecordT]:
-    if not ids:
-        return {}
     model = statement.column_descriptions[0]["entity"]
     return {row.id: row for row in db.session.scalars(statement.where(model.id.in_(ids)))}
 
