@@ -27,7 +27,7 @@ async function publishListing(page, name) {
 
   await tapButton(page, 'My position');
   await fillField(page, 'Address in English', 'Palm Street');
-  await expect(findText(page, /Asia\//)).toBeVisible();
+  await expect(findText(page, /^[\w ]+ Time$/)).toBeVisible();
   await tapButton(page, 'Continue');
 
   await chooseFile(page, 'photo', () => tapButton(page, 'Add a photo'));
