@@ -111,7 +111,7 @@ def select_sort_keys(tab: ActivityTab, has_cursor: bool) -> Executable:
 
 
 def load_cards(model: type[PurchaseT], ids: list[UUID]) -> dict[UUID, PurchaseT]:
-    cards = db.session.scalars(select_cards_by_id(model), {"ids": ids})
+    cards = db.session.scalars(select_cards_by_id(model), {"ids": ids}).unique()
     return {card.id: card for card in cards}
 
 

@@ -77,7 +77,7 @@ def paginate(
         sort_key = tuple_(*sort_columns)
         statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = db.session.scalars(statement.order_by(*ordering).limit(limit + 1)).all()
+    rows = db.session.scalars(statement.order_by(*ordering).limit(limit + 1)).unique().all()
     if len(rows) <= limit:
         return Page(rows)
     last_values = [getattr(rows[limit - 1], column.key) for column in sort_columns]

@@ -46,7 +46,7 @@ def select_orders() -> Select[Order]:
 def select_order_cards() -> Select[Order]:
     """Select orders with only the related columns that OrderCardSchema reads."""
     return select(Order).options(
-        selectinload(Order.items).options(
+        joinedload(Order.items).options(
             load_only(OrderItem.title, OrderItem.quantity, raiseload=True),
             load_columns(OrderItem.product, Product.category, Product.species).options(
                 load_thumbnail(Product.cover)
