@@ -32,7 +32,10 @@ test('catalogue and cart', async ({ captureStates, capture }) => {
   await page.getByRole('button', { name: t('common.change') }).click();
   await capture(page, 'cart-addresses');
 
+  // The new phone has the cart, but no cached quote.
   const storageState = await page.context().storageState();
+  const [origin] = storageState.origins;
+  origin.localStorage = origin.localStorage.filter(({ name }) => !name.includes('REACT_QUERY'));
   await captureStates(owner, '/cart', 'cart', '/orders/quote', { storageState });
 });
 

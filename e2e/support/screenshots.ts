@@ -76,11 +76,11 @@ export const test = base.extend({
       release();
       await expect(findText(page, t('common.loadFailed'))).toBeVisible();
       await capture(page, `${name}-error`);
+      // A background refetch replaces the button with the skeleton until it fails.
+      const retryButton = page.getByRole('button', { name: t('common.retry') }).first();
+      await retryButton.waitFor();
       await page.unroute(isTarget);
-      await page
-        .getByRole('button', { name: t('common.retry') })
-        .first()
-        .click();
+      await retryButton.click();
       await expect(findText(page, t('common.loadFailed'))).toBeHidden();
       await capture(page, name);
       await setOffline(page, true);
